@@ -1,0 +1,27 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const ON_BOTH_DATABASES = ["server/**/*.test.ts"];
+
+export default defineConfig({
+  resolve: { alias: { "@": fileURLToPath(new URL("mobile", import.meta.url)) } },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: "core", include: ["core/**/*.test.ts"], isolate: false } },
+      { extends: true, test: { name: "phone", include: ["mobile/**/*.test.ts"] } },
+      { extends: true, test: { name: "sqlite", include: ON_BOTH_DATABASES } },
+      {
+        extends: true,
+        test: {
+          name: "postgres",
+          include: ON_BOTH_DATABASES,
+          exclude: ["**/*.once.test.ts", "**/node_modules/**"],
+          env: { TEST_DATABASE: "postgres" },
+          globalSetup: ["server/testing/postgresCluster.ts"],
+        },
+      },
+    ],
+  },
+});
