@@ -1,0 +1,74 @@
+import { z } from "zod";
+import { freeText, instant, recordId, requiredLine } from "./fields";
+
+const EMAIL_HINT = "Enter an email address, such as you@example.com.";
+const email = z.string(EMAIL_HINT).trim().toLowerCase().max(254, EMAIL_HINT).regex(z.regexes.email, EMAIL_HINT);
+
+const PASSWORD_MOST = 200;
+export const PASSWORD_LEAST = 10;
+export const CODE_DIGITS = 6;
+export const DISPLAY_NAME_MOST = 30;
+
+const units = z.enum(["mi", "km"]);
+export type Units = z.infer<typeof units>;
+
+const editableProfile = {
+  displayName: requiredLine("Your name", 2, DISPLAY_NAME_MOST),
+  isPublic: z.boolean(),
+  shareStamps: z.boolean(),
+  sharePhotos: z.boolean(),
+  shareProgress: z.boolean(),
+  onLeaderboard: z.boolean(),
+  units,
+};
+
+/** The account without its address, which only /me, sign-in and the export return. */
+export const profile = z.object({
+  id: recordId,
+  ...editableProfile,
+  avatarUrl: z.string().nullable(),
+  hasPassword: z.boolean(),
+  createdAt: instant,
+});
+export type Profile = z.infer<typeof profile>;
+
+export const user = profile.extend({ email: z.string() });
+export type User = z.infer<typeof user>;
+
+export const profilePatch = z.strictObject(editableProfile).partial();
+export type ProfilePatch = z.infer<typeof profilePatch>;
+
+export const linkRequest = z.strictObject({ email });
+export type LinkRequest = z.infer<typeof linkRequest>;
+
+export const codeConfirmation = z.strictObject({
+  email,
+  // People copy the code with the space that groups its digits.
+  code: z
+    .string()
+    .overwrite((typed) => typed.replace(/[\s-]/g, ""))
+    .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), `The code has ${CODE_DIGITS} digits.`),
+});
+
+export const linkConfirmation = z.union(
+  [z.strictObject({ token: z.string().min(1).max(200) }), codeConfirmation],
+  `Send the link's token, or an email address with its ${CODE_DIGITS}-digit code.`,
+);
+export type LinkConfirmation = z.infer<typeof linkConfirmation>;
+
+export const passwordSignIn = z.strictObject({
+  email,
+  password: freeText("The password", PASSWORD_MOST).min(1, "Enter your password."),
+});
+export type PasswordSignIn = z.infer<typeof passwordSignIn>;
+
+export const newPassword = z.strictObject({
+  password: freeText("The password", PASSWORD_MOST).min(PASSWORD_LEAST, `Use at least ${PASSWORD_LEAST} characters.`),
+});
+export type NewPassword = z.infer<typeof newPassword>;
+
+export const signedIn = z.object({ token: z.string(), user });
+export type SignedIn = z.infer<typeof signedIn>;
+
+/** The code of the 401 on which a phone wipes all that it holds for the account. */
+export const ACCOUNT_DELETED = "account_deleted";

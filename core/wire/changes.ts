@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { profile } from "./account";
+import { userBadge } from "./badges";
+import { recordId } from "./fields";
+import { journalEntry } from "./journal";
+import { photo } from "./photos";
+import { stopState, trip } from "./trips";
+import { visit } from "./visits";
+
+/** A deleted photo or entry comes with a null record. A stop state's id is `tripId:stopId`. */
+export const change = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("profile"), id: recordId, record: profile }),
+  z.object({ kind: z.literal("trip"), id: recordId, record: trip }),
+  z.object({ kind: z.literal("stopState"), id: z.string(), record: stopState }),
+  z.object({ kind: z.literal("visit"), id: recordId, record: visit }),
+  z.object({ kind: z.literal("photo"), id: recordId, record: photo.nullable() }),
+  z.object({ kind: z.literal("entry"), id: recordId, record: journalEntry.nullable() }),
+  z.object({ kind: z.literal("badge"), id: z.string(), record: userBadge }),
+]);
+export type Change = z.infer<typeof change>;
+
+export const changePage = z.object({
+  items: z.array(change),
+  next: z.string().nullable(),
+  /** Where the next sync starts, on the last page too. */
+  cursor: z.string(),
+  /** The cursor came from another history, as after a restore, so this page starts from the beginning. */
+  restarted: z.boolean(),
+  /** The ETags of /stops and /route-line, so that a sync with nothing new is this one request. */
+  stopsTag: z.string(),
+  routeLineTag: z.string(),
+});
+export type ChangePage = z.infer<typeof changePage>;
