@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams, RouteProp } from "@react-navigation/native";
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Passport: undefined;
+  Drive: undefined;
+  Map: undefined;
+  Vault: undefined;
+  Journal: undefined;
+};
+
+export type PassportRoutes = {
+  SignIn: undefined;
+  Permissions: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  TripSetup: undefined;
+  Trips: undefined;
+  StopDetail: { stopId: string };
+  CheckIn: { stopId: string };
+  Unsent: undefined;
+  Detour: undefined;
+  RouteSteps: undefined;
+  PhotoViewer: { photoId: string };
+  /** With no `entryId` it starts a new entry, linked to the stop and the photo if they are given. */
+  EntryEditor: { entryId?: string; stopId?: string; photoId?: string };
+  Badges: undefined;
+  Settings: undefined;
+  Password: undefined;
+  Credits: undefined;
+  YourData: undefined;
+  ProfilePrivacy: undefined;
+  Friends: undefined;
+  PublicProfile: { userId: string };
+  Leaderboard: undefined;
+};
+
+export type Navigation = NativeStackNavigationProp<PassportRoutes>;
+
+/** The props of a stack screen. */
+export interface ScreenProps<Name extends keyof PassportRoutes> {
+  route: RouteProp<PassportRoutes, Name>;
+  navigation: NativeStackNavigationProp<PassportRoutes, Name>;
+}
+
+declare global {
+  // React Navigation types `useNavigation()` through this interface.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends PassportRoutes {}
+  }
+}

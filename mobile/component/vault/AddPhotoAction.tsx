@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+interface AddPhotoActionProps {
+  stopId: string;
+}
+
+export const AddPhotoAction = (_props: AddPhotoActionProps): ReactNode => null;

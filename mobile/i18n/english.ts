@@ -1,0 +1,33 @@
+import alerts from "./english/alerts.json";
+import badges from "./english/badges.json";
+import checkin from "./english/checkin.json";
+import common from "./english/common.json";
+import drive from "./english/drive.json";
+import journal from "./english/journal.json";
+import map from "./english/map.json";
+import onboarding from "./english/onboarding.json";
+import passport from "./english/passport.json";
+import privacy from "./english/privacy.json";
+import settings from "./english/settings.json";
+import social from "./english/social.json";
+import trips from "./english/trips.json";
+import unsent from "./english/unsent.json";
+import vault from "./english/vault.json";
+
+export const english = {
+  alerts,
+  badges,
+  checkin,
+  common,
+  drive,
+  journal,
+  map,
+  onboarding,
+  passport,
+  privacy,
+  settings,
+  social,
+  trips,
+  unsent,
+  vault,
+};

@@ -1,0 +1,49 @@
+/** Each key is also a Tailwind colour: `bg-primary`, `border-quiet`, `text-label`. */
+export const colors = {
+  primary: "#F7CA21",
+  soft: "#FFF2BF",
+  faint: "#FFFBEA",
+  title: "#000000",
+  body: "#4E4E4E",
+  label: "#495D86",
+  outline: "#A4AAB7",
+  quiet: "#EBEBEB",
+  fill: "#F3F3F3",
+  pale: "#F6F9FF",
+  neutral: "#DFE5F2",
+  page: "#FFFFFF",
+  danger: "#C62828",
+  dangerFaint: "#FDF3F3",
+  scrim: "rgba(0, 0, 0, 0.55)",
+  transparent: "transparent",
+  sheetTop: "#323232",
+  sheetBottom: "#0E0E0E",
+  sheetFieldStart: "#474747",
+  sheetFieldEnd: "#242424",
+  sheetMuted: "#CFD3DB",
+  sheetDanger: "#FFB4AB",
+} as const;
+export type ColorName = keyof typeof colors;
+
+export const radii = { tile: 12, banner: 16, sheet: 24, pill: 999 } as const;
+
+/** A bundled font has one family for each weight, so a weight is chosen by family and never by `fontWeight`. */
+export const fonts = {
+  regular: "Overpass_400Regular",
+  semibold: "Overpass_600SemiBold",
+  bold: "Overpass_800ExtraBold",
+} as const;
+
+/** Font size and line height. */
+export const typeScale = {
+  xs: [12, 16],
+  sm: [14, 20],
+  base: [16, 24],
+  lg: [18, 24],
+  xl: [20, 28],
+  "2xl": [24, 32],
+  "3xl": [30, 38],
+} as const;
+
+export const GUTTER = 16;
+export const TOUCH_TARGET = 44;
