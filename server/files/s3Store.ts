@@ -3,8 +3,9 @@ import { open, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Readable } from "node:stream";
+import type { ReadableStream } from "node:stream/web";
 import { setTimeout as sleep } from "node:timers/promises";
-import { DOMParser, type Document, type Element } from "@xmldom/xmldom";
+import { DOMParser } from "@xmldom/xmldom";
 import { AwsV4Signer } from "aws4fetch";
 import { checkedKey, checkedPrefix, type Bytes, type FileStore, type ListedFile } from "./fileStore";
 import { readSpool, spool } from "./spool";
@@ -47,7 +48,8 @@ export const createS3Store = ({ endpoint, bucket, ...credentials }: S3Settings):
     const request = { ...credentials, service: "s3", method, url: bucketUrl + path, cache: signingKeys };
     const { url, headers } = await new AwsV4Signer({ ...request, headers: payload?.headers }).sign();
     // When it may have to follow a redirect, fetch keeps a copy of the whole body in memory.
-    return fetch(url, { method, headers, body: payload?.read(), duplex: "half", redirect: "error", window: null });
+    const options = { method, headers, body: payload?.read(), duplex: "half", redirect: "error", window: null };
+    return fetch(url, options as RequestInit);
   };
 
   const send = async (method: string, path: string, payload?: Payload): Promise<Response> => {
@@ -103,7 +105,8 @@ export const createS3Store = ({ endpoint, bucket, ...credentials }: S3Settings):
     open: async (key) => {
       const response = await send("GET", `/${checkedKey(key)}`);
       if (response.ok && response.body) {
-        return { size: Number(response.headers.get("content-length")), bytes: Readable.fromWeb(response.body) };
+        const bytes = Readable.fromWeb(response.body as ReadableStream<Uint8Array>);
+        return { size: Number(response.headers.get("content-length")), bytes };
       }
       // A missing bucket is a 404 too, and must not pass for a lost photo.
       const body = await response.text();
