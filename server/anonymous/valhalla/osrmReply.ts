@@ -1,0 +1,77 @@
+import type { Maneuver, Route, RouteStep, RouteStyle } from "@passport/core/wire/directions";
+import { z } from "zod";
+import { RoutingFailure } from "./engine";
+
+const osrmStep = z.object({
+  name: z.string().default(""),
+  ref: z.string().default(""),
+  distance: z.number().nonnegative(),
+  duration: z.number().nonnegative(),
+  geometry: z.string(),
+  maneuver: z.object({ type: z.string(), modifier: z.string().default("straight"), instruction: z.string() }),
+});
+type OsrmStep = z.infer<typeof osrmStep>;
+
+const osrmLeg = z.object({
+  steps: z.array(osrmStep).min(1),
+  via_waypoints: z.array(z.object({ distance_from_start: z.number() })).default([]),
+});
+
+const osrmRoute = z.object({
+  distance: z.number().nonnegative(),
+  duration: z.number().nonnegative(),
+  legs: z.array(osrmLeg).min(1),
+});
+
+const osrmReply = z.object({ routes: z.array(osrmRoute) });
+
+const firstRoute = (reply: unknown): z.infer<typeof osrmRoute> => {
+  const parsed = osrmReply.safeParse(reply);
+  if (!parsed.success) throw new RoutingFailure("directions_off");
+  const [first] = parsed.data.routes;
+  if (!first) throw new RoutingFailure("no_route");
+  return first;
+};
+
+const TURNS: Partial<Record<string, Maneuver>> = {
+  "slight left": "slightLeft",
+  left: "left",
+  "sharp left": "sharpLeft",
+  "slight right": "slightRight",
+  right: "right",
+  "sharp right": "sharpRight",
+  uturn: "uTurn",
+};
+
+const maneuverOf = ({ type, modifier }: OsrmStep["maneuver"]): Maneuver => {
+  if (type === "depart" || type === "arrive" || type === "merge") return type;
+  if (type === "roundabout" || type === "rotary") return "roundabout";
+  if (type === "fork" && modifier.endsWith("left")) return "keepLeft";
+  if (type === "fork" && modifier.endsWith("right")) return "keepRight";
+  return TURNS[modifier] ?? "straight";
+};
+
+const stepOf = ({ name, ref, distance, duration, geometry, maneuver }: OsrmStep): RouteStep => ({
+  instruction: maneuver.instruction,
+  roadName: (name || ref).replace(/;.*/, ""),
+  maneuver: maneuverOf(maneuver),
+  distanceM: distance,
+  durationS: duration,
+  polyline: geometry,
+});
+
+/** Valhalla's reply in OSRM format, as one route with one departure and one arrival. */
+export const routeFromOsrm = (reply: unknown, style: RouteStyle): Route => {
+  const { distance, duration, legs } = firstRoute(reply);
+  const steps = legs
+    .flatMap((leg) => leg.steps.map(stepOf))
+    .filter((step, index, all) => step.maneuver !== "arrive" || index === all.length - 1)
+    .map((step, index): RouteStep =>
+      step.maneuver === "depart" && index > 0 ? { ...step, maneuver: "straight" } : step,
+    );
+  return { distanceM: distance, durationS: duration, style, steps };
+};
+
+/** How far along the route each `through` location is passed. */
+export const metresToThroughPoints = (reply: unknown): number[] =>
+  firstRoute(reply).legs.flatMap((leg) => leg.via_waypoints.map((point) => point.distance_from_start));
