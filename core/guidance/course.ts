@@ -1,0 +1,26 @@
+import type { Fix } from "../geo/fix";
+import { bearingBetween, metresBetween, type Position } from "../geo/position";
+
+/** The way that the car is going, for devices and moments that give no heading. */
+export interface Course {
+  /** Where the heading was last worked out. */
+  from: Position;
+  heading: number | null;
+}
+
+/** Slower than this, a receiver's heading wanders. */
+const HEADING_SPEED_LEAST_MPS = 2;
+/** Over a shorter run, a bearing between two fixes is mostly their noise. */
+const RUN_LEAST_M = 40;
+
+/** The device's own heading, when it can be believed. */
+export const headingOf = ({ heading, speedMps }: Fix): number | null =>
+  heading !== null && heading >= 0 && (speedMps ?? 0) >= HEADING_SPEED_LEAST_MPS ? heading % 360 : null;
+
+export const courseAfter = (course: Course | null, fix: Fix): Course => {
+  const from = { lat: fix.lat, lng: fix.lng };
+  const heading = headingOf(fix);
+  if (heading !== null || !course) return { from, heading };
+  const hasRun = metresBetween(course.from, fix) >= Math.max(RUN_LEAST_M, 2 * (fix.accuracyM ?? 0));
+  return hasRun ? { from, heading: bearingBetween(course.from, fix) } : course;
+};

@@ -1,0 +1,21 @@
+import polyline from "@googlemaps/polyline-codec";
+import { metresBetween, type Position } from "../geo/position";
+import type { Route, RouteStep } from "../wire/directions";
+
+/** A step written out by hand: its manoeuvre, and the points after it up to the next. */
+export interface DrawnStep extends Pick<RouteStep, "maneuver" | "instruction" | "roadName"> {
+  through: Position[];
+}
+
+/** A route from fixed steps, for the demo and for tests. */
+export const drawnRoute = (start: Position, drawn: readonly DrawnStep[], speedMps: number): Route => {
+  let at = start;
+  const steps = drawn.map(({ through, ...words }): RouteStep => {
+    const shape = polyline.encode([at, ...through], 6);
+    let distanceM = 0;
+    for (const point of through) [distanceM, at] = [distanceM + metresBetween(at, point), point];
+    return { ...words, distanceM, durationS: distanceM / speedMps, polyline: shape };
+  });
+  const distanceM = steps.reduce((sum, step) => sum + step.distanceM, 0);
+  return { distanceM, durationS: distanceM / speedMps, style: "oldRoad", steps };
+};

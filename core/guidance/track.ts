@@ -1,0 +1,123 @@
+import polyline from "@googlemaps/polyline-codec";
+import CheapRuler from "cheap-ruler";
+import type { Position } from "../geo/position";
+import type { Route, RouteStep } from "../wire/directions";
+
+/** A straight piece of a route, with the flat-earth scale of its own latitude. */
+export interface Segment extends Position {
+  metresPerLng: number;
+  metresPerLat: number;
+  /** Its direction, as a unit vector. */
+  east: number;
+  north: number;
+  startM: number;
+  lengthM: number;
+  stepIndex: number;
+}
+
+export interface TrackStep extends RouteStep {
+  startM: number;
+  endM: number;
+  /** Driving time from the end of this step to the end of the route. */
+  afterS: number;
+}
+
+/** A route, measured and indexed once so that the work for a fix does not depend on its length. */
+export interface Track {
+  route: Route;
+  line: Position[];
+  end: Position;
+  lengthM: number;
+  steps: TrackStep[];
+  cells: Map<number, Segment[]>;
+}
+
+/** `segmentsNear` finds every segment within this distance. */
+export const REACH_M = 130;
+const CELL_DEGREES = 0.002;
+const SEGMENT_LONGEST_M = 250;
+const ROUTE_LONGEST_M = 6_000_000;
+/** Nearer the poles, one segment would touch a great many cells. */
+const LATITUDE_MOST = 80;
+
+const cellOf = (degrees: number): number => Math.floor(degrees / CELL_DEGREES);
+const cellKey = (row: number, column: number): number => row * (360 / CELL_DEGREES) + column;
+
+export const segmentsNear = (track: Track, { lat, lng }: Position): readonly Segment[] =>
+  track.cells.get(cellKey(cellOf(lat), cellOf(lng))) ?? [];
+
+export const pointOn = (segment: Segment, metres: number): Position => ({
+  lat: segment.lat + (segment.north * metres) / segment.metresPerLat,
+  lng: segment.lng + (segment.east * metres) / segment.metresPerLng,
+});
+
+const addToCells = (cells: Track["cells"], segment: Segment): void => {
+  const end = pointOn(segment, segment.lengthM);
+  const span = (from: number, to: number, metresPerDegree: number): [number, number] => [
+    cellOf(Math.min(from, to) - REACH_M / metresPerDegree),
+    cellOf(Math.max(from, to) + REACH_M / metresPerDegree),
+  ];
+  const [south, north] = span(segment.lat, end.lat, segment.metresPerLat);
+  const [west, east] = span(segment.lng, end.lng, segment.metresPerLng);
+  for (let row = south; row <= north; row++) {
+    for (let column = west; column <= east; column++) {
+      const cell = cells.get(cellKey(row, column));
+      if (cell) cell.push(segment);
+      else cells.set(cellKey(row, column), [segment]);
+    }
+  }
+};
+
+const segmentBetween = (from: Position, to: Position, startM: number, stepIndex: number): Segment => {
+  const { kx, ky } = new CheapRuler((from.lat + to.lat) / 2, "meters");
+  const [eastM, northM] = [(to.lng - from.lng) * kx, (to.lat - from.lat) * ky];
+  const lengthM = Math.hypot(eastM, northM);
+  const [east, north] = [eastM / lengthM, northM / lengthM];
+  return { lat: from.lat, lng: from.lng, metresPerLng: kx, metresPerLat: ky, east, north, startM, lengthM, stepIndex };
+};
+
+const inShortPieces = (segment: Segment): Segment[] => {
+  const count = Math.ceil(segment.lengthM / SEGMENT_LONGEST_M);
+  const lengthM = segment.lengthM / count;
+  return Array.from({ length: count }, (_, index) => ({
+    ...segment,
+    ...pointOn(segment, index * lengthM),
+    startM: segment.startM + index * lengthM,
+    lengthM,
+  }));
+};
+
+/** Garbled text still decodes to some line, but not to one of the length that the route claims. */
+const isLengthPlausible = (measuredM: number, claimedM: number): boolean =>
+  measuredM <= ROUTE_LONGEST_M && Math.abs(measuredM - claimedM) <= 100 + claimedM / 4;
+
+/** Null for a route that cannot be followed: one with no shape, a garbled shape, or no arrival. */
+export const trackOf = (route: Route): Track | null => {
+  const line: Position[] = [];
+  const segments: Segment[] = [];
+  let lengthM = 0;
+  let afterS = route.steps.reduce((sum, step) => sum + step.durationS, 0);
+  const steps = route.steps.map((step, stepIndex): TrackStep => {
+    const startM = lengthM;
+    for (const [lat, lng] of polyline.decode(step.polyline, 6)) {
+      const last = line.at(-1);
+      if (last?.lat === lat && last.lng === lng) continue;
+      line.push({ lat, lng });
+      if (!last) continue;
+      const segment = segmentBetween(last, { lat, lng }, lengthM, stepIndex);
+      segments.push(segment);
+      lengthM += segment.lengthM;
+    }
+    afterS -= step.durationS;
+    return { ...step, startM, endM: lengthM, afterS: Math.max(0, afterS) };
+  });
+
+  const end = line.at(-1);
+  const isOnEarth = line.every(({ lat, lng }) => Math.abs(lat) <= LATITUDE_MOST && Math.abs(lng) <= 180);
+  if (!end || segments.length === 0 || !isOnEarth || !isLengthPlausible(lengthM, route.distanceM)) return null;
+  if (steps.at(-1)?.maneuver !== "arrive") return null;
+
+  const cells: Track["cells"] = new Map();
+  for (const piece of segments.flatMap(inShortPieces)) addToCells(cells, piece);
+  return { route, line, end, lengthM, steps, cells };
+};
