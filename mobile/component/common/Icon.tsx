@@ -1,0 +1,16 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { ReactNode } from "react";
+import { colors, type ColorName } from "@/theme/tokens";
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Screen readers skip it, so the control around it carries the label. */
+export const Icon = ({ name, size = 24, color = "title" }: IconProps): ReactNode => (
+  <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />
+);

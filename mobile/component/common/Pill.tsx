@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, Pressable } from "react-native";
+import { colors, type ColorName } from "@/theme/tokens";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+const KINDS = {
+  primary: { classes: "border-primary bg-primary", color: "title" },
+  neutral: { classes: "border-neutral bg-neutral", color: "title" },
+  outline: { classes: "border-outline bg-page", color: "title" },
+  danger: { classes: "border-danger bg-danger", color: "page" },
+  plain: { classes: "border-transparent bg-transparent", color: "label" },
+  onSheet: { classes: "border-transparent bg-transparent", color: "primary" },
+  idle: { classes: "border-quiet bg-quiet", color: "body" },
+} as const satisfies Record<string, { classes: string; color: ColorName }>;
+
+export interface PillProps {
+  label: string;
+  onPress: () => void;
+  /** `idle` looks grey but can be pressed, so that a form that is not valid yet can say why. */
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  small?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+  /** Read in place of `label`, where several pills share one. */
+  spokenLabel?: string;
+  className?: string;
+}
+
+export const Pill = (pill: PillProps): ReactNode => {
+  const { label, onPress, kind = "primary", icon, small, disabled, busy, spokenLabel, className = "" } = pill;
+  const { classes, color } = KINDS[disabled ? "idle" : kind];
+  const size = small ? "min-h-11 px-4" : "min-h-[52px] px-4";
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 rounded-full border py-1 active:opacity-70 ${size} ${classes} ${className}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={color} />
+      )}
+      <Text variant={small ? "label" : "strong"} color={color} className="shrink pt-0.5 text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+};

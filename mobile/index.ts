@@ -1,0 +1,6 @@
+import "./global.css";
+import "./i18n/i18n";
+import { registerRootComponent } from "expo";
+import { App } from "./app/App";
+
+registerRootComponent(App);
