@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-const position = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
+export const position = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
 
 const routeStyle = z.enum(["oldRoad", "fastest"]);
 export type RouteStyle = z.infer<typeof routeStyle>;

@@ -2,8 +2,13 @@ import type { DirectionsRequest } from "@passport/core/wire/directions";
 
 /** Left alone, Valhalla starts or ends a route at any road within 35 km, such as the edge of its data. */
 const ROAD_WITHIN_M = 1000;
+/** A heading only chooses among the roads within this radius, such as the two sides of a divided highway. */
+const FIX_ERROR_M = 30;
 
-/** `motorwayLiking` runs from 0, which makes a motorway nine times as costly, to 0.5, which is neutral. */
+/** Values of Valhalla's `use_highways`: its strongest dislike, and its default. */
+export const AVOID_MOTORWAYS = 0;
+export const ACCEPT_MOTORWAYS = 0.5;
+
 export const routeQuery = (
   { from, to }: DirectionsRequest,
   motorwayLiking: number,
@@ -14,7 +19,7 @@ export const routeQuery = (
       lat: from.lat,
       lon: from.lng,
       search_cutoff: ROAD_WITHIN_M,
-      ...(from.heading !== undefined && { heading: Math.round(from.heading) % 360 }),
+      ...(from.heading !== undefined && { heading: Math.round(from.heading) % 360, radius: FIX_ERROR_M }),
     },
     ...through,
     { lat: to.lat, lon: to.lng, search_cutoff: ROAD_WITHIN_M },

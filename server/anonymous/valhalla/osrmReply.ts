@@ -1,3 +1,4 @@
+import { decode } from "@googlemaps/polyline-codec";
 import type { Maneuver, Route, RouteStep, RouteStyle } from "@passport/core/wire/directions";
 import { z } from "zod";
 import { RoutingFailure } from "./engine";
@@ -14,12 +15,13 @@ type OsrmStep = z.infer<typeof osrmStep>;
 
 const osrmLeg = z.object({
   steps: z.array(osrmStep).min(1),
-  via_waypoints: z.array(z.object({ distance_from_start: z.number() })).default([]),
+  via_waypoints: z.array(z.object({ distance_from_start: z.number(), geometry_index: z.int() })).default([]),
 });
 
 const osrmRoute = z.object({
   distance: z.number().nonnegative(),
   duration: z.number().nonnegative(),
+  geometry: z.string(),
   legs: z.array(osrmLeg).min(1),
 });
 
@@ -72,6 +74,25 @@ export const routeFromOsrm = (reply: unknown, style: RouteStyle): Route => {
   return { distanceM: distance, durationS: duration, style, steps };
 };
 
-/** How far along the route each `through` location is passed. */
-export const metresToThroughPoints = (reply: unknown): number[] =>
-  firstRoute(reply).legs.flatMap((leg) => leg.via_waypoints.map((point) => point.distance_from_start));
+export interface RouteSection {
+  distanceM: number;
+  /** Its shape without the two ends, which it shares with its neighbours. */
+  innerPoints: [lat: number, lng: number][];
+}
+
+/** A route of one leg, cut at each of its `through` locations. */
+export const sectionsFromOsrm = (reply: unknown): RouteSection[] => {
+  const { distance, geometry, legs } = firstRoute(reply);
+  const points = decode(geometry, 6);
+  const ends = [
+    ...legs.flatMap((leg) => leg.via_waypoints),
+    { distance_from_start: distance, geometry_index: points.length - 1 },
+  ];
+  return ends.map((end, index) => {
+    const start = ends[index - 1] ?? { distance_from_start: 0, geometry_index: 0 };
+    return {
+      distanceM: end.distance_from_start - start.distance_from_start,
+      innerPoints: points.slice(start.geometry_index + 1, end.geometry_index),
+    };
+  });
+};

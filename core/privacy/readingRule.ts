@@ -1,0 +1,19 @@
+import type { FixFailure } from "../checkin/verification";
+import { metresBetween, type Position } from "../geo/position";
+import type { Reading } from "../wire/readings";
+import type { Stop } from "../wire/stops";
+import { CELL_DIAGONAL_MOST_M, cellAt, centreOf } from "./readingCell";
+
+/** Further out, an attempt says nothing about the pin, and could be the traveller's motel or home. */
+const READING_WITHIN_M = 2000;
+
+/** The reading that a check-in attempt gives, if any. An old, weak or mocked fix says nothing about the pin. */
+export const readingOf = (stop: Stop, position: Position, failure: FixFailure | null): Reading | null => {
+  if (failure !== null && failure !== "tooFar") return null;
+  if (!(metresBetween(position, stop) <= READING_WITHIN_M)) return null;
+  return { stopId: stop.id, ...centreOf(cellAt(position)), outcome: failure ?? "stamped" };
+};
+
+/** Whether `readingOf` could have made this reading, given that snapping moves a position. */
+export const isNearItsStop = (reading: Reading, stop: Stop): boolean =>
+  metresBetween(reading, stop) <= READING_WITHIN_M + CELL_DIAGONAL_MOST_M / 2;

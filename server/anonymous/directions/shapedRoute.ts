@@ -1,0 +1,109 @@
+import type { DirectionsRequest, Route } from "@passport/core/wire/directions";
+import { z } from "zod";
+import { type RoutingEngine, RoutingFailure } from "../valhalla/engine";
+import { routeFromOsrm, type RouteSection, sectionsFromOsrm } from "../valhalla/osrmReply";
+import type { LineStretch, Marker } from "./lineStretch";
+import { AVOID_MOTORWAYS, routeQuery } from "./routeQuery";
+
+/** A traced line is often tens of metres from its road. */
+const LINE_ERROR_M = 100;
+const LONGER_THAN_LINE_MOST = 1.3;
+const SECTION_SLACK_M = 300;
+/** Room to turn round, or to circle a block, at either end. */
+const END_SLACK_M = 2000;
+const TRIES = 3;
+
+interface Waypoint {
+  alongM: number;
+  location: object;
+}
+
+// The nearest road to a marker is often the motorway that replaced the old road, or its far carriageway,
+// and a route forced through that runs on to the next exit and back.
+const OFF_MOTORWAY = { max_road_class: "trunk", min_road_class: "residential", exclude_ramp: true };
+const ON_MOTORWAY = { min_road_class: "motorway", exclude_ramp: true };
+
+const waypointsAt = ({ lat, lng, heading, alongM }: Marker): Waypoint[] =>
+  [OFF_MOTORWAY, ON_MOTORWAY].map((filter) => ({
+    alongM,
+    location: {
+      type: "through",
+      lat,
+      lon: lng,
+      heading: Math.round(heading) % 360,
+      heading_tolerance: 45,
+      radius: LINE_ERROR_M,
+      search_cutoff: LINE_ERROR_M,
+      search_filter: filter,
+    },
+  }));
+
+const locateReply = z.array(z.object({ edges: z.array(z.unknown()).nullish() }));
+
+/** Each marker goes to an ordinary road if one is near, else to the motorway, else nowhere. */
+const waypointsOnRoads = async (engine: RoutingEngine, markers: Marker[]): Promise<Waypoint[]> => {
+  const candidates = markers.flatMap(waypointsAt);
+  const reply = await engine.ask("locate", { costing: "auto", locations: candidates.map(({ location }) => location) });
+  const located = locateReply.safeParse(reply).data ?? [];
+  return candidates
+    .filter((_, index) => located[index]?.edges?.length)
+    .filter(({ alongM }, index, found) => found[index - 1]?.alongM !== alongM);
+};
+
+/** Section `n` runs from waypoint `n - 1` to waypoint `n`. */
+const endingOverlongSections = (sections: RouteSection[], waypoints: Waypoint[], stretch: LineStretch): number[] =>
+  sections.flatMap(({ distanceM }, index) => {
+    const [start, end] = [waypoints[index - 1], waypoints[index]];
+    const lineM = (end?.alongM ?? stretch.lengthM) - (start?.alongM ?? 0);
+    const joiningM = start ? 0 : 2 * stretch.startOffM + END_SLACK_M;
+    const leavingM = end ? 0 : 2 * stretch.endOffM + END_SLACK_M;
+    const isOverlong = distanceM > lineM * LONGER_THAN_LINE_MOST + SECTION_SLACK_M + joiningM + leavingM;
+    return isOverlong ? [index - 1, index] : [];
+  });
+
+/** Within one section a route may double back, to obey a heading or a banned turn. Across two, a waypoint did it. */
+const insideLoops = (sections: RouteSection[]): number[] => {
+  const firstSectionAt = new Map<string, number>();
+  const looped = new Set<number>();
+  sections.forEach(({ innerPoints }, index) => {
+    for (const place of innerPoints.map(String)) {
+      const first = firstSectionAt.get(place) ?? index;
+      firstSectionAt.set(place, first);
+      for (let waypoint = first; waypoint < index; waypoint += 1) looped.add(waypoint);
+    }
+  });
+  return [...looped];
+};
+
+const shape = async (
+  engine: RoutingEngine,
+  request: DirectionsRequest,
+  stretch: LineStretch,
+): Promise<Route | null> => {
+  let waypoints = await waypointsOnRoads(engine, stretch.markers);
+  // With most of its markers gone, a route could not be said to follow the line.
+  for (let tries = 0; tries < TRIES && waypoints.length * 2 >= stretch.markers.length; tries += 1) {
+    const through = waypoints.map(({ location }) => location);
+    const reply = await engine.ask("route", routeQuery(request, AVOID_MOTORWAYS, through));
+    const sections = sectionsFromOsrm(reply);
+    const suspects = new Set([...endingOverlongSections(sections, waypoints, stretch), ...insideLoops(sections)]);
+    if (suspects.size === 0) return { ...routeFromOsrm(reply, "oldRoad"), followsLine: true };
+    waypoints = waypoints.filter((_, index) => !suspects.has(index));
+  }
+  return null;
+};
+
+/** A route along the line, or null when every such route loops or is much longer than the line. */
+export const shapedRoute = async (
+  engine: RoutingEngine,
+  request: DirectionsRequest,
+  stretch: LineStretch,
+): Promise<Route | null> => {
+  if (stretch.markers.length === 0) return null;
+  try {
+    return await shape(engine, request, stretch);
+  } catch (error) {
+    if (error instanceof RoutingFailure && error.reason === "no_route") return null;
+    throw error;
+  }
+};
