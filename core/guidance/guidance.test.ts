@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
 import type { Fix } from "../geo/fix";
-import { metresBetween, positionAway } from "../geo/position";
+import { positionAway } from "../geo/position";
 import type { Route } from "../wire/directions";
 import { advance, type Guidance, startGuidance } from "./guidance";
 import { outlookOf } from "./outlook";
-import { driveAlong, fixesOf, leavingAt, type Moment, type Receiver } from "./testing/drives";
+import { driveAlong, fixesOf, leavingAt, metresFromRoute, type Moment, type Receiver } from "./testing/drives";
 import { longRoute, ORIGIN, routeOf } from "./testing/routes";
 import { segmentsNear, trackOf } from "./track";
 
@@ -135,14 +135,13 @@ describe.each(RECEIVERS)("with %s", (_, receiver) => {
     ["a wrong turn", 700, 0],
     ["a fork that parts slowly", 300, 276],
   ])("%s is noticed within 10 s of being 50 m off, and silences the prompts", (_, atM, heading) => {
-    const { line } = trackOf(TOWN)!;
     for (const seed of SEEDS) {
       const moments = driveAlong(TOWN, { seed });
       const run = follow(
         TOWN,
         fixesOf(leavingAt(moments, secondAt(moments, atM) - 1, heading, 70), { ...receiver, seed }),
       );
-      const away = run.findIndex(({ truth }) => line.every((point) => metresBetween(point, truth) > 50));
+      const away = run.findIndex(({ truth }) => metresFromRoute(TOWN, truth) >= 50);
       expect(run[away + 10]!.state.status).toBe("offRoute");
       expect(outlookOf(run[away + 10]!.state)).toBeNull();
       expect(promptsOf(run.slice(away))).toEqual([]);

@@ -1,4 +1,5 @@
 import polyline from "@googlemaps/polyline-codec";
+import CheapRuler from "cheap-ruler";
 import type { Fix } from "../../geo/fix";
 import { bearingBetween, metresBetween, type Position, positionAway } from "../../geo/position";
 import type { Route } from "../../wire/directions";
@@ -87,6 +88,14 @@ export const leavingAt = (moments: Moment[], second: number, heading: number, se
     speedMps,
   }));
   return [...moments.slice(0, second + 1), ...away];
+};
+
+export const metresFromRoute = (route: Route, { lat, lng }: Position): number => {
+  const line = route.steps
+    .flatMap((step) => polyline.decode(step.polyline, 6))
+    .map(([y, x]): [number, number] => [x, y]);
+  const ruler = new CheapRuler(lat, "meters");
+  return ruler.distance(ruler.pointOnLine(line, [lng, lat]).point, [lng, lat]);
 };
 
 export interface Receiver {
