@@ -4,6 +4,9 @@ import { freeText, instant, recordId, stopId } from "./fields";
 export const CAPTION_MOST = 200;
 export const PHOTO_MOST_BYTES = 15 * 1024 * 1024;
 export const PHOTO_LONG_EDGE = 2048;
+export const THUMBNAIL_SHORT_EDGE = 360;
+/** A small file can claim billions of pixels. This is a little more than a 48-megapixel camera makes. */
+export const PHOTO_MOST_PIXELS = 50_000_000;
 
 const caption = freeText("The caption", CAPTION_MOST);
 const pixels = z.int().positive().max(65_535);
@@ -44,3 +47,11 @@ export type NewPhoto = z.infer<typeof newPhoto>;
 
 export const photoPatch = z.strictObject({ caption, isPublic: z.boolean() }).partial();
 export type PhotoPatch = z.infer<typeof photoPatch>;
+
+export const photoFileQuery = z.object({ size: z.enum(["full", "thumb"], "The size is full or thumb.").optional() });
+export type PhotoSize = NonNullable<z.infer<typeof photoFileQuery>["size"]>;
+
+/** The bytes that arrived are not the ones that were sent. Sending them again is the cure, so the app does. */
+export const DIGEST_MISMATCH = "digest_mismatch";
+/** A part starts beyond what the server holds. The photo's `receivedBytes` says where to go on. */
+export const WRONG_OFFSET = "wrong_offset";

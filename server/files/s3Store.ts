@@ -66,7 +66,7 @@ export const createS3Store = ({ endpoint, bucket, ...credentials }: S3Settings):
     const query = new URLSearchParams({ "list-type": "2", prefix });
     for (;;) {
       const page = parseXml(await bodyOf(await send("GET", `?${query.toString()}`)));
-      for (const file of page.getElementsByTagName("Contents")) {
+      for (const file of Array.from(page.getElementsByTagName("Contents"))) {
         const savedAt = Date.parse(textOf(file, "LastModified"));
         yield { key: textOf(file, "Key"), size: Number(textOf(file, "Size")), savedAt };
       }
