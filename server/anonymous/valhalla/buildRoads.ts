@@ -1,5 +1,5 @@
 import { execFile } from "node:child_process";
-import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import { basename, dirname, join, resolve } from "node:path";
 import { createInterface } from "node:readline";
 import { promisify, stripVTControlCharacters } from "node:util";
@@ -62,20 +62,21 @@ const buildInto = async (folder: string, files: string[], report: (line: string)
   const config = await runTool(join(dirname(entry), "valhalla_build_config"), [
     ...["--mjolnir-tile-dir", join(folder, "tiles"), "--mjolnir-admin", join(folder, "admin.sqlite")],
     ...["--mjolnir-tile-extract", "", "--mjolnir-traffic-extract", ""],
-    ...["--mjolnir-include-pedestrian", "false", "--mjolnir-include-bicycle", "false"],
   ]);
   await Promise.all([writeFile(configFile, config), writeFile(border, UNITED_STATES_BOX)]);
   await runTool(join(tools, "valhalla_build_admins"), ["-c", configFile, border]);
 
   let reached = -1;
+  let isEmpty = false;
   await runTool(join(tools, "valhalla_build_tiles"), ["-c", configFile, ...files], (line) => {
+    isEmpty ||= line.includes("Finished with 0 routable ways");
     const stage = STAGES.findIndex(([logLine]) => logLine.test(line));
     if (stage <= reached) return;
     reached = stage;
     report(`[${stage + 1}/${STAGES.length}] ${STAGES[stage]?.[1]}`);
+  }).finally(() => {
+    if (isEmpty) throw new Error("The files hold no roads.");
   });
-  const tiles = await readdir(join(folder, "tiles"), { recursive: true });
-  if (!tiles.some((name) => name.endsWith(".gph"))) throw new Error("The files hold no road that a car can use.");
   return JSON.parse(config) as ValhallaConfig;
 };
 
