@@ -1,6 +1,6 @@
-import polyline from "@googlemaps/polyline-codec";
 import { metresBetween, type Position } from "../geo/position";
 import type { Route, RouteStep } from "../wire/directions";
+import { encodeLine } from "./polyline";
 
 /** A step written out by hand: its manoeuvre, and the points after it up to the next. */
 export interface DrawnStep extends Pick<RouteStep, "maneuver" | "instruction" | "roadName"> {
@@ -11,7 +11,7 @@ export interface DrawnStep extends Pick<RouteStep, "maneuver" | "instruction" | 
 export const drawnRoute = (start: Position, drawn: readonly DrawnStep[], speedMps: number): Route => {
   let at = start;
   const steps = drawn.map(({ through, ...words }): RouteStep => {
-    const shape = polyline.encode([at, ...through], 6);
+    const shape = encodeLine([at, ...through]);
     let distanceM = 0;
     for (const point of through) [distanceM, at] = [distanceM + metresBetween(at, point), point];
     return { ...words, distanceM, durationS: distanceM / speedMps, polyline: shape };

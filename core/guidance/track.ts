@@ -1,7 +1,7 @@
-import polyline from "@googlemaps/polyline-codec";
 import CheapRuler from "cheap-ruler";
 import type { Position } from "../geo/position";
 import type { Route, RouteStep } from "../wire/directions";
+import { decodeLine } from "./polyline";
 
 /** A straight piece of a route, with the flat-earth scale of its own latitude. */
 export interface Segment extends Position {
@@ -99,12 +99,12 @@ export const trackOf = (route: Route): Track | null => {
   let afterS = route.steps.reduce((sum, step) => sum + step.durationS, 0);
   const steps = route.steps.map((step, stepIndex): TrackStep => {
     const startM = lengthM;
-    for (const [lat, lng] of polyline.decode(step.polyline, 6)) {
+    for (const point of decodeLine(step.polyline)) {
       const last = line.at(-1);
-      if (last?.lat === lat && last.lng === lng) continue;
-      line.push({ lat, lng });
+      if (last?.lat === point.lat && last.lng === point.lng) continue;
+      line.push(point);
       if (!last) continue;
-      const segment = segmentBetween(last, { lat, lng }, lengthM, stepIndex);
+      const segment = segmentBetween(last, point, lengthM, stepIndex);
       segments.push(segment);
       lengthM += segment.lengthM;
     }

@@ -1,8 +1,8 @@
-import polyline from "@googlemaps/polyline-codec";
 import CheapRuler from "cheap-ruler";
 import type { Fix } from "../../geo/fix";
 import { bearingBetween, metresBetween, type Position, positionAway } from "../../geo/position";
 import type { Route } from "../../wire/directions";
+import { decodeLine } from "../polyline";
 
 export const seededRandom = (seed: number) => {
   let state = Math.imul(seed + 1, 0x9e3779b1);
@@ -31,7 +31,7 @@ const degreesApart = (a: number, b: number) => Math.abs(((a - b + 540) % 360) - 
 const stretchesOf = (route: Route) => {
   let startM = 0;
   const stretches = route.steps.flatMap((step, stepIndex) => {
-    const points = polyline.decode(step.polyline, 6).map(([lat, lng]) => ({ lat, lng }));
+    const points = decodeLine(step.polyline);
     return points.slice(1).flatMap((to, index) => {
       const from = points[index]!;
       const lengthM = metresBetween(from, to);
@@ -92,8 +92,8 @@ export const leavingAt = (moments: Moment[], second: number, heading: number, se
 
 export const metresFromRoute = (route: Route, { lat, lng }: Position): number => {
   const line = route.steps
-    .flatMap((step) => polyline.decode(step.polyline, 6))
-    .map(([y, x]): [number, number] => [x, y]);
+    .flatMap((step) => decodeLine(step.polyline))
+    .map((point): [number, number] => [point.lng, point.lat]);
   const ruler = new CheapRuler(lat, "meters");
   return ruler.distance(ruler.pointOnLine(line, [lng, lat]).point, [lng, lat]);
 };
