@@ -1,4 +1,3 @@
-// Run with: npx tsx mobile/scripts/buildOverviewLine.ts
 import { BUNDLED_STOPS } from "@passport/core/catalogue/bundledStops";
 import { metresBetween, type Position } from "@passport/core/geo/position";
 import type { RouteLine } from "@passport/core/wire/stops";
@@ -21,10 +20,8 @@ const positionOf = (name: string, state: string): Position => {
   return { lat, lng };
 };
 
-const points: Position[] = BUNDLED_STOPS.filter(({ id }) => !SIDE_TRIPS.has(id));
-
 /** A town joins the leg that it lengthens least. */
-const addTown = (town: Position): void => {
+const addTown = (points: Position[], town: Position): void => {
   const detours = points.slice(1).map((to, leg) => {
     const from = points[leg] ?? to;
     return metresBetween(from, town) + metresBetween(town, to) - metresBetween(from, to);
@@ -32,12 +29,15 @@ const addTown = (town: Position): void => {
   points.splice(detours.indexOf(Math.min(...detours)) + 1, 0, town);
 };
 
-for (const [state, names] of Object.entries(HIGHWAY_TOWNS)) {
-  for (const name of names.split(/,\s+/)) addTown(positionOf(name, state));
-}
+export const buildOverviewLine = (): void => {
+  const points: Position[] = BUNDLED_STOPS.filter(({ id }) => !SIDE_TRIPS.has(id));
+  for (const [state, names] of Object.entries(HIGHWAY_TOWNS)) {
+    for (const name of names.split(/,\s+/)) addTown(points, positionOf(name, state));
+  }
 
-writeGenerated("core/catalogue/overviewLine", {
-  type: "Feature",
-  properties: { detailed: false },
-  geometry: { type: "LineString", coordinates: points.map(({ lng, lat }) => [lng, lat]) },
-} satisfies RouteLine);
+  writeGenerated("core/catalogue/overviewLine", {
+    type: "Feature",
+    properties: { detailed: false },
+    geometry: { type: "LineString", coordinates: points.map(({ lng, lat }) => [lng, lat]) },
+  } satisfies RouteLine);
+};
