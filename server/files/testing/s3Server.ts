@@ -55,8 +55,6 @@ export const startS3Server = async (): Promise<S3Server> => {
   };
   const weed = spawn("weed", ["server", ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`)], {
     cwd: folder,
-    // A new master makes a second volume only after 15 seconds, and writes wait for it.
-    env: { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: "1" },
     stdio: ["ignore", "ignore", "pipe"],
   });
   let log = "";
@@ -88,7 +86,8 @@ export const startS3Server = async (): Promise<S3Server> => {
     }
   };
   await succeeds("PUT", "/photos");
-  await succeeds("PUT", "/photos/ready", "The first write makes the bucket's volumes.");
+  // A new master takes one write, and holds the next for some 13 seconds while it makes volumes.
+  for (const body of ["first", "second"]) await succeeds("PUT", "/photos/ready", body);
   await succeeds("DELETE", "/photos/ready");
 
   const env = {

@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from "expo-file-system";
+import type { PhotoFiles } from "./photoDevice";
+
+/** Turns what the file system throws into a rejection. */
+const promised = <Result>(act: () => Result | Promise<Result>): Promise<Result> => Promise.resolve().then(act);
+
+export const platformFiles = (userId: string): PhotoFiles => {
+  // The system purges the cache folder, and never this one.
+  const folder = new Directory(Paths.document, "photos", userId);
+  const existing = (name: string): File | null => {
+    const file = new File(folder, name);
+    return file.exists ? file : null;
+  };
+  return {
+    names: () => promised(() => (folder.exists ? folder.list().map(({ name }) => name) : [])),
+    save: async (name, bytes) => {
+      folder.create({ intermediates: true, idempotent: true });
+      const draft = new File(folder, `${name}.draft`);
+      draft.create({ overwrite: true });
+      draft.write(bytes);
+      await draft.move(new File(folder, name), { overwrite: true });
+    },
+    read: (name) => promised(() => existing(name)?.bytes() ?? null),
+    uriOf: (name) => promised(() => existing(name)?.uri ?? null),
+    remove: (name) => promised(() => existing(name)?.delete()),
+    clear: () => promised(() => (folder.exists ? folder.delete() : undefined)),
+  };
+};

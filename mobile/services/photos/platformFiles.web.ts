@@ -1,0 +1,40 @@
+import { createStore, del, delMany, get, keys, set, type UseStore } from "idb-keyval";
+import type { FileBytes, PhotoFiles } from "./photoDevice";
+
+let opened: UseStore | undefined;
+const store = (): UseStore => (opened ??= createStore("photos", "files"));
+
+const objectUrls = new Map<string, string>();
+
+const forget = (key: string): void => {
+  URL.revokeObjectURL(objectUrls.get(key) ?? "");
+  objectUrls.delete(key);
+};
+
+export const platformFiles = (userId: string): PhotoFiles => {
+  const folder = `${userId}/`;
+  const ownKeys = async (): Promise<string[]> => (await keys<string>(store())).filter((key) => key.startsWith(folder));
+  const read: PhotoFiles["read"] = async (name) => (await get<FileBytes>(folder + name, store())) ?? null;
+  return {
+    names: async () => (await ownKeys()).map((key) => key.slice(folder.length)),
+    // Bytes, because Safari's private windows cannot store a Blob.
+    save: (name, bytes) => set(folder + name, bytes, store()),
+    read,
+    uriOf: async (name) => {
+      const bytes = objectUrls.has(folder + name) ? null : await read(name);
+      if (bytes && !objectUrls.has(folder + name)) {
+        objectUrls.set(folder + name, URL.createObjectURL(new Blob([bytes], { type: "image/jpeg" })));
+      }
+      return objectUrls.get(folder + name) ?? null;
+    },
+    remove: async (name) => {
+      await del(folder + name, store());
+      forget(folder + name);
+    },
+    clear: async () => {
+      const own = await ownKeys();
+      await delMany(own, store());
+      own.forEach(forget);
+    },
+  };
+};

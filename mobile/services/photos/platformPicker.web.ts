@@ -1,0 +1,52 @@
+import type { PixelSize } from "@passport/core/photos/fitting";
+import { colors } from "@/theme/tokens";
+import type { PhotoPicker, PickedFile, Picture } from "./photoDevice";
+
+const drawn = (image: ImageBitmap, { width, height }: PixelSize): OffscreenCanvas => {
+  const canvas = new OffscreenCanvas(width, height);
+  const pen = canvas.getContext("2d");
+  if (!pen) throw new Error("The browser has no memory left for a picture.");
+  // JPEG has no transparency, which would otherwise come out black.
+  pen.fillStyle = colors.page;
+  pen.fillRect(0, 0, width, height);
+  pen.imageSmoothingQuality = "high";
+  pen.drawImage(image, 0, 0, width, height);
+  return canvas;
+};
+
+const pictureOf = (image: ImageBitmap): Picture => ({
+  width: image.width,
+  height: image.height,
+  resized: async (size) => pictureOf(await createImageBitmap(drawn(image, size))),
+  toJpeg: async (quality) => {
+    const jpeg = await drawn(image, image).convertToBlob({ type: "image/jpeg", quality });
+    return new Uint8Array(await jpeg.arrayBuffer());
+  },
+  release: () => image.close(),
+});
+
+const pickedFile = (file: File): PickedFile => ({
+  name: file.name,
+  read: async () => new Uint8Array(await file.arrayBuffer()),
+  decode: async () => pictureOf(await createImageBitmap(file)),
+  discard: () => undefined,
+});
+
+// expo-image-picker's web build fails a whole selection over one file of an unknown type, and decodes all at once.
+export const platformPicker: PhotoPicker = {
+  pick: (source, multiple) =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement("input"), { type: "file", accept: "image/*", multiple });
+      if (source === "camera") input.setAttribute("capture", "environment");
+      const finish = (): void => {
+        resolve(Array.from(input.files ?? [], pickedFile));
+        input.remove();
+      };
+      input.addEventListener("change", finish);
+      input.addEventListener("cancel", finish);
+      input.hidden = true;
+      document.body.append(input);
+      input.click();
+    }),
+  recover: () => Promise.resolve([]),
+};

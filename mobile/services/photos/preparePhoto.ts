@@ -1,0 +1,38 @@
+import { photoSize, type PixelSize, thumbnailSize } from "@passport/core/photos/fitting";
+import { jpegLayout, withoutMetadata } from "@passport/core/photos/jpeg";
+import type { FileBytes, PhotoDevice, PickedFile, Picture } from "./photoDevice";
+
+const PHOTO_QUALITY = 0.85;
+const THUMBNAIL_QUALITY = 0.7;
+
+export interface PreparedPhoto extends PixelSize {
+  full: FileBytes;
+  thumb: FileBytes;
+}
+
+export const digestOf = async (photos: PhotoDevice, bytes: FileBytes): Promise<string> =>
+  btoa(String.fromCharCode(...new Uint8Array(await photos.sha256(bytes))));
+
+// iOS writes an EXIF block even into a new file. With none, the server stores exactly the bytes that the phone holds.
+const cleanJpeg = async (picture: Picture, quality: number): Promise<FileBytes> => {
+  const file = await picture.toJpeg(quality);
+  const layout = jpegLayout(file);
+  if (typeof layout === "string") throw new Error(`The encoder's output is unusable: ${layout}.`);
+  return withoutMetadata(file, layout);
+};
+
+const using = async <Result>(making: Promise<Picture>, work: (picture: Picture) => Promise<Result>) => {
+  const picture = await making;
+  return work(picture).finally(() => picture.release());
+};
+
+/** Every picture is encoded anew, small ones too: the original may be HEIC, sideways or geotagged. */
+export const preparePhoto = (picked: PickedFile): Promise<PreparedPhoto> => {
+  const downscaling = using(picked.decode(), (original) => original.resized(photoSize(original)));
+  return using(downscaling, async (photo) => ({
+    width: photo.width,
+    height: photo.height,
+    full: await cleanJpeg(photo, PHOTO_QUALITY),
+    thumb: await using(photo.resized(thumbnailSize(photo)), (thumb) => cleanJpeg(thumb, THUMBNAIL_QUALITY)),
+  }));
+};
