@@ -1,0 +1,43 @@
+import type { App } from "../http/createApp";
+import type { Services } from "../services";
+import { badgeRoutes } from "./badges/routes";
+import { guardWithBearer } from "./bearerGuard";
+import { journalRoutes } from "./journal/routes";
+import { photoRoutes } from "./photos/routes";
+import { profileRoutes } from "./profile/routes";
+import { signInRoutes, signOutRoute } from "./signin/routes";
+import { syncRoutes } from "./sync/routes";
+import { tripRoutes } from "./trips/routes";
+import { visitRoutes } from "./visits/routes";
+
+const BEARER_ROUTES = [
+  syncRoutes,
+  signOutRoute,
+  profileRoutes,
+  tripRoutes,
+  visitRoutes,
+  badgeRoutes,
+  journalRoutes,
+  photoRoutes,
+];
+
+export const addAccountHalf = (app: App, services: Services): void => {
+  app.register((half: App, _options, done) => {
+    half.addHook("onRequest", (_request, reply, next) => {
+      reply.header("cache-control", "no-store");
+      next();
+    });
+    // The route's pattern, since its URL holds ids and searched names.
+    half.addHook("onResponse", ({ method, routeOptions }, { statusCode, elapsedTime }, next) => {
+      services.log("request", { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
+      next();
+    });
+    signInRoutes(half, services);
+    half.register((guarded: App, _guardedOptions, guardedDone) => {
+      guardWithBearer(guarded, services);
+      for (const addRoutes of BEARER_ROUTES) addRoutes(guarded, services);
+      guardedDone();
+    });
+    done();
+  });
+};

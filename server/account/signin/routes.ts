@@ -1,0 +1,54 @@
+import { linkConfirmation, linkRequest, passwordSignIn, signedIn } from "@passport/core/wire/account";
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
+import type { App } from "../../http/createApp";
+import { noContent } from "../../http/validation";
+import type { Services } from "../../services";
+import { countAttempts } from "./attempts";
+import { confirmLink, sendLink } from "./links";
+import { signInByPassword } from "./passwords";
+
+export const signInRoutes = (app: App, services: Services): void => {
+  const preHandler = (request: FastifyRequest): Promise<void> =>
+    countAttempts(services, [["signInsFromNetwork", request.ip]]);
+
+  app.post(
+    "/auth/link",
+    {
+      preHandler,
+      schema: { summary: "Emails a sign-in link and code", body: linkRequest, response: { 202: z.object({}) } },
+    },
+    async (request, reply) => {
+      await sendLink(services, request.body.email);
+      return reply.code(202).send({});
+    },
+  );
+  app.post(
+    "/auth/link/confirm",
+    {
+      preHandler,
+      schema: {
+        summary: "Signs in by link or code, and makes the account if it is new",
+        body: linkConfirmation,
+        response: { 200: signedIn },
+      },
+    },
+    (request) => confirmLink(services, request.body),
+  );
+  app.post(
+    "/auth/password",
+    { preHandler, schema: { summary: "Signs in by password", body: passwordSignIn, response: { 200: signedIn } } },
+    (request) => signInByPassword(services, request.body, request.ip),
+  );
+};
+
+export const signOutRoute = (app: App, { db }: Services): void => {
+  app.post(
+    "/auth/sign-out",
+    { schema: { summary: "Ends this session", response: { 204: noContent } } },
+    async (request, reply) => {
+      await db.deleteFrom("sessions").where("tokenHash", "=", request.session.tokenHash).execute();
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,66 @@
+import { createHash } from "node:crypto";
+import { OVERVIEW_LINE } from "@passport/core/catalogue/overviewLine";
+import { inTripOrder } from "@passport/core/trips/stopOrder";
+import { type Stop, stopList } from "@passport/core/wire/stops";
+import type { Database } from "../database/accountDatabase";
+import { ApiError } from "../http/errors";
+
+export interface TaggedJson {
+  json: string;
+  /** An ETag, with its quotes. */
+  tag: string;
+}
+
+export interface Catalogue {
+  /** From Chicago, retired stops included. */
+  stops: readonly Stop[];
+  byId: ReadonlyMap<string, Stop & { widestRadiusM: number }>;
+  stopsReply: TaggedJson;
+  routeLineReply: TaggedJson;
+}
+
+/**
+ * Gives the catalogue as the database has it now, and reloads it only after an edit.
+ * Inside a transaction pass its handle. A caller that has just read the revision saves a query by passing it.
+ */
+export type ReadCatalogue = (db: Database, revision?: string) => Promise<Catalogue>;
+
+const tagged = (json: string): TaggedJson => ({
+  json,
+  tag: `"${createHash("sha256").update(json).digest("base64url").slice(0, 22)}"`,
+});
+
+const load = async (db: Database): Promise<Catalogue> => {
+  const rows = await db
+    .selectFrom("stops")
+    .innerJoin("stopRadii", "stopRadii.stopId", "stops.id")
+    .selectAll("stops")
+    .select("widestM as widestRadiusM")
+    .execute();
+  const line = await db.selectFrom("routeLine").select("geojson").executeTakeFirst();
+  const withRadii = rows.map((row) => ({ ...row, retired: row.retired === 1 }));
+  const list = stopList.parse({ items: inTripOrder(withRadii, "EB") });
+  return {
+    stops: list.items,
+    byId: new Map(withRadii.map((stop) => [stop.id, stop])),
+    stopsReply: tagged(JSON.stringify(list)),
+    routeLineReply: tagged(line?.geojson ?? JSON.stringify(OVERVIEW_LINE)),
+  };
+};
+
+export const createCatalogueReader = (): ReadCatalogue => {
+  let held: { revision: string; catalogue: Catalogue } | undefined;
+  return async (db, knownRevision) => {
+    const revision =
+      knownRevision ?? (await db.selectFrom("catalogueRevision").select("revision").executeTakeFirstOrThrow()).revision;
+    if (held?.revision !== revision) held = { revision, catalogue: await load(db) };
+    return held.catalogue;
+  };
+};
+
+/** A retired stop is still a stop: writes that were queued before it retired must land. */
+export const knownStop = ({ byId }: Catalogue, stopId: string): Stop & { widestRadiusM: number } => {
+  const stop = byId.get(stopId);
+  if (!stop) throw new ApiError(422, "unknown_stop", "That stop is not in the passport.");
+  return stop;
+};

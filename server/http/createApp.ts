@@ -1,0 +1,93 @@
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from "fastify";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import type { Log } from "../log";
+import type { Settings } from "../settings";
+import { refuseUnknownAddress, replyWithError } from "./errorReplies";
+import { compileSerializer, compileValidator, noContent } from "./validation";
+
+export type App = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+const BODY_MOST_BYTES = 64 * 1024;
+/** Long enough for a photo on a weak signal, whose upload then goes on from the part that arrived. */
+const REQUEST_MOST_MS = 10 * 60_000;
+
+const takeJsonOnly = (app: App): void => {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.removeAllContentTypeParsers();
+  // Some clients name the type on every request, even one with no body.
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) =>
+    text === "" ? done(null, undefined) : void parseJson(request, text, done),
+  );
+};
+
+/** What both halves of the server share: zod schemas, the error shape, safe headers and GET /health. It logs only faults. */
+export const createApp = (settings: Pick<Settings, "trustProxy" | "anonymousUrl">, log: Log): App => {
+  const app = fastify({
+    bodyLimit: BODY_MOST_BYTES,
+    requestTimeout: REQUEST_MOST_MS,
+    trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) => replyWithError(log, error, request, reply),
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
+  app.setErrorHandler<FastifyError>((error, request, reply) => replyWithError(log, error, request, reply));
+  app.setNotFoundHandler(refuseUnknownAddress);
+  takeJsonOnly(app);
+
+  // No cookie is ever used, so a page on another origin gains nothing that its own token does not give it.
+  app.register(cors, {
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    exposedHeaders: ["etag", "retry-after", "content-disposition"],
+    maxAge: 86_400,
+  });
+  app.register(helmet, {
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // The web app's SQLite is WebAssembly in a worker, and react-native-web writes its styles into the page.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", "blob:"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", "blob:", "data:"],
+        fontSrc: ["'self'", "data:"],
+        connectSrc: [
+          "'self'",
+          "blob:",
+          "data:",
+          ...(settings.anonymousUrl ? [new URL(settings.anonymousUrl).origin] : []),
+        ],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+
+  app.register((scope: App, _options, done) => {
+    scope.get(
+      "/health",
+      { schema: { summary: "Shows that the server is up", response: { 204: noContent } } },
+      (_, reply) => reply.code(204).header("cache-control", "no-store").send(),
+    );
+    done();
+  });
+  return app;
+};

@@ -1,0 +1,28 @@
+import type { AddressInfo } from "node:net";
+import closeWithGrace from "close-with-grace";
+import { codeOf, factsOf, type Log } from "../log";
+import { type Settings, urlOf } from "../settings";
+import { StartError } from "../startError";
+import type { App } from "./createApp";
+
+const FINISH_MOST_MS = 10_000;
+
+/** Gives the address. With port 0 the system picks the port, and a public address that named port 0 follows it. */
+export const listen = async (app: App, settings: Pick<Settings, "host" | "port" | "publicUrl">): Promise<string> => {
+  const { host, port } = settings;
+  await app.listen({ host, port }).catch((error: unknown) => {
+    const why = codeOf(error) === "EADDRINUSE" ? "another program is using it" : codeOf(error);
+    throw new StartError(`Cannot listen on HOST ${host} and PORT ${port}: ${why}.`);
+  });
+  const url = urlOf(host, (app.server.address() as AddressInfo).port);
+  if (settings.publicUrl === urlOf(host, 0)) settings.publicUrl = url;
+  return url;
+};
+
+/** On a signal or an uncaught error, lets requests finish and then ends the process. */
+export const closeOnExit = (close: () => Promise<void>, log: Log): void => {
+  closeWithGrace({ delay: FINISH_MOST_MS, logger: false }, async ({ err }) => {
+    if (err) log("crash", factsOf(err));
+    await close();
+  });
+};
