@@ -1,6 +1,6 @@
 import { ACCURACY_WORST_M } from "../checkin/verification";
 import type { Fix } from "../geo/fix";
-import { metresBetween } from "../geo/position";
+import { metresBetween, type Position } from "../geo/position";
 import { type Course, courseAfter, headingOf } from "./course";
 import { type Expectation, type Match, matchAnywhere, matchNear, type Sighting } from "./matching";
 import { NOTHING_SAID, type Prompt, promptDue } from "./prompts";
@@ -51,9 +51,21 @@ const WRONG_WAY_M = 60;
 const ARRIVED_WITHIN_M = 15;
 /** Parking and walking about do not count as leaving the route. */
 const STAYS_ARRIVED_WITHIN_M = 250;
+const NEAR_START_M = 400;
+/** As far as a forecourt or a car park is from its road. */
+const ON_TRACK_WITHIN_M = 120;
 
 export const isUsable = ({ lat, lng, accuracyM }: Fix): boolean =>
   Number.isFinite(lat + lng) && (accuracyM ?? 0) <= ACCURACY_WORST_M;
+
+export const isNearStart = (track: Track, position: Position): boolean =>
+  metresBetween(position, track.start) <= NEAR_START_M;
+
+/** Whether a route made earlier would serve a car that is here: on it and facing along it, or parked near its start. */
+export const isOnTrack = (track: Track, { lat, lng, heading }: Position & { heading?: number }): boolean => {
+  const sighting = { lat, lng, heading: heading ?? null, spreadM: SPREAD_UNKNOWN_M, toleranceM: ON_TRACK_WITHIN_M };
+  return isNearStart(track, sighting) || matchAnywhere(track, sighting, 0) !== null;
+};
 
 export const startGuidance = (track: Track, course: Course | null = null): Guidance => ({
   track,

@@ -26,6 +26,7 @@ export interface TrackStep extends RouteStep {
 export interface Track {
   route: Route;
   line: Position[];
+  start: Position;
   end: Position;
   lengthM: number;
   steps: TrackStep[];
@@ -33,7 +34,7 @@ export interface Track {
 }
 
 /** `segmentsNear` finds every segment within this distance. */
-export const REACH_M = 130;
+const REACH_M = 130;
 const CELL_DEGREES = 0.002;
 const SEGMENT_LONGEST_M = 250;
 const ROUTE_LONGEST_M = 6_000_000;
@@ -46,7 +47,7 @@ const cellKey = (row: number, column: number): number => row * (360 / CELL_DEGRE
 export const segmentsNear = (track: Track, { lat, lng }: Position): readonly Segment[] =>
   track.cells.get(cellKey(cellOf(lat), cellOf(lng))) ?? [];
 
-export const pointOn = (segment: Segment, metres: number): Position => ({
+const pointOn = (segment: Segment, metres: number): Position => ({
   lat: segment.lat + (segment.north * metres) / segment.metresPerLat,
   lng: segment.lng + (segment.east * metres) / segment.metresPerLng,
 });
@@ -112,12 +113,12 @@ export const trackOf = (route: Route): Track | null => {
     return { ...step, startM, endM: lengthM, afterS: Math.max(0, afterS) };
   });
 
-  const end = line.at(-1);
+  const [start, end] = [line[0], line.at(-1)];
   const isOnEarth = line.every(({ lat, lng }) => Math.abs(lat) <= LATITUDE_MOST && Math.abs(lng) <= 180);
-  if (!end || segments.length === 0 || !isOnEarth || !isLengthPlausible(lengthM, route.distanceM)) return null;
+  if (!start || !end || segments.length === 0 || !isOnEarth || !isLengthPlausible(lengthM, route.distanceM)) return null;
   if (steps.at(-1)?.maneuver !== "arrive") return null;
 
   const cells: Track["cells"] = new Map();
   for (const piece of segments.flatMap(inShortPieces)) addToCells(cells, piece);
-  return { route, line, end, lengthM, steps, cells };
+  return { route, line, start, end, lengthM, steps, cells };
 };
