@@ -115,7 +115,8 @@ export const trackOf = (route: Route): Track | null => {
 
   const [start, end] = [line[0], line.at(-1)];
   const isOnEarth = line.every(({ lat, lng }) => Math.abs(lat) <= LATITUDE_MOST && Math.abs(lng) <= 180);
-  if (!start || !end || segments.length === 0 || !isOnEarth || !isLengthPlausible(lengthM, route.distanceM)) return null;
+  if (!start || !end || segments.length === 0 || !isOnEarth || !isLengthPlausible(lengthM, route.distanceM))
+    return null;
   if (steps.at(-1)?.maneuver !== "arrive") return null;
 
   const cells: Track["cells"] = new Map();

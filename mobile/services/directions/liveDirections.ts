@@ -14,7 +14,11 @@ export const liveDirections = (ask: AskForRoute, clock: Clock): Directions => ({
     const deadline = new AbortController();
     const cancelDeadline = clock.after(DIRECTIONS_TIMEOUT_MS, () => deadline.abort());
     // Only the figures travel, whatever else a fix or a stop carries.
-    const request = { from: { lat: from.lat, lng: from.lng, heading: from.heading }, to: { lat: to.lat, lng: to.lng }, style };
+    const request = {
+      from: { lat: from.lat, lng: from.lng, heading: from.heading },
+      to: { lat: to.lat, lng: to.lng },
+      style,
+    };
     const answer = await ask(request, deadline.signal);
     cancelDeadline();
     if (answer.kind === "refused" && answer.code === "no_route") return { kind: "noRoute" };

@@ -1,7 +1,13 @@
 import type { Fix } from "@passport/core/geo/fix";
 import { isAtStop } from "@passport/core/guidance/arrival";
 import { type Course, courseAfter } from "@passport/core/guidance/course";
-import { advance, type Guidance, isUsable, SIGNAL_LOST_AFTER_MS, startGuidance } from "@passport/core/guidance/guidance";
+import {
+  advance,
+  type Guidance,
+  isUsable,
+  SIGNAL_LOST_AFTER_MS,
+  startGuidance,
+} from "@passport/core/guidance/guidance";
 import type { Prompt } from "@passport/core/guidance/prompts";
 import { type Asking, askingAfter, mayAskAgain } from "@passport/core/guidance/rerouting";
 import type { Track } from "@passport/core/guidance/track";

@@ -46,8 +46,18 @@ export const savedRoutes = (shelf: Shelf, clock: Clock): SavedRoutes => {
     },
 
     keep: async (from, to, style, route) => {
-      const saved: SavedRoute = { from: from && placeKey(from), to: placeKey(to), style, savedAtMs: clock.wallMs(), route };
-      const dropped = Object.fromEntries(newestFirst().slice(LEGS_MOST).map(([key]) => [key, undefined]));
+      const saved: SavedRoute = {
+        from: from && placeKey(from),
+        to: placeKey(to),
+        style,
+        savedAtMs: clock.wallMs(),
+        route,
+      };
+      const dropped = Object.fromEntries(
+        newestFirst()
+          .slice(LEGS_MOST)
+          .map(([key]) => [key, undefined]),
+      );
       const key = from ? legKey(from, to, style) : `${PREFIX}latest`;
       // On a full disk the traveller is still guided, and `has` goes on saying what is really saved.
       await shelf.put({ ...dropped, [key]: saved }).catch(() => undefined);
@@ -57,7 +67,9 @@ export const savedRoutes = (shelf: Shelf, clock: Clock): SavedRoutes => {
     route: (from, to, style) => {
       const all = newestFirst().map(([, saved]) => saved);
       all.sort((a, b) => Number(b.style === style) - Number(a.style === style));
-      const onward = new Map<string, { route: Route | null; joins: number }>([[placeKey(to), { route: null, joins: 0 }]]);
+      const onward = new Map<string, { route: Route | null; joins: number }>([
+        [placeKey(to), { route: null, joins: 0 }],
+      ]);
       for (const [place, rest] of onward) {
         for (const saved of all.filter((leg) => leg.to === place)) {
           const route = rest.route ? joinedRoute(saved.route, rest.route) : saved.route;

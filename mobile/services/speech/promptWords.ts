@@ -35,7 +35,9 @@ export const promptWords = ({ departure, step, distanceM, then }: Prompt, stopNa
   const clause = clauseOf(step, stopName);
   return [
     departure && sentenceOf(departure),
-    distanceM === null ? now : i18n.t("drive:spoken.inDistance", { distance: spokenDistance(distanceM, units), clause }),
+    distanceM === null
+      ? now
+      : i18n.t("drive:spoken.inDistance", { distance: spokenDistance(distanceM, units), clause }),
     then && i18n.t("drive:spoken.then", { clause: clauseOf(then, stopName) }),
   ]
     .filter(Boolean)
