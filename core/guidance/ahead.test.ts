@@ -1,0 +1,76 @@
+import { describe, expect, test } from "vitest";
+import { BUNDLED_STOPS } from "../catalogue/bundledStops";
+import type { Fix } from "../geo/fix";
+import { type Position, positionAway } from "../geo/position";
+import { itineraryOf, targetOf } from "../trips/itinerary";
+import { inTripOrder } from "../trips/stopOrder";
+import type { Direction } from "../wire/trips";
+import type { Visit } from "../wire/visits";
+import { legMiles, legsAhead, stopsLeftBehind } from "./ahead";
+import { stopToStamp } from "./arrival";
+
+const trip = (direction: Direction, stamped: number[] = [], skipped: number[] = []) => {
+  const stops = inTripOrder(BUNDLED_STOPS, direction);
+  const visits = stamped.map((index, order) => ({ stopId: stops[index]!.id, checkedInAt: new Date(order * 1000).toISOString() }) as Visit);
+  const states = skipped.map((index) => ({ stopId: stops[index]!.id, state: "skipped" as const }));
+  const itinerary = itineraryOf(BUNDLED_STOPS, direction, visits, states);
+  return { stops, itinerary, target: targetOf(itinerary, { currentTargetStopId: null })! };
+};
+
+describe.each(["EB", "WB"] as const)("on an %s trip", (direction) => {
+  test("the legs to save run from the target to just past 300 miles, without skipped stops", () => {
+    const { stops, itinerary, target } = trip(direction, [0], [3]);
+    const legs = legsAhead(itinerary, target);
+    expect(legs.slice(0, 2)).toEqual([
+      { from: stops[1], to: stops[2] },
+      { from: stops[2], to: stops[4] },
+    ]);
+    const miles = legs.reduce((sum, leg) => sum + legMiles(leg), 0);
+    expect(miles).toBeGreaterThanOrEqual(300);
+    expect(miles - legMiles(legs.at(-1)!)).toBeLessThan(300);
+  });
+
+  test("on a detour the legs to save go on from the detour's stop", () => {
+    const { stops, itinerary } = trip(direction);
+    expect(legsAhead(itinerary, stops[50]!)[0]).toEqual({ from: stops[50], to: stops[51] });
+  });
+
+  test("someone who joins at any stop has left only earlier stops behind, and every one of them that is far away", () => {
+    const { stops, itinerary, target } = trip(direction);
+    stops.slice(4).forEach((here) => {
+      const behind = stopsLeftBehind(itinerary, target, here);
+      const index = stops.indexOf(here);
+      expect(behind.every((stop) => stops.indexOf(stop) < index)).toBe(true);
+      expect(behind).toEqual(expect.arrayContaining(stops.slice(0, index).filter((stop) => here.routeMile - stop.routeMile > 10 || stop.routeMile - here.routeMile > 10)));
+    });
+  });
+
+  test("nothing is behind someone who is on the way to the target, just past it, or far from the route", () => {
+    const { stops, itinerary, target } = trip(direction, [39]);
+    const pastIt = positionAway(target, 2000, direction === "EB" ? 260 : 80);
+    for (const position of [stops[39]!, stops[30]!, target, pastIt, { lat: 39.74, lng: -104.99 }]) {
+      expect(stopsLeftBehind(itinerary, target, position)).toEqual([]);
+    }
+  });
+
+  test("a stop that is the target because nothing else is left is not offered for skipping", () => {
+    const all = BUNDLED_STOPS.map((_, index) => index);
+    const { stops, itinerary, target } = trip(direction, [60], all.filter((index) => index !== 40));
+    expect(stopsLeftBehind(itinerary, target, stops[60]!)).toEqual([]);
+  });
+});
+
+describe("the stop to stamp", () => {
+  const fixAt = (position: Position, accuracyM = 20) => ({ ...position, accuracyM }) as Fix;
+  const { stops, itinerary, target } = trip("EB", [0], [2]);
+
+  test("is offered exactly where a check-in would pass", () => {
+    const at = (metres: number, accuracyM?: number) => stopToStamp(itinerary, target, fixAt(positionAway(target, metres, 0), accuracyM));
+    expect([at(target.radiusM + 19), at(target.radiusM + 21), at(0, 101)]).toEqual([target, null, null]);
+  });
+
+  test("may be a skipped stop or one out of order, and is never one already stamped", () => {
+    const found = [0, 2, 30].map((index) => stopToStamp(itinerary, target, fixAt(stops[index]!)));
+    expect(found).toEqual([null, stops[2], stops[30]]);
+  });
+});
