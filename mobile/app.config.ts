@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
 import { require as requireTypeScript } from "tsx/cjs/api";
 import type * as Tokens from "./theme/tokens";
 
@@ -54,4 +55,18 @@ const config: ExpoConfig = {
   extra: { apiUrl: PUBLIC_URL, anonymousUrl: ANONYMOUS_URL, hasAndroidMapKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-export default config;
+// expo-notifications adds it, but arrival alerts are local and nothing is ever pushed.
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+
+// expo-task-manager adds background fetch, which geofences do not need.
+const withoutBackgroundFetch: ConfigPlugin = (app) =>
+  withInfoPlist(app, (plist) => {
+    plist.modResults.UIBackgroundModes = plist.modResults.UIBackgroundModes?.filter((mode) => mode !== "fetch");
+    return plist;
+  });
+
+export default withoutBackgroundFetch(withoutPush(config));

@@ -2,5 +2,7 @@ import "./global.css";
 import "./i18n/i18n";
 import { registerRootComponent } from "expo";
 import { App } from "./app/App";
+import { keepAppShell } from "./app/keepAppShell";
 
+keepAppShell();
 registerRootComponent(App);
