@@ -1,0 +1,109 @@
+import { join } from "node:path";
+import { AxeBuilder } from "@axe-core/playwright";
+import { BUNDLED_STOPS } from "@passport/core/catalogue/bundledStops";
+import { positionAway } from "@passport/core/geo/position";
+import { expect, type BrowserContext } from "@playwright/test";
+import type { Server } from "./server";
+
+const SCREEN_SIZES = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
+export const stopNamed = (id: string) => {
+  const stop = BUNDLED_STOPS.find((candidate) => candidate.id === id);
+  if (!stop) throw new Error(`The catalogue has no stop ${id}.`);
+  return stop;
+};
+
+/** One browser profile, used as a traveller uses a phone. */
+export const phoneIn = async (context: BrowserContext, server: Server) => {
+  const page = await context.newPage();
+  // Screens under the top one stay in the page.
+  const text = (words: string | RegExp) => page.getByText(words).filter({ visible: true });
+  const button = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
+  const heading = (name: string | RegExp) => page.getByRole("heading", { name, exact: true });
+  const tab = (name: string) => page.getByRole("tab", { name, exact: true });
+  const stopCell = (stopId: string) => page.getByTestId(`cell-${stopId}`);
+
+  const signIn = async (email: string) => {
+    await page.goto((await server.letterFor(email)).link);
+    await expect(tab("Passport").or(heading("Plan a trip")).or(button("Allow location"))).toBeVisible();
+  };
+
+  /** Scrolls the passport, which draws only the rows near the screen, until it holds the stop. */
+  const findCell = async (stopId: string) => {
+    await tab("Passport").click();
+    const grid = page.getByTestId("passport-grid");
+    await expect(async () => {
+      if (await stopCell(stopId).isVisible()) return;
+      await grid.evaluate((list) => {
+        const atEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+        list.scrollTop = atEnd ? 0 : list.scrollTop + list.clientHeight;
+      });
+      await expect(stopCell(stopId)).toBeVisible({ timeout: 250 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+    return stopCell(stopId);
+  };
+
+  return {
+    page,
+    context,
+    text,
+    button,
+    heading,
+    tab,
+    findCell,
+    signIn,
+    tap: (name: string | RegExp) => button(name).click(),
+    openTab: (name: string) => tab(name).click(),
+    openStop: async (stopId: string) => (await findCell(stopId)).click(),
+    openSettings: async () => {
+      await tab("Passport").click();
+      await button("Settings").click();
+    },
+
+    /** A new account with an active trip and any stamps, signed in and showing its passport. */
+    beginTrip: async ({ direction = "EB", stamps = [] as string[] } = {}) => {
+      const account = await server.account();
+      const trip = await account.startTrip(direction);
+      for (const stopId of stamps) await account.stamp(trip.id, stopId);
+      await signIn(account.email);
+      await expect(text(trip.title)).toBeVisible();
+      return { account, trip };
+    },
+
+    /** The fix carries the time of this call, so make it shortly before the tap that needs it. */
+    standAt: (stopId: string, { metres = 0, bearing = 0, accuracy = 10 } = {}) => {
+      const { lat, lng } = positionAway(stopNamed(stopId), metres, bearing);
+      return context.setGeolocation({ latitude: lat, longitude: lng, accuracy });
+    },
+
+    /** Waits until the app's shell is kept, so that the page can be reloaded afterwards. */
+    goOffline: async () => {
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await context.setOffline(true);
+    },
+    goOnline: () => context.setOffline(false),
+
+    expectAccessible: async () => {
+      const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa", "wcag21aa"]).analyze();
+      expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+    },
+
+    /** With SCREENSHOTS set to a folder, saves the screen there at both phone sizes. */
+    screenshot: async (name: string) => {
+      const folder = process.env.SCREENSHOTS;
+      if (!folder) return;
+      const original = page.viewportSize()!;
+      for (const size of SCREEN_SIZES) {
+        await page.setViewportSize(size);
+        await page.waitForTimeout(600);
+        await page.screenshot({ path: join(folder, `${name}-${size.width}.png`) });
+      }
+      await page.setViewportSize(original);
+    },
+  };
+};
+
+export type Phone = Awaited<ReturnType<typeof phoneIn>>;
