@@ -1,0 +1,119 @@
+import { Mutex } from "async-mutex";
+import { dequal } from "dequal";
+import type { OutboxItem } from "@passport/core/sync/outboxItem";
+import { editsOf, noRecords, type RecordEdit, type Records, withEdits } from "@passport/core/sync/records";
+import { replay, type ReplayContext } from "@passport/core/sync/replay";
+import type { AccountTable } from "./schemas";
+import type { Database, RowEdit } from "./database";
+import { type NoteEdit, type Notes, withNoteEdits } from "./notes";
+
+export interface LedgerView {
+  /** What the screens show: the confirmed records with the outbox's effects. */
+  records: Records;
+  confirmed: Records;
+  outbox: readonly OutboxItem[];
+  notes: Notes;
+}
+
+export interface LedgerEdit {
+  confirmed?: readonly RecordEdit[];
+  outbox?: readonly OutboxItem[];
+  notes?: readonly NoteEdit[];
+}
+
+/** One account's durable copy on this phone. */
+export interface Ledger {
+  view(): LedgerView;
+  /** Decides on the latest view, one caller at a time, and saves the result in one transaction before showing it. */
+  edit(decide: (view: LedgerView) => LedgerEdit): Promise<void>;
+  close(): Promise<void>;
+}
+
+type Row = RowEdit<AccountTable>;
+
+const recordRow = (table: AccountTable, edit: RecordEdit): Row => ({
+  table,
+  key: `${edit.kind}/${edit.key}`,
+  value: edit.record === undefined ? undefined : edit,
+});
+
+const noteRow = (note: NoteEdit): Row => ({
+  table: "notes",
+  key: `${note.space}/${note.key}`,
+  value: note.value === undefined ? undefined : note,
+});
+
+const outboxRows = (before: readonly OutboxItem[], after: readonly OutboxItem[]): Row[] => {
+  const [unchanged, keptKeys] = [new Set(before), new Set(after.map(({ key }) => key))];
+  return [
+    ...before
+      .filter(({ key }) => !keptKeys.has(key))
+      .map(({ key }): Row => ({ table: "outbox", key, value: undefined })),
+    ...after
+      .filter((item) => !unchanged.has(item))
+      .map((item): Row => ({ table: "outbox", key: item.key, value: item })),
+  ];
+};
+
+const differences = (before: Records, after: Records): RecordEdit[] => [
+  ...editsOf(before)
+    .filter(({ kind, key }) => !(key in after[kind]))
+    .map((edit) => ({ ...edit, record: undefined })),
+  ...editsOf(after).filter(({ kind, key, record }) => !dequal(before[kind][key], record)),
+];
+
+export const openLedger = async (
+  database: Database<AccountTable>,
+  context: () => ReplayContext,
+  onChange: (view: LedgerView) => void,
+): Promise<Ledger> => {
+  const valuesIn = async <Value>(table: AccountTable): Promise<Value[]> =>
+    (await database.read<Value>(table)).map(([, value]) => value);
+
+  const storedConfirmed = withEdits(noRecords(), await valuesIn<RecordEdit>("confirmed"));
+  let local = withEdits(noRecords(), await valuesIn<RecordEdit>("local"));
+  let view: LedgerView = {
+    confirmed: storedConfirmed,
+    records: withEdits(storedConfirmed, editsOf(local)),
+    outbox: (await valuesIn<OutboxItem>("outbox")).sort((a, b) => a.position - b.position),
+    notes: withNoteEdits({}, await valuesIn<NoteEdit>("notes")),
+  };
+
+  const save = async ({ confirmed: pulled = [], outbox = view.outbox, notes = [] }: LedgerEdit): Promise<void> => {
+    const confirmed = withEdits(view.confirmed, pulled);
+    const replayed = pulled.length > 0 || outbox !== view.outbox ? replay(confirmed, outbox, context()) : local;
+    const localEdits = replayed === local ? [] : differences(local, replayed);
+    const rows = [
+      ...pulled.map((edit) => recordRow("confirmed", edit)),
+      ...localEdits.map((edit) => recordRow("local", edit)),
+      ...outboxRows(view.outbox, outbox),
+      ...notes.map(noteRow),
+    ];
+    if (rows.length === 0) return;
+    await database.write(rows);
+
+    const shownEdits = [...pulled, ...localEdits]
+      .map(({ kind, key }) => ({ kind, key, record: (key in replayed[kind] ? replayed : confirmed)[kind][key] }))
+      .filter(({ kind, key, record }) => !dequal(view.records[kind][key], record));
+    const records = shownEdits.length > 0 ? withEdits(view.records, shownEdits) : view.records;
+    local = replayed;
+    view = { confirmed, records, outbox, notes: withNoteEdits(view.notes, notes) };
+    onChange(view);
+  };
+
+  const turn = new Mutex();
+  let isOpen = true;
+  return {
+    view: () => view,
+    edit: (decide) =>
+      turn.runExclusive(() => {
+        if (!isOpen) throw new Error("This account is signed out.");
+        return save(decide(view));
+      }),
+    close: () =>
+      turn.runExclusive(() => {
+        isOpen = false;
+        return database.close();
+      }),
+  };
+};

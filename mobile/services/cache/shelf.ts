@@ -1,0 +1,29 @@
+import type { Databases } from "./database";
+import { SHELF_MIGRATIONS } from "./schemas";
+
+/** Small values that belong to the phone and to no account. Reads come from memory. */
+export interface Shelf {
+  get<Value>(key: string): Value | undefined;
+  entries(): [key: string, value: unknown][];
+  /** Saves all of the values or none. `undefined` removes a key. */
+  put(values: Record<string, unknown>): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export const openShelf = async (databases: Databases, name: string): Promise<Shelf> => {
+  const database = await databases.open<"items">(name, SHELF_MIGRATIONS);
+  const held = new Map(await database.read("items"));
+  const put: Shelf["put"] = async (values) => {
+    await database.write(Object.entries(values).map(([key, value]) => ({ table: "items", key, value })));
+    for (const [key, value] of Object.entries(values)) {
+      if (value === undefined) held.delete(key);
+      else held.set(key, value);
+    }
+  };
+  return {
+    get: <Value>(key: string) => held.get(key) as Value | undefined,
+    entries: () => [...held],
+    put,
+    clear: () => put(Object.fromEntries([...held.keys()].map((key) => [key, undefined]))),
+  };
+};

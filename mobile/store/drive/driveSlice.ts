@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const driveSlice = createSlice({ name: "drive", initialState: {}, reducers: {} });

@@ -1,0 +1,16 @@
+import type { OpenAccount } from "@/services/services";
+import type { AppThunk } from "./store";
+
+/** How a part of the app with work of its own joins the app's and the account's life. */
+export interface Feature {
+  /** Once, after the stored account (if any) has opened. */
+  launch?: () => AppThunk;
+  /** The records and notes are in the store. Work started here must end when `account.closed` aborts. */
+  openAccount?: (account: OpenAccount) => AppThunk;
+  /** Signing out by choice, with the ledger still open: remove what has synced, and keep what has not. */
+  leaveAccount?: (account: OpenAccount) => AppThunk<Promise<void>>;
+  /** The account was deleted: remove all that is held for it outside its database. */
+  forgetAccount?: (account: OpenAccount) => AppThunk<Promise<void>>;
+  /** After any kind of sign-out, with the store reset. */
+  closeAccount?: () => AppThunk<Promise<void>>;
+}

@@ -1,0 +1,88 @@
+import { momentOf, type Unsubscribe } from "@/services/device/device";
+import { givesFixes, type LocationAccess } from "@/services/location/locator";
+import { onChange } from "@/store/listen";
+import type { AppThunk, RootState } from "@/store/store";
+import { selectInForeground } from "@/store/sync/phoneSlice";
+import {
+  accessChecked,
+  fixArrived,
+  selectLocationAccess,
+  watcherJoined,
+  watcherLeft,
+  watchStopped,
+} from "./locationSlice";
+
+type AccessCommand = AppThunk<Promise<LocationAccess>>;
+
+export const checkLocationAccess =
+  (): AccessCommand =>
+  async (dispatch, getState, { device }) => {
+    dispatch(accessChecked(await device.locator.access().catch(() => selectLocationAccess(getState()))));
+    return selectLocationAccess(getState());
+  };
+
+// A question that the system would not put leaves the access as it was, which the caller then sees.
+const accessAfter =
+  (asking?: Promise<void>): AccessCommand =>
+  async (dispatch) => {
+    await asking?.catch(() => undefined);
+    return dispatch(checkLocationAccess());
+  };
+
+export const askForLocation =
+  (): AccessCommand =>
+  (dispatch, _getState, { device }) =>
+    dispatch(accessAfter(device.locator.askWhileUsing()));
+
+export const askForAlways =
+  (): AccessCommand =>
+  async (dispatch, _getState, { device }) => {
+    const access = await dispatch(askForLocation());
+    return access === "whileUsing" ? dispatch(accessAfter(device.locator.askAlways?.())) : access;
+  };
+
+/** What this platform can do beyond "while using". A browser can do neither. */
+export const locationAbilities =
+  (): AppThunk<{ background: boolean; settings: boolean }> =>
+  (_dispatch, _getState, { device }) => ({
+    background: device.locator.askAlways !== null,
+    settings: device.locator.openSettings !== null,
+  });
+
+export const openLocationSettings =
+  (): AccessCommand =>
+  (dispatch, getState, { device }) =>
+    dispatch(accessAfter(device.locator.openSettings?.(selectLocationAccess(getState()))));
+
+/** Keeps GPS running until the answer is called. It never asks for permission. */
+export const watchLocation = (): AppThunk<Unsubscribe> => (dispatch) => {
+  dispatch(watcherJoined());
+  void dispatch(checkLocationAccess());
+  return () => void dispatch(watcherLeft());
+};
+
+// A change of access restarts the watch, since a precise grant does not sharpen one that is already running.
+const selectWantedWatch = (state: RootState): string | null => {
+  const { watchers, access, restarts } = state.location;
+  return watchers > 0 && selectInForeground(state) && givesFixes(access) ? `${access} ${restarts}` : null;
+};
+
+/** Runs GPS exactly while a screen in the foreground needs it. */
+export const startLocation =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { device }) => {
+    const recheck = (): void => void dispatch(checkLocationAccess());
+    let stopWatching: Unsubscribe | null = null;
+    dispatch(
+      onChange(selectWantedWatch, (wanted) => {
+        stopWatching?.();
+        stopWatching = wanted
+          ? device.locator.watch((fix) => dispatch(fixArrived({ fix, at: momentOf(device.clock) })), recheck)
+          : null;
+        // The monotonic clock stands still while a phone sleeps, so a fix kept across a pause would seem fresh.
+        if (!wanted) dispatch(watchStopped());
+      }),
+    );
+    dispatch(onChange(selectInForeground, (inForeground) => inForeground && recheck()));
+    await dispatch(checkLocationAccess());
+  };

@@ -1,0 +1,18 @@
+import { PROFILE_KEY } from "@passport/core/sync/records";
+import type { Profile, ProfilePatch, Units } from "@passport/core/wire/account";
+import { cursorIn, emailIn } from "@/services/sync/accountNotes";
+import type { Outcome } from "@/store/outcome";
+import { commit } from "@/store/records/commit";
+import { selectRecords } from "@/store/records/ledgerSlice";
+import type { AppThunk, RootState } from "@/store/store";
+
+export const selectProfile = (state: RootState): Profile | null => selectRecords(state).profile[PROFILE_KEY] ?? null;
+export const selectUnits = (state: RootState): Units => selectProfile(state)?.units ?? "mi";
+export const selectEmail = (state: RootState): string | undefined => emailIn(state.ledger);
+
+/** True just after a sign-in, until it is known whether the account has trips, or that it cannot be known now. */
+export const selectAwaitingFirstPull = (state: RootState): boolean =>
+  cursorIn(state.ledger) === undefined && state.phone.online && !state.sync.hasTried;
+
+export const updateProfile = (body: ProfilePatch): AppThunk<Promise<Outcome>> =>
+  commit(() => ({ writes: [{ kind: "updateProfile", body }] }));

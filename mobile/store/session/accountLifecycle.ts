@@ -1,0 +1,136 @@
+import { editsOf, PROFILE_KEY } from "@passport/core/sync/records";
+import { ACCOUNT_DELETED, type SignedIn } from "@passport/core/wire/account";
+import { accountClient } from "@/services/backend/accountClient";
+import { type LedgerEdit, type LedgerView, openLedger } from "@/services/cache/ledger";
+import { ACCOUNT_MIGRATIONS, type AccountTable } from "@/services/cache/schemas";
+import type { OpenAccount } from "@/services/services";
+import { keepToken, tokenReader } from "@/services/session/sessionToken";
+import { cursorIn, cursorNote, emailNote } from "@/services/sync/accountNotes";
+import { syncLoop } from "@/services/sync/syncLoop";
+import { refreshCatalogue, selectStops } from "@/store/catalogue/catalogue";
+import { FEATURES } from "@/store/features";
+import { ledgerChanged } from "@/store/records/ledgerSlice";
+import type { AppThunk } from "@/store/store";
+import { selectInForeground, selectOnline } from "@/store/sync/phoneSlice";
+import { syncSettled, syncStarted } from "@/store/sync/syncSlice";
+import { accountClosed, accountOpened, type SessionEnd } from "./sessionSlice";
+
+// This, not the keychain, says who is signed in: a keychain can be locked, and on iOS it outlives the app.
+const SIGNED_IN = "signedInUser";
+
+const databaseName = (userId: string): string => `account-${userId}.db`;
+
+const withoutSynced = ({ confirmed, outbox }: LedgerView): LedgerEdit => ({
+  confirmed: editsOf(confirmed).map((edit) => ({ ...edit, record: undefined })),
+  outbox: outbox.filter(({ state }) => state !== "accepted"),
+  notes: [cursorNote(undefined), emailNote(undefined)],
+});
+
+const isEmpty = ({ outbox, notes }: LedgerView): boolean =>
+  outbox.length === 0 && Object.values(notes).every((byKey) => Object.keys(byKey).length === 0);
+
+const close =
+  (account: OpenAccount, end: SessionEnd): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, services) => {
+    // A late 401 for an older token names an account that has already closed.
+    if (services.account !== account) return;
+    const { databases, preferences, places, device } = services;
+    const { ledger, userId } = account;
+    services.account = null;
+    account.stop();
+    dispatch(accountClosed(end));
+
+    // Each step is tried even if another fails, as on a full disk. The session goes last, so a crash repeats a wipe.
+    const steps: (() => Promise<unknown>)[] = [
+      ...FEATURES.flatMap(({ leaveAccount, forgetAccount }) => {
+        const remove = { signedOut: leaveAccount, deleted: forgetAccount, expired: undefined }[end];
+        return remove ? [() => dispatch(remove(account))] : [];
+      }),
+      async () => end === "signedOut" && ledger.edit(withoutSynced),
+      () => ledger.close(),
+      async () => (end === "deleted" || isEmpty(ledger.view())) && databases.remove(databaseName(userId)),
+      ...FEATURES.flatMap(({ closeAccount }) => (closeAccount ? [() => dispatch(closeAccount())] : [])),
+      () => places.clear(),
+      () => device.keychain.clear(),
+      () => preferences.put({ [SIGNED_IN]: undefined }),
+    ];
+    for (const step of steps) await step().catch(() => undefined);
+  };
+
+/** An expired session keeps everything, hidden; a sign-out keeps only what is unsent; a deletion keeps nothing. */
+export const closeAccount =
+  (account: OpenAccount, end: SessionEnd): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { sessionTurn }) =>
+    sessionTurn.runExclusive(() => dispatch(close(account, end)));
+
+const assemble =
+  (userId: string): AppThunk<Promise<OpenAccount>> =>
+  async (dispatch, getState, services) => {
+    const { device, databases, askPublic } = services;
+    const closing = new AbortController();
+
+    const database = await databases.open<AccountTable>(databaseName(userId), ACCOUNT_MIGRATIONS);
+    const ledger = await openLedger(
+      database,
+      () => ({ userId, stops: selectStops(getState()) }),
+      (view) => services.account === account && dispatch(ledgerChanged(view)),
+    );
+    const client = accountClient(askPublic, tokenReader(device.keychain, userId), (code) => {
+      void dispatch(closeAccount(account, code === ACCOUNT_DELETED ? "deleted" : "expired"));
+    });
+    const sync = syncLoop({
+      client,
+      ledger,
+      device,
+      isOnline: () => selectOnline(getState()),
+      inForeground: () => selectInForeground(getState()),
+      onStart: () => dispatch(syncStarted()),
+      onPulled: (lastPage) => dispatch(refreshCatalogue(lastPage)),
+      onSettled: (report) => dispatch(syncSettled(report)),
+    });
+    const stop = (): void => {
+      sync.stop();
+      closing.abort();
+    };
+    const account: OpenAccount = { userId, client, ledger, sync, closed: closing.signal, stop };
+    return account;
+  };
+
+const show =
+  (account: OpenAccount): AppThunk =>
+  (dispatch, _getState, services) => {
+    services.account = account;
+    dispatch(ledgerChanged(account.ledger.view()));
+    dispatch(accountOpened(account.userId));
+    for (const { openAccount } of FEATURES) if (openAccount) dispatch(openAccount(account));
+  };
+
+export const resumeAccount =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { preferences }) => {
+    const userId = preferences.get<string>(SIGNED_IN);
+    if (userId) dispatch(show(await dispatch(assemble(userId))));
+  };
+
+export const startSession =
+  ({ token, user: { email, ...profile } }: SignedIn): AppThunk<Promise<void>> =>
+  (dispatch, _getState, services) =>
+    services.sessionTurn.runExclusive(async () => {
+      const { device, preferences, account: previous } = services;
+      if (previous) await dispatch(close(previous, previous.userId === profile.id ? "expired" : "signedOut"));
+      const account = await dispatch(assemble(profile.id));
+      try {
+        await account.ledger.edit((view) => ({
+          // Records that were pulled before stay as they are, to be compared if the server's history has changed.
+          confirmed: cursorIn(view) ? [] : [{ kind: "profile", key: PROFILE_KEY, record: profile }],
+          notes: [emailNote(email)],
+        }));
+        await keepToken(device.keychain, profile.id, token);
+        await preferences.put({ [SIGNED_IN]: profile.id });
+      } catch (error) {
+        await account.ledger.close();
+        throw error;
+      }
+      dispatch(show(account));
+      void account.sync.wake();
+    });

@@ -1,0 +1,56 @@
+import {
+  type LinkConfirmation,
+  type LinkRequest,
+  type NewPassword,
+  type PasswordSignIn,
+  signedIn,
+} from "@passport/core/wire/account";
+import { UNREACHABLE } from "@/services/backend/answer";
+import { noContent } from "@/services/backend/httpClient";
+import { type Outcome, outcomeOf, saving } from "@/store/outcome";
+import type { AppThunk } from "@/store/store";
+import { closeAccount, startSession } from "./accountLifecycle";
+
+type Command = AppThunk<Promise<Outcome>>;
+
+export const requestLink =
+  (data: LinkRequest): Command =>
+  async (_dispatch, _getState, { askPublic }) =>
+    outcomeOf(await askPublic({ method: "POST", url: "/auth/link", data }, noContent));
+
+export const signInAt =
+  (url: string, data: object): Command =>
+  async (dispatch, _getState, { askPublic }) => {
+    const outcome = outcomeOf(await askPublic({ method: "POST", url, data }, signedIn));
+    return outcome.ok ? saving(dispatch(startSession(outcome.data))) : outcome;
+  };
+
+export const confirmLink = (confirmation: LinkConfirmation): Command => signInAt("/auth/link/confirm", confirmation);
+
+export const signInWithPassword = (credentials: PasswordSignIn): Command => signInAt("/auth/password", credentials);
+
+export const setPassword =
+  (data: NewPassword): Command =>
+  async (_dispatch, _getState, { account }) => {
+    const answer = await account?.client.ask({ method: "PUT", url: "/me/password", data }, noContent);
+    if (answer?.kind === "ok") void account?.sync.wake();
+    return outcomeOf(answer ?? UNREACHABLE);
+  };
+
+/** Works without signal. The server is told if it can be reached; otherwise the forgotten token lapses by itself. */
+export const signOut =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { account }) => {
+    if (!account) return;
+    const hasToken = await account.client.authorization();
+    await dispatch(closeAccount(account, "signedOut"));
+    if (hasToken) void account.client.ask({ method: "POST", url: "/auth/sign-out" }, noContent);
+  };
+
+export const deleteAccount =
+  (): Command =>
+  async (dispatch, _getState, { account }) => {
+    const answer = await account?.client.ask({ method: "DELETE", url: "/me" }, noContent);
+    if (account && answer?.kind === "ok") await dispatch(closeAccount(account, "deleted"));
+    return outcomeOf(answer ?? UNREACHABLE);
+  };

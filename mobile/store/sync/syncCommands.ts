@@ -1,0 +1,32 @@
+import { waitingAgain } from "@passport/core/sync/outbox";
+import type { Outcome } from "@/store/outcome";
+import { editLedger } from "@/store/records/commit";
+import type { AppThunk } from "@/store/store";
+import { connectionChanged, foregroundChanged } from "./phoneSlice";
+
+export const syncNow = (): AppThunk<Promise<void>> => async (_dispatch, _getState, services) => {
+  await services.account?.sync.wake();
+};
+
+/** Follows the connection and the foreground, and syncs at launch and on each change of either. */
+export const watchPhone =
+  (): AppThunk =>
+  (dispatch, _getState, { device }) => {
+    device.watchConnection((connection) => {
+      dispatch(connectionChanged(connection));
+      void dispatch(syncNow());
+    });
+    device.watchForeground((inForeground) => {
+      dispatch(foregroundChanged(inForeground));
+      if (inForeground) void dispatch(syncNow());
+    });
+  };
+
+/** Sends every refused write again, in its old order, since one refusal is often the cause of the next. */
+export const retryRefused = (): AppThunk<Promise<Outcome>> =>
+  editLedger(({ outbox }) => ({
+    outbox: outbox.map((item) => (item.state === "refused" ? waitingAgain(item) : item)),
+  }));
+
+export const discardRefused = (key: string): AppThunk<Promise<Outcome>> =>
+  editLedger(({ outbox }) => ({ outbox: outbox.filter((item) => item.key !== key || item.state !== "refused") }));

@@ -1,0 +1,3 @@
+import type { Feature } from "@/store/feature";
+
+export const vaultFeature: Feature = {};
