@@ -36,7 +36,7 @@ const gatheringAt = (stop: Stop, counts: CellCount[]): SuspectPin["cells"] => {
 };
 
 /** `counts` has one entry for each stop, cell and outcome. */
-export const suspectPins = (stops: Stop[], counts: CellCount[]): SuspectPin[] =>
+export const suspectPins = (stops: readonly Stop[], counts: CellCount[]): SuspectPin[] =>
   stops
     .filter((stop) => !stop.retired)
     .map((stop) => ({ stop, cells: gatheringAt(stop, counts) }))

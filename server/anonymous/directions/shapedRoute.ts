@@ -66,7 +66,7 @@ const insideLoops = (sections: RouteSection[]): number[] => {
   const firstSectionAt = new Map<string, number>();
   const looped = new Set<number>();
   sections.forEach(({ innerPoints }, index) => {
-    for (const place of innerPoints.map(String)) {
+    for (const place of innerPoints.map(({ lat, lng }) => `${lat},${lng}`)) {
       const first = firstSectionAt.get(place) ?? index;
       firstSectionAt.set(place, first);
       for (let waypoint = first; waypoint < index; waypoint += 1) looped.add(waypoint);

@@ -1,4 +1,4 @@
-import { decode } from "@googlemaps/polyline-codec";
+import { decodeLine } from "@passport/core/guidance/polyline";
 import { positionAway } from "@passport/core/geo/position";
 import type { Route } from "@passport/core/wire/directions";
 import type { RouteLine } from "@passport/core/wire/stops";
@@ -82,6 +82,6 @@ export const lineThrough = (spots: Spot[], detailed = true): RouteLine => ({
 
 /** The share of a route's points that lie within 3 m of an east-west road. */
 export const shareAlong = (route: Route, north: number) => {
-  const points = route.steps.flatMap((step) => decode(step.polyline, 6));
-  return points.filter(([lat]) => Math.abs(lat - at([0, north]).lat) * 111_195 < 3).length / points.length;
+  const points = route.steps.flatMap((step) => decodeLine(step.polyline));
+  return points.filter(({ lat }) => Math.abs(lat - at([0, north]).lat) * 111_195 < 3).length / points.length;
 };

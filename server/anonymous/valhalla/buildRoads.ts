@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, readFile, rename, rm, stat, writeFile } from "node:fs/p
 import { basename, dirname, join, resolve } from "node:path";
 import { createInterface } from "node:readline";
 import { promisify, stripVTControlCharacters } from "node:util";
+import { StartError } from "../../startError";
 import { enginePackage, liveConfigFile, roadsFolder, type ValhallaConfig } from "./roadData";
 
 const run = promisify(execFile);
@@ -32,8 +33,8 @@ const STAGES: [logLine: RegExp, name: string][] = [
 ];
 
 const checkExtract = async (file: string): Promise<void> => {
-  if (!(await stat(file).catch(() => null))?.isFile()) throw new Error(`There is no file at ${file}.`);
-  if (!/\.(pbf|osm)$/.test(file)) throw new Error(`${file} is not an OpenStreetMap extract (.osm.pbf or .osm).`);
+  if (!(await stat(file).catch(() => null))?.isFile()) throw new StartError(`There is no file at ${file}.`);
+  if (!/\.(pbf|osm)$/.test(file)) throw new StartError(`${file} is not an OpenStreetMap extract (.osm.pbf or .osm).`);
 };
 
 const runTool = async (tool: string, args: string[], onLine?: (line: string) => void): Promise<string> => {
@@ -49,13 +50,13 @@ const runTool = async (tool: string, args: string[], onLine?: (line: string) => 
       .slice(-3)
       .join("\n");
     const hint = signal === "SIGKILL" ? " The system may have run out of memory." : "";
-    throw new Error(`${basename(tool)} failed (${signal ?? code}).${hint}\n${lastWords}`, { cause: error });
+    throw new StartError(`${basename(tool)} failed (${signal ?? code}).${hint}\n${lastWords}`, { cause: error });
   }
 };
 
 const buildInto = async (folder: string, files: string[], report: (line: string) => void): Promise<ValhallaConfig> => {
   const entry = enginePackage();
-  if (!entry) throw new Error("The routing engine is not installed. Run: npm install --include=optional");
+  if (!entry) throw new StartError("The routing engine is not installed. Run: npm install --include=optional");
   const cli = join(dirname(entry), "bin", "valhalla-cli.js");
   const tools = (await runTool(process.execPath, [cli, "print_bin_path"])).trim();
   const [configFile, border] = [join(folder, "build.json"), join(folder, "border.osm")];
@@ -75,7 +76,7 @@ const buildInto = async (folder: string, files: string[], report: (line: string)
     reached = stage;
     report(`[${stage + 1}/${STAGES.length}] ${STAGES[stage]?.[1]}`);
   }).finally(() => {
-    if (isEmpty) throw new Error("The files hold no roads.");
+    if (isEmpty) throw new StartError("The files hold no roads.");
   });
   return JSON.parse(config) as ValhallaConfig;
 };

@@ -1,4 +1,5 @@
-import { decode } from "@googlemaps/polyline-codec";
+import type { Position } from "@passport/core/geo/position";
+import { decodeLine } from "@passport/core/guidance/polyline";
 import type { Maneuver, Route, RouteStep, RouteStyle } from "@passport/core/wire/directions";
 import { z } from "zod";
 import { RoutingFailure } from "./engine";
@@ -77,13 +78,13 @@ export const routeFromOsrm = (reply: unknown, style: RouteStyle): Route => {
 export interface RouteSection {
   distanceM: number;
   /** Its shape without the two ends, which it shares with its neighbours. */
-  innerPoints: [lat: number, lng: number][];
+  innerPoints: Position[];
 }
 
 /** A route of one leg, cut at each of its `through` locations. */
 export const sectionsFromOsrm = (reply: unknown): RouteSection[] => {
   const { distance, geometry, legs } = firstRoute(reply);
-  const points = decode(geometry, 6);
+  const points = decodeLine(geometry);
   const ends = [
     ...legs.flatMap((leg) => leg.via_waypoints),
     { distance_from_start: distance, geometry_index: points.length - 1 },

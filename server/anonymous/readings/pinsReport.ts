@@ -1,0 +1,18 @@
+import { bearingBetween, compassPoint, metresBetween } from "@passport/core/geo/position";
+import { CELL_COUNT_LEAST, type SuspectPin, suspectPins } from "@passport/core/privacy/readingPins";
+import type { Stop } from "@passport/core/wire/stops";
+import { cellCounts } from "./counts";
+import type { ReadingsDatabase } from "./readingsDatabase";
+
+const linesFor = ({ stop, cells }: SuspectPin): string[] => [
+  `${stop.name} (${stop.id}): pin at ${stop.lat}, ${stop.lng}, radius ${stop.radiusM} m`,
+  ...cells.map((cell) => {
+    const away = `${Math.round(metresBetween(stop, cell) / 50) * 50} m ${compassPoint(bearingBetween(stop, cell))}`;
+    return `  ${cell.refusals} refused around ${cell.lat}, ${cell.lng}, about ${away} of the pin`;
+  }),
+];
+
+export const pinsReport = async (db: ReadingsDatabase, stops: readonly Stop[], nowMs: number): Promise<string> =>
+  suspectPins(stops, await cellCounts(db, nowMs))
+    .flatMap(linesFor)
+    .join("\n") || `No pin looks misplaced. A cell is shown once it has ${CELL_COUNT_LEAST} refused check-ins.`;
