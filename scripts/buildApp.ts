@@ -1,0 +1,53 @@
+import { execFileSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { Argument, program } from "commander";
+import { EXPO_CLI, EXPO_ENV, MOBILE, ROOT } from "./expo";
+
+// Hermes ships no compiler for Linux on Arm.
+const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
+
+const BUILDS = {
+  web: { flags: ["-p", "web"], env: {}, settings: ["ANONYMOUS_URL"] },
+  demo: { flags: ["-p", "web"], env: { PASSPORT_DEMO: "1" }, settings: [] },
+  native: { flags: ["-p", "ios", "-p", "android", ...bytecode], env: {}, settings: [] },
+};
+
+const NOT_SOURCE = /^(node_modules|dist|testing|ios|android|\..*|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
+
+const sourcesIn = (folder: string): string[] =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) => (entry.isDirectory() ? sourcesIn(join(folder, entry.name)) : join(folder, entry.name)));
+
+const fingerprintOf = (settings: readonly string[]): string => {
+  const hash = createHash("sha256").update(JSON.stringify(settings.map((name) => process.env[name])));
+  for (const file of [join(ROOT, "package-lock.json"), ...sourcesIn(join(ROOT, "core")), ...sourcesIn(MOBILE)]) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest("hex");
+};
+
+const buildIfStale = (name: keyof typeof BUILDS): void => {
+  const { flags, env, settings } = BUILDS[name];
+  const [output, record] = [join(MOBILE, "dist", name), join(MOBILE, "dist", `${name}.fingerprint`)];
+  const fingerprint = fingerprintOf(settings);
+  if (existsSync(output) && existsSync(record) && readFileSync(record, "utf8") === fingerprint) return;
+
+  console.error(`Building the app (${name}). The first build takes a minute or two.`);
+  rmSync(record, { force: true });
+  execFileSync(process.execPath, [EXPO_CLI, "export", ...flags, "--output-dir", output], {
+    cwd: MOBILE,
+    env: { ...EXPO_ENV, NODE_ENV: "production", ...env },
+    stdio: ["ignore", process.stderr, process.stderr],
+  });
+  mkdirSync(join(MOBILE, "dist"), { recursive: true });
+  writeFileSync(record, fingerprint);
+};
+
+program
+  .description("Exports the app into mobile/dist, unless that is up to date")
+  .addArgument(new Argument("<builds...>").choices(Object.keys(BUILDS)))
+  .action((names: (keyof typeof BUILDS)[]) => names.forEach(buildIfStale))
+  .parse();
