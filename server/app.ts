@@ -1,6 +1,7 @@
 import { addAccountHalf } from "./account/accountHalf";
 import { catalogueRoutes } from "./catalogue/routes";
 import { type App, createApp } from "./http/createApp";
+import { limitRate } from "./http/rateLimit";
 import { serveWebApp } from "./http/webApp";
 import type { Services } from "./services";
 
@@ -14,9 +15,9 @@ export interface AppParts {
 export const buildApp = async (services: Services, { webRoot, prepare }: AppParts = {}): Promise<App> => {
   const app = createApp(services.settings, services.log);
   await prepare?.(app);
-  app.register((scope: App, _options, done) => {
+  app.register(async (scope: App) => {
+    await limitRate(scope);
     catalogueRoutes(scope, services);
-    done();
   });
   addAccountHalf(app, services);
   if (webRoot) serveWebApp(app, webRoot);

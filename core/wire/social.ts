@@ -77,6 +77,7 @@ const leaderboardRow = z.object({
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
   stampCount: z.int(),
+  updatedAt: calendarDay,
 });
 export type LeaderboardRow = z.infer<typeof leaderboardRow>;
 

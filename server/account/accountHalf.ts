@@ -1,11 +1,14 @@
 import type { App } from "../http/createApp";
+import { limitRate } from "../http/rateLimit";
 import type { Services } from "../services";
 import { badgeRoutes } from "./badges/routes";
 import { guardWithBearer } from "./bearerGuard";
+import { erasureRoutes } from "./erasure/routes";
 import { journalRoutes } from "./journal/routes";
 import { photoRoutes } from "./photos/routes";
 import { profileRoutes } from "./profile/routes";
 import { signInRoutes, signOutRoute } from "./signin/routes";
+import { socialRoutes } from "./social/routes";
 import { syncRoutes } from "./sync/routes";
 import { tripRoutes } from "./trips/routes";
 import { visitRoutes } from "./visits/routes";
@@ -19,6 +22,8 @@ const BEARER_ROUTES = [
   badgeRoutes,
   journalRoutes,
   photoRoutes,
+  socialRoutes,
+  erasureRoutes,
 ];
 
 export const addAccountHalf = (app: App, services: Services): void => {
@@ -33,10 +38,10 @@ export const addAccountHalf = (app: App, services: Services): void => {
       next();
     });
     signInRoutes(half, services);
-    half.register((guarded: App, _guardedOptions, guardedDone) => {
+    half.register(async (guarded: App) => {
       guardWithBearer(guarded, services);
+      await limitRate(guarded, ({ session }) => session.userId);
       for (const addRoutes of BEARER_ROUTES) addRoutes(guarded, services);
-      guardedDone();
     });
     done();
   });

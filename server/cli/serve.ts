@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { Command } from "commander";
+import { startChores } from "../account/chores";
 import { buildApp } from "../app";
 import { closeOnExit, listen } from "../http/listen";
 import { openServices } from "../services";
@@ -14,8 +15,10 @@ const serve = async ({ web }: { web: string | false }): Promise<void> => {
   const services = await openServices(settings);
   const webRoot = web && existsSync(join(web, "index.html")) ? resolve(web) : undefined;
   const app = await buildApp(services, { webRoot });
+  const stopChores = startChores(services);
   closeOnExit(async () => {
     await app.close();
+    await stopChores();
     await services.db.destroy();
   }, services.log);
   const url = await listen(app, settings);

@@ -1,3 +1,4 @@
+import { normalizeIP } from "@fastify/rate-limit";
 import { linkConfirmation, linkRequest, passwordSignIn, signedIn } from "@passport/core/wire/account";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
@@ -10,7 +11,7 @@ import { signInByPassword } from "./passwords";
 
 export const signInRoutes = (app: App, services: Services): void => {
   const preHandler = (request: FastifyRequest): Promise<void> =>
-    countAttempts(services, [["signInsFromNetwork", request.ip]]);
+    countAttempts(services, [["signInsFromNetwork", normalizeIP(request.ip)]]);
 
   app.post(
     "/auth/link",
@@ -38,7 +39,7 @@ export const signInRoutes = (app: App, services: Services): void => {
   app.post(
     "/auth/password",
     { preHandler, schema: { summary: "Signs in by password", body: passwordSignIn, response: { 200: signedIn } } },
-    (request) => signInByPassword(services, request.body, request.ip),
+    (request) => signInByPassword(services, request.body, normalizeIP(request.ip)),
   );
 };
 

@@ -1,0 +1,59 @@
+import { recordId } from "@passport/core/wire/fields";
+import type { LeaderboardPage, LeaderboardRow, LeaderboardScope } from "@passport/core/wire/social";
+import { sql } from "kysely";
+import { z } from "zod";
+import type { Database } from "../../database/accountDatabase";
+import { cursorNumber, readCursor, writeCursor } from "../paging";
+import { dayOf, TRAVELER_COLUMNS, travelerOf } from "./travelers";
+
+export const LEADERBOARD_PAGE_SIZE = 50;
+
+/** The last row's count, id and rank, and the number of rows so far: no page has to count the rows above it. */
+const leaderboardCursor = z.tuple([cursorNumber, recordId, cursorNumber, cursorNumber]);
+
+export const leaderboardOf = async (
+  db: Database,
+  viewerId: string,
+  scope: LeaderboardScope,
+  cursor: string | undefined,
+): Promise<LeaderboardPage> => {
+  let query = db
+    .selectFrom("users")
+    .select([...TRAVELER_COLUMNS, "stampCount", "stampCountAt"])
+    .where("onLeaderboard", "=", sql.lit(1));
+  if (scope === "friends") {
+    const friends = db.selectFrom("friendships").where("status", "=", "accepted");
+    const circle = friends
+      .select("toUserId as id")
+      .where("fromUserId", "=", viewerId)
+      .unionAll(friends.select("fromUserId as id").where("toUserId", "=", viewerId))
+      .unionAll(db.selectFrom("users").select("id").where("id", "=", viewerId));
+    query = query.where("id", "in", circle);
+  }
+  const [lastCount, lastId, lastRank = 0, rowsBefore = 0] = cursor ? readCursor(cursor, leaderboardCursor) : [];
+  if (lastId) query = query.where(sql<boolean>`("stampCount", id) < (${lastCount}, ${lastId})`);
+  const rows = await query
+    .orderBy("stampCount", "desc")
+    .orderBy("id", "desc")
+    .limit(LEADERBOARD_PAGE_SIZE + 1)
+    .execute();
+
+  let above = { stampCount: lastCount, rank: lastRank };
+  const items = rows.slice(0, LEADERBOARD_PAGE_SIZE).map((row, index): LeaderboardRow => {
+    if (row.stampCount !== above.stampCount) above = { stampCount: row.stampCount, rank: rowsBefore + index + 1 };
+    const { id, displayName, avatarUrl } = travelerOf(row);
+    return {
+      rank: above.rank,
+      userId: id,
+      displayName,
+      avatarUrl,
+      stampCount: row.stampCount,
+      updatedAt: dayOf(row.stampCountAt),
+    };
+  });
+  const last = rows.length > items.length ? items.at(-1) : undefined;
+  return {
+    items,
+    next: last ? writeCursor([last.stampCount, last.userId, last.rank, rowsBefore + items.length]) : null,
+  };
+};

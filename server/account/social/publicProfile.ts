@@ -1,0 +1,77 @@
+import { dateAtStop } from "@passport/core/catalogue/dateAtStop";
+import { itineraryOf } from "@passport/core/trips/itinerary";
+import { type Progress, progressOf } from "@passport/core/trips/progress";
+import type { PublicProfile, Relation, SharedPhoto } from "@passport/core/wire/social";
+import type { Stop } from "@passport/core/wire/stops";
+import type { Database } from "../../database/accountDatabase";
+import { notFound } from "../../http/errors";
+import type { Services } from "../../services";
+import { PAGE_SIZE } from "../paging";
+import { photoOf } from "../photos/photoRows";
+import { friendshipBetween, relationOf } from "./friendships";
+import { sectionsOf, TRAVELER_COLUMNS, travelerOf } from "./travelers";
+
+/** Sending a request introduces its sender, even a private one. */
+const KNOWS_THE_NAME: readonly Relation[] = ["self", "friend", "requestReceived"];
+
+const stampsOf = async (db: Database, userId: string, stops: readonly Stop[]): Promise<PublicProfile["stamps"]> => {
+  const firsts = await db
+    .selectFrom("visits")
+    .select((eb) => ["stopId", eb.fn.min("checkedInAt").as("at")])
+    .where("userId", "=", userId)
+    .groupBy("stopId")
+    .execute();
+  const firstAt = new Map(firsts.map(({ stopId, at }) => [stopId, at]));
+  return stops.flatMap((stop) => {
+    const at = firstAt.get(stop.id);
+    return at ? [{ stopId: stop.id, date: dateAtStop(at, stop) }] : [];
+  });
+};
+
+const latestProgressOf = async (db: Database, userId: string, stops: readonly Stop[]): Promise<Progress> => {
+  const latestTrip = db
+    .selectFrom("trips")
+    .select("id")
+    .where("userId", "=", userId)
+    .where("activatedAt", "is not", null)
+    .orderBy("activatedAt", "desc")
+    .limit(1);
+  const visits = await db.selectFrom("visits").select("stopId").where("tripId", "=", latestTrip).execute();
+  // Progress is the same in either direction.
+  return progressOf(itineraryOf(stops, "EB", visits, []));
+};
+
+const photosOf = async (db: Database, userId: string, namesStops: boolean): Promise<SharedPhoto[]> => {
+  const rows = await db
+    .selectFrom("photos")
+    .selectAll()
+    .where((eb) => eb.and({ userId, isPublic: 1, uploadState: "done" }))
+    .orderBy("createdAt", "desc")
+    .limit(PAGE_SIZE)
+    .execute();
+  return rows.map((row) => {
+    const { id, storagePath, width, height, caption, stopId } = photoOf(row);
+    return { id, storagePath, width, height, caption, stopId: namesStops ? stopId : null };
+  });
+};
+
+/** Its owner sees it as a friend would. */
+export const publicProfileOf = async (
+  { db, readCatalogue }: Services,
+  viewerId: string,
+  id: string,
+): Promise<PublicProfile> => {
+  const row = await db.selectFrom("users").select(TRAVELER_COLUMNS).where("id", "=", id).executeTakeFirst();
+  const relation = relationOf(viewerId, id, await friendshipBetween(db, viewerId, id));
+  if (!row || !(row.isPublic || KNOWS_THE_NAME.includes(relation))) throw notFound("traveler");
+  const shared = sectionsOf(row);
+  const { stops } = await readCatalogue(db);
+  return {
+    ...travelerOf(row),
+    relation,
+    isPublic: row.isPublic === 1,
+    stamps: shared.stamps ? await stampsOf(db, id, stops) : null,
+    progress: shared.progress ? await latestProgressOf(db, id, stops) : null,
+    photos: shared.photos ? await photosOf(db, id, shared.stamps) : null,
+  };
+};

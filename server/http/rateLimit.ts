@@ -1,0 +1,17 @@
+import rateLimit from "@fastify/rate-limit";
+import type { FastifyRequest } from "fastify";
+import type { App } from "./createApp";
+import { tooMany } from "./errors";
+
+export const REQUESTS_A_MINUTE = 6000;
+
+/** Limits the routes that are added to `app` from now on: for each key, or else for each network. It counts in memory. */
+export const limitRate = async (app: App, keyGenerator?: (request: FastifyRequest) => string): Promise<void> => {
+  await app.register(rateLimit, {
+    max: REQUESTS_A_MINUTE,
+    timeWindow: 60_000,
+    keyGenerator,
+    addHeadersOnExceeding: { "x-ratelimit-limit": false, "x-ratelimit-remaining": false, "x-ratelimit-reset": false },
+    errorResponseBuilder: (_request, { ttl }) => tooMany("Too many requests. Wait a minute, then try again.", ttl),
+  });
+};
