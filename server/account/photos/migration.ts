@@ -13,11 +13,15 @@ export const photosMigration: Migration = () => [
     "isPublic" integer not null,
     "uploadState" text not null,
     "receivedBytes" integer not null,
+    "sizeBytes" integer not null,
+    "fileKey" text,
+    upload text,
     fingerprint text,
     "takenAt" text,
     "createdAt" text not null,
     seq bigint not null
   )`,
   `create index photos_changes on photos ("userId", seq)`,
-  `create index photos_newest on photos ("userId", "createdAt", id)`,
+  // With the size in it, the quota is summed from this index alone.
+  `create index photos_newest on photos ("userId", "createdAt", id, "sizeBytes")`,
 ];

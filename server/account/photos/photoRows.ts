@@ -1,15 +1,52 @@
 import type { Photo } from "@passport/core/wire/photos";
 import type { Stored } from "../../database/columns";
+import { notFound } from "../../http/errors";
+import { refuseIfDeleted } from "../sync/tombstones";
+import type { UserWrite } from "../sync/userWrite";
 import type { Synced } from "../tables";
 
-export type PhotoRow = Stored<Omit<Photo, "storagePath">> & Synced;
+export interface PhotoRow extends Stored<Omit<Photo, "storagePath">>, Synced {
+  /** What counts against the quota. */
+  sizeBytes: number;
+  /** Null until the whole file has arrived. */
+  fileKey: string | null;
+  /** An unfinished upload's parts, as JSON. */
+  upload: string | null;
+}
 
 export interface PhotoTables {
   photos: PhotoRow;
 }
 
-export const photoOf = (row: PhotoRow): Photo => ({
+export const NO_UPLOAD = { uploadState: "queued", receivedBytes: 0, sizeBytes: 0, upload: null } as const;
+
+export const photoOf = ({ sizeBytes, fileKey, upload, seq, ...row }: PhotoRow): Photo => ({
   ...row,
   isPublic: row.isPublic === 1,
   storagePath: `/photos/${row.id}/file`,
 });
+
+type Owner = Pick<UserWrite, "db" | "userId">;
+
+export const findPhoto = ({ db, userId }: Owner, id: string): Promise<PhotoRow | undefined> =>
+  db.selectFrom("photos").selectAll().where("id", "=", id).where("userId", "=", userId).executeTakeFirst();
+
+export const ownPhoto = async (owner: Owner, id: string): Promise<PhotoRow> => {
+  const row = await findPhoto(owner, id);
+  if (row) return row;
+  await refuseIfDeleted(owner, "photo", id);
+  throw notFound("photo");
+};
+
+export const updatePhoto = async (
+  { db, seq }: UserWrite,
+  row: PhotoRow,
+  changes: Partial<PhotoRow>,
+): Promise<PhotoRow> => {
+  await db
+    .updateTable("photos")
+    .set({ ...changes, seq })
+    .where("id", "=", row.id)
+    .execute();
+  return { ...row, ...changes, seq };
+};

@@ -1,0 +1,50 @@
+import { randomBytes } from "node:crypto";
+import { maySeeAvatar } from "@passport/core/privacy/sharing";
+import type { User } from "@passport/core/wire/account";
+import { type OpenFile, saveFile } from "../../files/fileStore";
+import { badRequest, notFound } from "../../http/errors";
+import type { Services } from "../../services";
+import { updateProfile } from "../profile/editProfile";
+import { ownRow, userOf } from "../profile/users";
+import { userWrite } from "../sync/userWrite";
+import type { Arrival } from "./arrivals";
+import { examineJpeg } from "./examineJpeg";
+import { avatarKeyOf } from "./photoKeys";
+import { avatarFrom } from "./pixelWork";
+import type { Announced } from "./uploadHeaders";
+
+/** Null leaves the account with no picture. */
+export const switchAvatar = async (services: Services, userId: string, avatarVersion: string | null): Promise<User> => {
+  const { before, after } = await userWrite(services, userId, async (write) => ({
+    before: (await ownRow(write.db, userId)).avatarVersion,
+    after: await updateProfile(write, { avatarVersion }),
+  }));
+  // The sweep removes an old picture that a failing store keeps.
+  if (before !== null) await services.files.remove(avatarKeyOf(userId, before)).catch(() => undefined);
+  return userOf(after);
+};
+
+export const receiveAvatar = async (
+  services: Services,
+  userId: string,
+  { digest, start, end, size }: Announced,
+  arrival: Arrival,
+): Promise<User> => {
+  if (start > 0 || end !== size) throw badRequest("A profile picture is sent whole, with no Content-Range.");
+  const { bytes, verdict } = examineJpeg(arrival.bytes);
+  const avatar = await services.files.stage(bytes, (draft) => {
+    verdict(digest);
+    return avatarFrom(draft);
+  });
+  const version = randomBytes(8).toString("hex");
+  await saveFile(services.files, avatarKeyOf(userId, version), [avatar]);
+  return switchAvatar(services, userId, version);
+};
+
+export const openAvatar = async ({ db, files }: Services, viewerId: string, ownerId: string): Promise<OpenFile> => {
+  const owner = await db.selectFrom("users").selectAll().where("id", "=", ownerId).executeTakeFirst();
+  const version = owner && maySeeAvatar(viewerId, userOf(owner)) ? owner.avatarVersion : null;
+  const file = version === null ? null : await files.open(avatarKeyOf(ownerId, version));
+  if (!file) throw notFound("picture");
+  return file;
+};

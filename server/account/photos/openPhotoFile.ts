@@ -1,0 +1,49 @@
+import { Readable } from "node:stream";
+import { maySeePhoto } from "@passport/core/privacy/sharing";
+import type { PhotoSize } from "@passport/core/wire/photos";
+import { type OpenFile, saveFile } from "../../files/fileStore";
+import { ApiError, notFound } from "../../http/errors";
+import type { Services } from "../../services";
+import { userOf } from "../profile/users";
+import { markLost } from "./lostFiles";
+import { thumbnailKey } from "./photoKeys";
+import { findPhoto, photoOf, type PhotoRow } from "./photoRows";
+import { thumbnailFrom } from "./pixelWork";
+
+const notUploaded = (): ApiError => new ApiError(404, "not_uploaded", "That photo has not been uploaded yet.");
+
+/** Made when it is first asked for, so that no upload waits for it. */
+const openThumbnail = async ({ db, files }: Services, photo: PhotoRow, fileKey: string): Promise<OpenFile | null> => {
+  const key = thumbnailKey(fileKey);
+  const stored = await files.open(key);
+  if (stored) return stored;
+  const thumbnail = await thumbnailFrom(() => files.open(fileKey), photo);
+  if (!thumbnail) return null;
+  // A store that is full can still show its photos.
+  await saveFile(files, key, [thumbnail]).catch(() => undefined);
+  if (!(await findPhoto({ db, userId: photo.userId }, photo.id))) await files.remove(key);
+  return { size: thumbnail.length, bytes: Readable.from(thumbnail, { objectMode: false }) };
+};
+
+/** Who may see it is decided anew for every request. */
+const visiblePhoto = async ({ db }: Services, viewerId: string, id: string): Promise<PhotoRow> => {
+  const photo = await db.selectFrom("photos").selectAll().where("id", "=", id).executeTakeFirst();
+  const owner = photo && (await db.selectFrom("users").selectAll().where("id", "=", photo.userId).executeTakeFirst());
+  if (!owner || !maySeePhoto(viewerId, userOf(owner), photoOf(photo))) throw notFound("photo");
+  return photo;
+};
+
+export const openPhotoFile = async (
+  services: Services,
+  viewerId: string,
+  id: string,
+  size: PhotoSize,
+): Promise<OpenFile> => {
+  const photo = await visiblePhoto(services, viewerId, id);
+  const { fileKey, uploadState } = photo;
+  if (uploadState !== "done" || fileKey === null) throw notUploaded();
+  const file = await (size === "thumb" ? openThumbnail(services, photo, fileKey) : services.files.open(fileKey));
+  if (file) return file;
+  await markLost(services, photo);
+  throw notUploaded();
+};
