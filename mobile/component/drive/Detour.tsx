@@ -1,3 +1,77 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { STATE_NAMES } from "@passport/core/catalogue/stateNames";
+import type { Stop } from "@passport/core/wire/stops";
+import { Notice } from "@/component/common/Notice";
+import { NumberedRow } from "@/component/common/NumberedRow";
+import { PillInput } from "@/component/common/PillInput";
+import { Screen } from "@/component/common/Screen";
+import { headFor } from "@/store/drive/driveCommands";
+import { useDriving } from "@/store/drive/useDriving";
+import { useAppSelector } from "@/store/hooks";
+import { selectActiveItinerary, selectActiveTrip, selectTarget } from "@/store/trips/tripSelectors";
+import { GUTTER } from "@/theme/tokens";
+import { LeftBehindOffer } from "./LeftBehindOffer";
+import { useTripActions } from "./useTripActions";
 
-export const Detour = (): ReactNode => null;
+// Phone keyboards type curly apostrophes, and few people type the accent of "Café".
+const folded = (text: string): string =>
+  text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[^a-z0-9\s]/g, "");
+
+const matches = ({ name, town, state }: Stop, search: string): boolean => {
+  const words = folded(`${name} ${town} ${state} ${STATE_NAMES[state]}`);
+  return folded(search)
+    .split(/\s+/)
+    .every((typed) => words.includes(typed));
+};
+
+export const Detour = (): ReactNode => {
+  const { t } = useTranslation(["drive", "common"]);
+  const navigation = useNavigation();
+  const { run } = useTripActions();
+  const trip = useAppSelector(selectActiveTrip);
+  const itinerary = useAppSelector(selectActiveItinerary);
+  const target = useAppSelector(selectTarget);
+  const [search, setSearch] = useState("");
+  useDriving();
+
+  const rows = itinerary.map((entry, index) => ({ ...entry, ordinal: index + 1 })).filter(({ stop }) => !stop.retired && matches(stop, search));
+  const isSearching = search.trim() !== "";
+  const goBack = (): void => navigation.goBack();
+  return (
+    <Screen title={t("detourList.title")} scroll={false}>
+      <View className="gap-2 px-4 pb-2">
+        <PillInput hideLabel icon="magnify" label={t("detourList.search")} placeholder={t("detourList.search")} autoCorrect={false} value={search} onChangeText={setSearch} />
+        {trip && !isSearching && <LeftBehindOffer trip={trip} onSkipped={goBack} />}
+      </View>
+      <FlashList
+        // The whole list opens at the target, and each search at its first match.
+        key={search}
+        data={rows}
+        initialScrollIndex={isSearching ? undefined : Math.max(0, rows.findIndex(({ stop }) => stop.id === target?.id))}
+        keyExtractor={({ stop }) => stop.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
+        ListEmptyComponent={<Notice icon="magnify" title={t("detourList.noMatch")} message={t("detourList.noMatchHint")} />}
+        renderItem={({ item: { stop, state, ordinal } }) => (
+          <View className="pb-2">
+            <NumberedRow
+              ordinal={ordinal}
+              title={stop.name}
+              detail={t(`detourList.${state}`, { place: t("common:place", { town: stop.town, state: stop.state }) })}
+              active={stop.id === target?.id}
+              onPress={() => trip && run(headFor(trip, stop.id), goBack)}
+            />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+};

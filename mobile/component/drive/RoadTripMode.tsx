@@ -1,3 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/component/common/Notice";
+import { Pill } from "@/component/common/Pill";
+import { Screen } from "@/component/common/Screen";
+import { useDriving } from "@/store/drive/useDriving";
+import { useAppSelector } from "@/store/hooks";
+import { endTrip } from "@/store/trips/tripCommands";
+import { selectActiveTrip, selectTarget, selectTrips } from "@/store/trips/tripSelectors";
+import { DriveMap } from "./DriveMap";
+import { TargetSheet } from "./TargetSheet";
+import { useTripActions } from "./useTripActions";
+import { WayBanner } from "./WayBanner";
 
-export const RoadTripMode = (): ReactNode => null;
+export const RoadTripMode = (): ReactNode => {
+  const { t } = useTranslation("drive");
+  const navigation = useNavigation();
+  const { run } = useTripActions();
+  const trip = useAppSelector(selectActiveTrip);
+  const target = useAppSelector(selectTarget);
+  const hasTrips = useAppSelector((state) => selectTrips(state).length > 0);
+  useDriving();
+
+  if (!trip) {
+    const action = { label: t(hasTrips ? "noTrip.choose" : "noTrip.plan"), onPress: () => navigation.navigate(hasTrips ? "Trips" : "TripSetup") };
+    return (
+      <Screen title={t("title")}>
+        <Notice icon="steering" title={t("noTrip.title")} message={t("noTrip.message")} action={action} />
+      </Screen>
+    );
+  }
+  if (!target) {
+    const finish = (): void => run(endTrip(trip.id, "completed"), () => navigation.navigate("Tabs", { screen: "Passport" }));
+    return (
+      <Screen title={t("title")}>
+        <Notice icon="flag-checkered" title={t("noTarget.title")} message={t("noTarget.message")} action={{ label: t("noTarget.finish"), onPress: finish }}>
+          <Pill kind="neutral" label={t("noTarget.goBack")} onPress={() => navigation.navigate("Detour")} />
+        </Notice>
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll={false}>
+      <WayBanner target={target} />
+      <DriveMap />
+      <TargetSheet trip={trip} target={target} />
+    </Screen>
+  );
+};

@@ -1,3 +1,76 @@
-import type { ReactNode } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { distanceText } from "@passport/core/geo/distanceText";
+import { NumberedRow } from "@/component/common/NumberedRow";
+import { Screen } from "@/component/common/Screen";
+import { Segments } from "@/component/common/Segments";
+import { Text } from "@/component/common/Text";
+import { selectNextStepIndex } from "@/store/drive/driveSelectors";
+import { routeStyle, routeWanted, selectRoute, selectRouteRequest } from "@/store/drive/driveSlice";
+import { useDriving } from "@/store/drive/useDriving";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectUnits } from "@/store/profile/profile";
+import { selectTarget } from "@/store/trips/tripSelectors";
+import { GUTTER } from "@/theme/tokens";
+import { MANEUVER_ICONS } from "./maneuverIcons";
+import { NoSteps } from "./NoSteps";
+import { durationText, routeKindText, stepText } from "./routeText";
+import { useTripActions } from "./useTripActions";
 
-export const RouteSteps = (): ReactNode => null;
+const STYLES = ["oldRoad", "fastest"] as const;
+
+export const RouteSteps = (): ReactNode => {
+  const { t } = useTranslation("drive");
+  const dispatch = useAppDispatch();
+  const { run } = useTripActions();
+  const target = useAppSelector(selectTarget);
+  const route = useAppSelector(selectRoute);
+  const request = useAppSelector(selectRouteRequest);
+  const style = useAppSelector(routeStyle.select);
+  const nextIndex = useAppSelector(selectNextStepIndex);
+  const units = useAppSelector(selectUnits);
+  useDriving();
+  useEffect(() => void dispatch(routeWanted()), [dispatch]);
+
+  const stopName = target?.name ?? "";
+  const isOnlyMotorway = route?.source === "live" && route.style === "fastest" && style === "oldRoad";
+  const notes = { none: null, pending: t("way.finding"), failed: t("steps.notRenewed"), answered: isOnlyMotorway ? t("steps.onlyMotorway") : null };
+  return (
+    <Screen title={t("steps.title")} scroll={false}>
+      <Segments options={STYLES.map((value) => ({ value, label: t(`kind.${value}`) }))} value={style} onChange={(value) => run(routeStyle.set(value))} />
+      {route ? (
+        <FlashList
+          data={route.steps}
+          contentContainerStyle={{ padding: GUTTER }}
+          ListHeaderComponent={
+            <View className="pb-3">
+              <Text role="heading" variant="heading">
+                {t("steps.summary", { stopName })}
+              </Text>
+              <Text variant="label">
+                {t("steps.totals", { kind: routeKindText(route), distance: distanceText(route.distanceM, units), duration: durationText(route.durationS) })}
+              </Text>
+              {notes[request] ? <Text variant="detail">{notes[request]}</Text> : null}
+            </View>
+          }
+          ListFooterComponent={route.source === "fixed" ? null : <Text variant="caption">{t("steps.credit")}</Text>}
+          renderItem={({ item, index }) => (
+            <View className="pb-2">
+              <NumberedRow
+                ordinal={index + 1}
+                title={stepText(item, stopName)}
+                detail={item.distanceM > 0 ? t("steps.stretch", { distance: distanceText(item.distanceM, units) }) : undefined}
+                icon={MANEUVER_ICONS[item.maneuver]}
+                active={index === nextIndex}
+              />
+            </View>
+          )}
+        />
+      ) : (
+        target && <NoSteps target={target} />
+      )}
+    </Screen>
+  );
+};

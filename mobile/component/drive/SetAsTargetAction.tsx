@@ -1,7 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Navigation } from "@/app/routes";
+import { RoundAction } from "@/component/common/RoundAction";
+import { selectStopsById } from "@/store/catalogue/catalogue";
+import { headFor } from "@/store/drive/driveCommands";
+import { useAppSelector } from "@/store/hooks";
+import { selectActiveTrip } from "@/store/trips/tripSelectors";
+import { useTripActions } from "./useTripActions";
 
 interface SetAsTargetActionProps {
   stopId: string;
 }
 
-export const SetAsTargetAction = (_props: SetAsTargetActionProps): ReactNode => null;
+export const SetAsTargetAction = ({ stopId }: SetAsTargetActionProps): ReactNode => {
+  const { t } = useTranslation("drive");
+  const navigation = useNavigation<Navigation>();
+  const { run } = useTripActions();
+  const trip = useAppSelector(selectActiveTrip);
+  const isOpen = useAppSelector((state) => selectStopsById(state)[stopId]?.retired === false);
+  const openRoadTripMode = (): void => navigation.popTo("Tabs", { screen: "Drive" });
+  // With no trip under way, Road Trip Mode says how to start one.
+  const press = (): void => (trip ? run(headFor(trip, stopId), openRoadTripMode) : openRoadTripMode());
+  return <RoundAction icon="navigation-variant" label={t("setAsTarget")} disabled={!isOpen} onPress={press} />;
+};

@@ -32,14 +32,15 @@ export interface Report {
 
 export interface PilotListener {
   onReport(report: Report): void;
-  onRoute(found: { track: Track; source: RouteSource } | null): void;
-  onPrompt(prompt: Prompt): void;
+  onRoute(found: { track: Track; source: RouteSource }, aim: Aim): void;
+  onRouteDropped(): void;
+  onPrompt(prompt: Prompt, aim: Aim): void;
   /** The last prompt no longer holds. */
   onSilence(): void;
   onSignalLost(): void;
 }
 
-/** Guides to one target at a time: asks for routes, follows them, and asks again when the car leaves them. */
+/** Guides to one target at a time: asks for routes, follows them, and asks again on leaving them. It starts paused. */
 export class Pilot {
   private aim: Aim | null = null;
   private fix: Fix | null = null;
@@ -49,8 +50,10 @@ export class Pilot {
   private request: Report["request"] = "none";
   /** A route is wanted as soon as there is a fix, even by a car that is on one. */
   private isRouteWanted = false;
+  /** A fix from before a pause is still shown, but no route starts from it. */
+  private isFixCurrent = false;
   private isSignalLost = false;
-  private pausedAtMs = 0;
+  private pausedAtMs: number | null = -Infinity;
   private cancelWatchdog?: Unsubscribe;
 
   constructor(
@@ -67,7 +70,7 @@ export class Pilot {
     if (isSamePlace && isSameStyle) return;
     if (!isSamePlace) {
       this.guidance = null;
-      this.listener.onRoute(null);
+      this.listener.onRouteDropped();
       this.listener.onSilence();
     }
     this.forgetRequests();
@@ -87,7 +90,9 @@ export class Pilot {
   }
 
   see(fix: Fix): void {
+    if (this.pausedAtMs !== null) return;
     this.fix = fix;
+    this.isFixCurrent = true;
     if (isUsable(fix)) {
       this.course = courseAfter(this.course, fix);
       this.watchSignal();
@@ -97,21 +102,29 @@ export class Pilot {
   }
 
   pause(): void {
+    // The monotonic clock stands still while a phone sleeps.
+    this.pausedAtMs = this.clock.wallMs();
+    this.isFixCurrent = false;
     this.cancelWatchdog?.();
     this.isRouteWanted ||= this.request === "pending";
     this.forgetRequests();
-    this.fix = null;
-    this.isSignalLost = false;
-    this.pausedAtMs = this.clock.monotonicMs();
     this.listener.onSilence();
   }
 
-  /** After more than a moment away the car may be anywhere, so its place on the route is found afresh. */
   resume(): void {
-    if (this.clock.monotonicMs() - this.pausedAtMs < SIGNAL_LOST_AFTER_MS) return;
-    this.course = null;
-    this.guidance &&= startGuidance(this.guidance.track);
+    // After more than a moment away the car may be anywhere, so its place on the route is found afresh.
+    const awayMs = this.pausedAtMs === null ? 0 : Math.abs(this.clock.wallMs() - this.pausedAtMs);
+    if (awayMs >= SIGNAL_LOST_AFTER_MS) this.forgetPlace();
+    this.pausedAtMs = null;
+    if (this.fix) this.watchSignal();
     this.proceed();
+  }
+
+  private forgetPlace(): void {
+    this.fix = null;
+    this.course = null;
+    this.isSignalLost = false;
+    this.guidance &&= startGuidance(this.guidance.track);
   }
 
   /** An answer that is still on its way will be dropped. */
@@ -132,7 +145,7 @@ export class Pilot {
 
   private follow(before: Guidance, fix: Fix): void {
     this.guidance = advance(before, fix);
-    if (this.guidance.prompt) this.listener.onPrompt(this.guidance.prompt);
+    if (this.guidance.prompt && this.aim) this.listener.onPrompt(this.guidance.prompt, this.aim);
     if (before.status === "onRoute" && this.guidance.status === "offRoute") this.listener.onSilence();
   }
 
@@ -141,7 +154,7 @@ export class Pilot {
   }
 
   private isAskingDue(fix: Fix, { target }: Aim): boolean {
-    if (this.request === "pending" || !isUsable(fix)) return false;
+    if (!this.isFixCurrent || this.request === "pending" || !isUsable(fix)) return false;
     if (this.isRouteWanted) return true;
     if (!this.needsRoute()) return false;
     return !this.asking || (!isAtStop(fix, target) && mayAskAgain(this.asking, fix, this.clock.monotonicMs()));
@@ -166,7 +179,7 @@ export class Pilot {
     const isNews = answer.kind === "route" && (answer.source !== "saved" || this.needsRoute());
     this.request = isNews ? "answered" : "failed";
     if (isNews && this.fix) {
-      this.listener.onRoute(answer);
+      this.listener.onRoute(answer, { target, style });
       this.follow(startGuidance(answer.track, this.course), this.fix);
     }
     this.report();
@@ -175,7 +188,8 @@ export class Pilot {
   private noTurnReason(fix: Fix): NoTurnReason {
     if (this.request === "pending") return "finding";
     if (this.request === "failed") return "unavailable";
-    return isUsable(fix) ? "offRoute" : "weakSignal";
+    if (!isUsable(fix)) return "weakSignal";
+    return this.request === "answered" ? "offRoute" : "finding";
   }
 
   private report(): void {

@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "@/component/common/Text";
+
+interface OfferProps {
+  title: string;
+  message?: string;
+  /** Pills. */
+  children: ReactNode;
+}
+
+export const Offer = ({ title, message, children }: OfferProps): ReactNode => (
+  <View aria-live="polite" className="gap-2 rounded-banner border border-primary bg-faint p-3">
+    <View>
+      <Text variant="heading">{title}</Text>
+      {message ? <Text variant="detail">{message}</Text> : null}
+    </View>
+    <View className="flex-row flex-wrap gap-2">{children}</View>
+  </View>
+);

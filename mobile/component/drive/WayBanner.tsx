@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { distanceText } from "@passport/core/geo/distanceText";
+import { compassPoint } from "@passport/core/geo/position";
+import type { Stop } from "@passport/core/wire/stops";
+import { Icon } from "@/component/common/Icon";
+import { givesFixes } from "@/services/location/locator";
+import { selectSignalLost, selectWay } from "@/store/drive/driveSlice";
+import { useAppSelector } from "@/store/hooks";
+import { selectLocationAccess } from "@/store/location/locationSlice";
+import { selectUnits } from "@/store/profile/profile";
+import { CompassArrow } from "./CompassArrow";
+import { MANEUVER_ICONS } from "./maneuverIcons";
+import { stepText } from "./routeText";
+import { Signboard } from "./Signboard";
+
+interface WayBannerProps {
+  target: Stop;
+}
+
+/** The next manoeuvre, or the bearing and why there is no manoeuvre. */
+export const WayBanner = ({ target }: WayBannerProps): ReactNode => {
+  const { t } = useTranslation("drive");
+  const way = useAppSelector(selectWay);
+  const units = useAppSelector(selectUnits);
+  const hasLocation = givesFixes(useAppSelector(selectLocationAccess));
+  const warning = useAppSelector(selectSignalLost) ? t("way.signalLost") : null;
+
+  if (!hasLocation) return <Signboard idle picture={<Icon name="map-marker-off" size={40} />} words={t("way.locationNeeded")} />;
+  if (!way) {
+    return <Signboard idle picture={<Icon name="crosshairs-gps" size={40} />} words={t("way.waiting")} footnote={t("way.waitingHint")} />;
+  }
+  if (way.kind === "turn") {
+    const { next, toNextM, after } = way.outlook;
+    return (
+      <Signboard
+        idle={warning !== null}
+        picture={<Icon name={MANEUVER_ICONS[next.maneuver]} size={52} />}
+        glance={distanceText(toNextM, units)}
+        words={stepText(next, target.name)}
+        footnote={warning ?? (after && t("way.then", { instruction: stepText(after, target.name) }))}
+      />
+    );
+  }
+  const isToStart = way.kind === "toStart";
+  return (
+    <Signboard
+      idle={warning !== null}
+      picture={<CompassArrow bearing={way.bearing} />}
+      glance={t("way.straightLine", { distance: distanceText(way.distanceM, units), compass: t(`compass.${compassPoint(way.bearing)}`) })}
+      words={t(`way.${isToStart ? "toStart" : way.reason}`)}
+      footnote={warning ?? (isToStart ? t("way.then", { instruction: stepText(way.departure, target.name) }) : null)}
+    />
+  );
+};

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import type { Stop } from "@passport/core/wire/stops";
+import type { Trip } from "@passport/core/wire/trips";
+import { useSnackbar } from "@/component/common/Snackbar";
+import { skipStops, undoSkip } from "@/store/drive/driveCommands";
+import { useAppDispatch } from "@/store/hooks";
+import type { Outcome } from "@/store/outcome";
+import type { AppThunk } from "@/store/store";
+
+interface TripActions {
+  /** Dispatches a command and shows its failure. `then` runs only on success. */
+  run: (command: AppThunk<Promise<Outcome>>, then?: () => void) => void;
+  skip: (trip: Trip, stops: readonly Stop[], then?: () => void) => void;
+}
+
+export const useTripActions = (): TripActions => {
+  const { t } = useTranslation("drive");
+  const dispatch = useAppDispatch();
+  const showSnack = useSnackbar();
+  const run: TripActions["run"] = (command, then) =>
+    void dispatch(command).then((outcome) => (outcome.ok ? then?.() : showSnack({ message: outcome.message, error: true })));
+  const skip: TripActions["skip"] = (trip, stops, then) =>
+    run(skipStops(trip, stops), () => {
+      const message = t("skipped", { count: stops.length, stopName: stops[0]?.name });
+      showSnack({ message, undo: () => run(undoSkip(trip, stops)) });
+      then?.();
+    });
+  return { run, skip };
+};
