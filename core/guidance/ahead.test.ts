@@ -11,7 +11,9 @@ import { stopToStamp } from "./arrival";
 
 const trip = (direction: Direction, stamped: number[] = [], skipped: number[] = []) => {
   const stops = inTripOrder(BUNDLED_STOPS, direction);
-  const visits = stamped.map((index, order) => ({ stopId: stops[index]!.id, checkedInAt: new Date(order * 1000).toISOString() }) as Visit);
+  const visits = stamped.map(
+    (index, order) => ({ stopId: stops[index]!.id, checkedInAt: new Date(order * 1000).toISOString() }) as Visit,
+  );
   const states = skipped.map((index) => ({ stopId: stops[index]!.id, state: "skipped" as const }));
   const itinerary = itineraryOf(BUNDLED_STOPS, direction, visits, states);
   return { stops, itinerary, target: targetOf(itinerary, { currentTargetStopId: null })! };
@@ -41,7 +43,13 @@ describe.each(["EB", "WB"] as const)("on an %s trip", (direction) => {
       const behind = stopsLeftBehind(itinerary, target, here);
       const index = stops.indexOf(here);
       expect(behind.every((stop) => stops.indexOf(stop) < index)).toBe(true);
-      expect(behind).toEqual(expect.arrayContaining(stops.slice(0, index).filter((stop) => here.routeMile - stop.routeMile > 10 || stop.routeMile - here.routeMile > 10)));
+      expect(behind).toEqual(
+        expect.arrayContaining(
+          stops
+            .slice(0, index)
+            .filter((stop) => here.routeMile - stop.routeMile > 10 || stop.routeMile - here.routeMile > 10),
+        ),
+      );
     });
   });
 
@@ -55,7 +63,11 @@ describe.each(["EB", "WB"] as const)("on an %s trip", (direction) => {
 
   test("a stop that is the target because nothing else is left is not offered for skipping", () => {
     const all = BUNDLED_STOPS.map((_, index) => index);
-    const { stops, itinerary, target } = trip(direction, [60], all.filter((index) => index !== 40));
+    const { stops, itinerary, target } = trip(
+      direction,
+      [60],
+      all.filter((index) => index !== 40),
+    );
     expect(stopsLeftBehind(itinerary, target, stops[60]!)).toEqual([]);
   });
 });
@@ -65,7 +77,8 @@ describe("the stop to stamp", () => {
   const { stops, itinerary, target } = trip("EB", [0], [2]);
 
   test("is offered exactly where a check-in would pass", () => {
-    const at = (metres: number, accuracyM?: number) => stopToStamp(itinerary, target, fixAt(positionAway(target, metres, 0), accuracyM));
+    const at = (metres: number, accuracyM?: number) =>
+      stopToStamp(itinerary, target, fixAt(positionAway(target, metres, 0), accuracyM));
     expect([at(target.radiusM + 19), at(target.radiusM + 21), at(0, 101)]).toEqual([target, null, null]);
   });
 

@@ -41,25 +41,44 @@ export const Detour = (): ReactNode => {
   const [search, setSearch] = useState("");
   useDriving();
 
-  const rows = itinerary.map((entry, index) => ({ ...entry, ordinal: index + 1 })).filter(({ stop }) => !stop.retired && matches(stop, search));
+  const rows = itinerary
+    .map((entry, index) => ({ ...entry, ordinal: index + 1 }))
+    .filter(({ stop }) => !stop.retired && matches(stop, search));
   const isSearching = search.trim() !== "";
   const goBack = (): void => navigation.goBack();
   return (
     <Screen title={t("detourList.title")} scroll={false}>
       <View className="gap-2 px-4 pb-2">
-        <PillInput hideLabel icon="magnify" label={t("detourList.search")} placeholder={t("detourList.search")} autoCorrect={false} value={search} onChangeText={setSearch} />
+        <PillInput
+          hideLabel
+          icon="magnify"
+          label={t("detourList.search")}
+          placeholder={t("detourList.search")}
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+        />
         {trip && !isSearching && <LeftBehindOffer trip={trip} onSkipped={goBack} />}
       </View>
       <FlashList
         // The whole list opens at the target, and each search at its first match.
         key={search}
         data={rows}
-        initialScrollIndex={isSearching ? undefined : Math.max(0, rows.findIndex(({ stop }) => stop.id === target?.id))}
+        initialScrollIndex={
+          isSearching
+            ? undefined
+            : Math.max(
+                0,
+                rows.findIndex(({ stop }) => stop.id === target?.id),
+              )
+        }
         keyExtractor={({ stop }) => stop.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
-        ListEmptyComponent={<Notice icon="magnify" title={t("detourList.noMatch")} message={t("detourList.noMatchHint")} />}
+        ListEmptyComponent={
+          <Notice icon="magnify" title={t("detourList.noMatch")} message={t("detourList.noMatchHint")} />
+        }
         renderItem={({ item: { stop, state, ordinal } }) => (
           <View className="pb-2">
             <NumberedRow

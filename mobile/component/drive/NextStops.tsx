@@ -26,7 +26,9 @@ export const NextStops = ({ target }: NextStopsProps): ReactNode => {
 
   const detailOf = (stop: Stop, before: Stop | undefined): string => {
     const place = t("common:place", { town: stop.town, state: stop.state });
-    return before ? t("furtherOn", { place, distance: routeMilesText(legMiles({ from: before, to: stop }), units) }) : place;
+    return before
+      ? t("furtherOn", { place, distance: routeMilesText(legMiles({ from: before, to: stop }), units) })
+      : place;
   };
   return (
     <Section title={t("nextStops")}>
@@ -40,7 +42,9 @@ export const NextStops = ({ target }: NextStopsProps): ReactNode => {
           onPress={() => navigation.navigate("StopDetail", { stopId: stop.id })}
         />
       ))}
-      {savedMiles > 0 && <Text variant="detail">{t("savedAhead", { distance: routeMilesText(savedMiles, units) })}</Text>}
+      {savedMiles > 0 && (
+        <Text variant="detail">{t("savedAhead", { distance: routeMilesText(savedMiles, units) })}</Text>
+      )}
     </Section>
   );
 };

@@ -23,7 +23,10 @@ export const RoadTripMode = (): ReactNode => {
   useDriving();
 
   if (!trip) {
-    const action = { label: t(hasTrips ? "noTrip.choose" : "noTrip.plan"), onPress: () => navigation.navigate(hasTrips ? "Trips" : "TripSetup") };
+    const action = {
+      label: t(hasTrips ? "noTrip.choose" : "noTrip.plan"),
+      onPress: () => navigation.navigate(hasTrips ? "Trips" : "TripSetup"),
+    };
     return (
       <Screen title={t("title")}>
         <Notice icon="steering" title={t("noTrip.title")} message={t("noTrip.message")} action={action} />
@@ -31,10 +34,16 @@ export const RoadTripMode = (): ReactNode => {
     );
   }
   if (!target) {
-    const finish = (): void => run(endTrip(trip.id, "completed"), () => navigation.navigate("Tabs", { screen: "Passport" }));
+    const finish = (): void =>
+      run(endTrip(trip.id, "completed"), () => navigation.navigate("Tabs", { screen: "Passport" }));
     return (
       <Screen title={t("title")}>
-        <Notice icon="flag-checkered" title={t("noTarget.title")} message={t("noTarget.message")} action={{ label: t("noTarget.finish"), onPress: finish }}>
+        <Notice
+          icon="flag-checkered"
+          title={t("noTarget.title")}
+          message={t("noTarget.message")}
+          action={{ label: t("noTarget.finish"), onPress: finish }}
+        >
           <Pill kind="neutral" label={t("noTarget.goBack")} onPress={() => navigation.navigate("Detour")} />
         </Notice>
       </Screen>

@@ -36,10 +36,19 @@ export const RouteSteps = (): ReactNode => {
 
   const stopName = target?.name ?? "";
   const isOnlyMotorway = route?.source === "live" && route.style === "fastest" && style === "oldRoad";
-  const notes = { none: null, pending: t("way.finding"), failed: t("steps.notRenewed"), answered: isOnlyMotorway ? t("steps.onlyMotorway") : null };
+  const notes = {
+    none: null,
+    pending: t("way.finding"),
+    failed: t("steps.notRenewed"),
+    answered: isOnlyMotorway ? t("steps.onlyMotorway") : null,
+  };
   return (
     <Screen title={t("steps.title")} scroll={false}>
-      <Segments options={STYLES.map((value) => ({ value, label: t(`kind.${value}`) }))} value={style} onChange={(value) => run(routeStyle.set(value))} />
+      <Segments
+        options={STYLES.map((value) => ({ value, label: t(`kind.${value}`) }))}
+        value={style}
+        onChange={(value) => run(routeStyle.set(value))}
+      />
       {route ? (
         <FlashList
           data={route.steps}
@@ -50,7 +59,11 @@ export const RouteSteps = (): ReactNode => {
                 {t("steps.summary", { stopName })}
               </Text>
               <Text variant="label">
-                {t("steps.totals", { kind: routeKindText(route), distance: distanceText(route.distanceM, units), duration: durationText(route.durationS) })}
+                {t("steps.totals", {
+                  kind: routeKindText(route),
+                  distance: distanceText(route.distanceM, units),
+                  duration: durationText(route.durationS),
+                })}
               </Text>
               {notes[request] ? <Text variant="detail">{notes[request]}</Text> : null}
             </View>
@@ -61,7 +74,9 @@ export const RouteSteps = (): ReactNode => {
               <NumberedRow
                 ordinal={index + 1}
                 title={stepText(item, stopName)}
-                detail={item.distanceM > 0 ? t("steps.stretch", { distance: distanceText(item.distanceM, units) }) : undefined}
+                detail={
+                  item.distanceM > 0 ? t("steps.stretch", { distance: distanceText(item.distanceM, units) }) : undefined
+                }
                 icon={MANEUVER_ICONS[item.maneuver]}
                 active={index === nextIndex}
               />

@@ -16,7 +16,10 @@ interface SignboardProps {
 const SCALE_MOST = 1.3;
 
 export const Signboard = ({ picture, glance, words, footnote, idle }: SignboardProps): ReactNode => (
-  <View testID="signboard" className={`mx-4 my-2 overflow-hidden rounded-banner border border-primary ${idle ? "bg-faint" : "bg-primary"}`}>
+  <View
+    testID="signboard"
+    className={`mx-4 my-2 overflow-hidden rounded-banner border border-primary ${idle ? "bg-faint" : "bg-primary"}`}
+  >
     <View className="flex-row items-center gap-3 px-3 py-2">
       {picture}
       <View className="flex-1 pt-1">
@@ -31,7 +34,13 @@ export const Signboard = ({ picture, glance, words, footnote, idle }: SignboardP
       </View>
     </View>
     {footnote ? (
-      <Text variant="label" color="title" maxFontSizeMultiplier={SCALE_MOST} numberOfLines={2} className="bg-soft px-3 py-1">
+      <Text
+        variant="label"
+        color="title"
+        maxFontSizeMultiplier={SCALE_MOST}
+        numberOfLines={2}
+        className="bg-soft px-3 py-1"
+      >
         {footnote}
       </Text>
     ) : null}

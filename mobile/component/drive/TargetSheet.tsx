@@ -7,7 +7,12 @@ import type { Trip } from "@passport/core/wire/trips";
 import { Pill } from "@/component/common/Pill";
 import { RoundAction } from "@/component/common/RoundAction";
 import { Text } from "@/component/common/Text";
-import { selectIsDetour, selectIsTargetKept, selectStopsLeftBehind, selectStopToStamp } from "@/store/drive/driveSelectors";
+import {
+  selectIsDetour,
+  selectIsTargetKept,
+  selectStopsLeftBehind,
+  selectStopToStamp,
+} from "@/store/drive/driveSelectors";
 import { targetKept } from "@/store/drive/driveSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { setDetour } from "@/store/trips/tripCommands";
@@ -50,14 +55,20 @@ export const TargetSheet = ({ trip, target }: TargetSheetProps): ReactNode => {
               {target.name}
             </Text>
           </View>
-          {isDetour && <Pill small kind="outline" label={t("endDetour")} onPress={() => run(setDetour(trip.id, null))} />}
+          {isDetour && (
+            <Pill small kind="outline" label={t("endDetour")} onPress={() => run(setDetour(trip.id, null))} />
+          )}
         </View>
         <TripTiles />
         <View className="flex-row">
           <RoundAction icon="skip-next" label={t("skip")} onPress={() => skip(trip, [target])} />
           <RoundAction icon="directions-fork" label={t("detour")} onPress={() => navigation.navigate("Detour")} />
           <RoundAction icon="directions" label={t("route")} onPress={() => navigation.navigate("RouteSteps")} />
-          <RoundAction icon="stamper" label={t("checkIn")} onPress={() => navigation.navigate("CheckIn", { stopId: target.id })} />
+          <RoundAction
+            icon="stamper"
+            label={t("checkIn")}
+            onPress={() => navigation.navigate("CheckIn", { stopId: target.id })}
+          />
         </View>
         <NextStops target={target} />
       </ScrollView>

@@ -26,9 +26,17 @@ export const WayBanner = ({ target }: WayBannerProps): ReactNode => {
   const hasLocation = givesFixes(useAppSelector(selectLocationAccess));
   const warning = useAppSelector(selectSignalLost) ? t("way.signalLost") : null;
 
-  if (!hasLocation) return <Signboard idle picture={<Icon name="map-marker-off" size={40} />} words={t("way.locationNeeded")} />;
+  if (!hasLocation)
+    return <Signboard idle picture={<Icon name="map-marker-off" size={40} />} words={t("way.locationNeeded")} />;
   if (!way) {
-    return <Signboard idle picture={<Icon name="crosshairs-gps" size={40} />} words={t("way.waiting")} footnote={t("way.waitingHint")} />;
+    return (
+      <Signboard
+        idle
+        picture={<Icon name="crosshairs-gps" size={40} />}
+        words={t("way.waiting")}
+        footnote={t("way.waitingHint")}
+      />
+    );
   }
   if (way.kind === "turn") {
     const { next, toNextM, after } = way.outlook;
@@ -47,7 +55,10 @@ export const WayBanner = ({ target }: WayBannerProps): ReactNode => {
     <Signboard
       idle={warning !== null}
       picture={<CompassArrow bearing={way.bearing} />}
-      glance={t("way.straightLine", { distance: distanceText(way.distanceM, units), compass: t(`compass.${compassPoint(way.bearing)}`) })}
+      glance={t("way.straightLine", {
+        distance: distanceText(way.distanceM, units),
+        compass: t(`compass.${compassPoint(way.bearing)}`),
+      })}
       words={t(`way.${isToStart ? "toStart" : way.reason}`)}
       footnote={warning ?? (isToStart ? t("way.then", { instruction: stepText(way.departure, target.name) }) : null)}
     />

@@ -18,7 +18,9 @@ export const useTripActions = (): TripActions => {
   const dispatch = useAppDispatch();
   const showSnack = useSnackbar();
   const run: TripActions["run"] = (command, then) =>
-    void dispatch(command).then((outcome) => (outcome.ok ? then?.() : showSnack({ message: outcome.message, error: true })));
+    void dispatch(command).then((outcome) =>
+      outcome.ok ? then?.() : showSnack({ message: outcome.message, error: true }),
+    );
   const skip: TripActions["skip"] = (trip, stops, then) =>
     run(skipStops(trip, stops), () => {
       const message = t("skipped", { count: stops.length, stopName: stops[0]?.name });

@@ -15,7 +15,16 @@ import { selectUnits } from "@/store/profile/profile";
 import type { AppThunk, RootState } from "@/store/store";
 import { selectOnline } from "@/store/sync/phoneSlice";
 import { selectAim, selectIsDriving, selectLegsAhead } from "./driveSelectors";
-import { legsSaved, pilotReported, routeChanged, routeStyle, routeWanted, selectRouteRequest, selectWay, voiceMuted } from "./driveSlice";
+import {
+  legsSaved,
+  pilotReported,
+  routeChanged,
+  routeStyle,
+  routeWanted,
+  selectRouteRequest,
+  selectWay,
+  voiceMuted,
+} from "./driveSlice";
 
 const startPilot =
   (directions: Directions, saved: SavedRoutes): AppThunk<Unsubscribe[]> =>
