@@ -1,4 +1,6 @@
 import { addAccountHalf } from "./account/accountHalf";
+import { addAnonymousHalf } from "./anonymous/anonymousHalf";
+import { sharedCatalogue } from "./anonymous/publicCatalogue";
 import { catalogueRoutes } from "./catalogue/routes";
 import { type App, createApp } from "./http/createApp";
 import { limitRate } from "./http/rateLimit";
@@ -8,18 +10,27 @@ import type { Services } from "./services";
 export interface AppParts {
   /** The folder of the exported web app. */
   webRoot?: string;
+  readingsInMemory?: boolean;
   /** Runs before any route is added, so that its hooks see them all. */
   prepare?: (app: App) => Promise<void> | void;
 }
 
-export const buildApp = async (services: Services, { webRoot, prepare }: AppParts = {}): Promise<App> => {
-  const app = createApp(services.settings, services.log);
+export const buildApp = async (
+  services: Services,
+  { webRoot, readingsInMemory, prepare }: AppParts = {},
+): Promise<App> => {
+  const { settings, log, now, db, readCatalogue } = services;
+  const app = createApp(settings, log);
   await prepare?.(app);
   app.register(async (scope: App) => {
     await limitRate(scope);
     catalogueRoutes(scope, services);
   });
   addAccountHalf(app, services);
+  if (!settings.anonymousUrl) {
+    const catalogue = sharedCatalogue(() => readCatalogue(db));
+    addAnonymousHalf(app, { settings, log, now, catalogue, inMemory: readingsInMemory });
+  }
   if (webRoot) serveWebApp(app, webRoot);
   await app.ready();
   return app;

@@ -1,8 +1,12 @@
 import { program } from "commander";
+import { catalogueCommand } from "./catalogue";
+import { roadsCommand } from "./roads";
 import { runProgram } from "./runProgram";
 import { serveCommand } from "./serve";
+import { serveAnonymousCommand } from "./serveAnonymous";
 
 program.name("route-stamp-passport").description("The Route Stamp Passport server and its tools");
-program.addCommand(serveCommand);
+for (const command of [serveCommand, serveAnonymousCommand, roadsCommand, catalogueCommand])
+  program.addCommand(command);
 
 await runProgram(program);

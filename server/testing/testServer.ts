@@ -46,7 +46,10 @@ export const startTestServer = async (options: TestServerOptions = {}) => {
       mail: settings.smtpUrl ? undefined : async (letter) => void letters.push(letter),
       log: logTo((line) => logs.push(line)),
     });
-    return { services, app: await buildApp(services, options) };
+    return {
+      services,
+      app: await buildApp(services, { readingsInMemory: !options.onDisk && !settings.readingsDatabaseUrl, ...options }),
+    };
   };
   let running = await boot();
   const stop = async () => {
