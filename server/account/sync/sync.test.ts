@@ -1,0 +1,155 @@
+import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
+import { BATCH_MOST_REQUESTS } from "@passport/core/wire/batch";
+import { expect, test } from "vitest";
+import { shareServer } from "../../testing/suiteServer";
+import type { TestServer } from "../../testing/testServer";
+import { allPages, stamp, startTrip, stopAt, visitBody, writeEntry } from "../../testing/travel";
+import { WRITES_PER_PAGE } from "./changes";
+
+let server: TestServer;
+shareServer((started) => (server = started));
+
+const keyed = (method: string, path: string, body?: object) => ({ key: randomUUID(), method, path, body });
+const kinds = (items) => items.map(({ kind }) => kind);
+
+test("/changes gives what is new since the cursor, deletions included, and never the address", async () => {
+  const traveler = await server.signIn();
+  const first = await traveler.get("/changes");
+  expect(kinds(first.body.items)).toEqual(["profile"]);
+  expect(first.bytes.toString()).not.toContain(traveler.user.email);
+
+  const tripId = await startTrip(traveler);
+  await stamp(traveler, tripId, stopAt(0));
+  const entry = await writeEntry(traveler, tripId);
+  await startTrip(await server.signIn());
+  const second = (await traveler.get(`/changes?cursor=${first.body.cursor}`)).body;
+  expect(kinds(second.items)).toEqual(["trip", "visit", "entry", "badge"]);
+
+  await traveler.delete(`/journal/${entry.id}`);
+  await server.restart();
+  const third = (await traveler.get(`/changes?cursor=${second.cursor}`)).body;
+  expect(third).toMatchObject({ items: [{ kind: "entry", id: entry.id, record: null }], restarted: false });
+  expect((await traveler.get(`/changes?cursor=${third.cursor}`)).body).toMatchObject({
+    items: [],
+    next: null,
+    cursor: third.cursor,
+  });
+});
+
+test("paging misses nothing: not a write of several records at a page's edge, nor a record edited between pages", async () => {
+  const traveler = await server.signIn();
+  const tripId = await startTrip(traveler);
+  await server.db
+    .updateTable("users")
+    .set({ seq: WRITES_PER_PAGE - 1 })
+    .where("id", "=", traveler.user.id)
+    .execute();
+  await stamp(traveler, tripId, stopAt(-1));
+  await stamp(traveler, tripId, stopAt(1));
+  const first = (await traveler.get("/changes")).body;
+  expect(kinds(first.items)).toEqual(["profile", "trip", "visit", "badge"]);
+  await traveler.patch(`/trips/${tripId}`, { title: "Renamed" });
+  expect((await allPages(traveler, "/changes", first.next)).items).toMatchObject([
+    { record: { title: "Renamed" } },
+    { kind: "visit" },
+  ]);
+});
+
+test("pulling while writes race sees each of them", async () => {
+  const traveler = await server.signIn();
+  const tripId = await startTrip(traveler);
+  let writing = true;
+  const writes = Promise.all(Array.from({ length: 30 }, (_, index) => stamp(traveler, tripId, stopAt(index)))).then(
+    () => (writing = false),
+  );
+  const seen = [];
+  let cursor = "";
+  for (let isLast = false; !isLast;) {
+    await setImmediate();
+    isLast = !writing;
+    const page = (await traveler.get(`/changes?cursor=${cursor}`)).body;
+    seen.push(...page.items);
+    cursor = page.cursor;
+  }
+  await writes;
+  expect(kinds(seen).filter((kind) => kind === "visit")).toHaveLength(30);
+});
+
+test("a cursor from another history, or ahead of this one, restarts from the beginning", async () => {
+  const traveler = await server.signIn();
+  const { cursor } = (await traveler.get("/changes")).body;
+  const restarted = { restarted: true, items: [{ kind: "profile" }] };
+  expect((await traveler.get(`/changes?cursor=${cursor}99`)).body).toMatchObject(restarted);
+  expect((await traveler.get("/changes?cursor=nonsense")).body).toMatchObject(restarted);
+  await server.db.updateTable("installation").set({ historyId: randomUUID() }).execute();
+  expect((await traveler.get(`/changes?cursor=${cursor}`)).body).toMatchObject(restarted);
+});
+
+test("a late copy of an edit does not undo a newer one, and answers with the current record", async () => {
+  const traveler = await server.signIn();
+  const tripId = await startTrip(traveler);
+  const entry = await writeEntry(traveler, tripId);
+  for (const [method, path, older, newer] of [
+    ["PUT", "/me", { isPublic: true }, { isPublic: false }],
+    ["PATCH", `/trips/${tripId}`, { status: "abandoned" }, { status: "active" }],
+    ["PUT", `/trips/${tripId}/stops/${stopAt(0)}`, { state: "skipped" }, { state: "pending" }],
+    ["PATCH", `/journal/${entry.id}`, { title: "Older" }, { title: "Newer" }],
+  ] as const) {
+    const key = { "idempotency-key": randomUUID() };
+    expect((await traveler.send(method, path, older, key)).body).toMatchObject(older);
+    await traveler.send(method, path, newer);
+    expect(await traveler.send(method, path, older, key)).toMatchObject({ status: 200, body: newer });
+  }
+  expect((await traveler.put("/me", {}, { "idempotency-key": "x" })).status).toBe(400);
+  expect((await traveler.put("/me", {})).status).toBe(200);
+});
+
+test("a key is spent only by a write that succeeded, and only for its user", async () => {
+  const [traveler, other] = [await server.signIn(), await server.signIn()];
+  const [id, key] = [randomUUID(), { "idempotency-key": randomUUID() }];
+  expect((await traveler.patch(`/trips/${id}`, { status: "active" }, key)).status).toBe(404);
+  await traveler.post("/trips", { id, title: "Late", direction: "EB" });
+  expect((await traveler.patch(`/trips/${id}`, { status: "active" }, key)).body.status).toBe("active");
+  expect((await other.put("/me", { units: "km" }, key)).body.units).toBe("km");
+});
+
+test("a batch runs in order, one refused visit among ten fails alone, and sending it again changes nothing", async () => {
+  const traveler = await server.signIn();
+  const id = randomUUID();
+  const visits = Array.from({ length: 10 }, (_, index) =>
+    keyed("POST", "/visits", visitBody(id, stopAt(index), index === 4 ? { distanceM: 9000 } : {})),
+  );
+  const requests = [keyed("POST", "/trips", { id, title: "Batch", direction: "EB" }), ...visits];
+  const statuses = async () => (await traveler.post("/batch", { requests })).body.items.map(({ status }) => status);
+  expect(await statuses()).toEqual(requests.map((_, index) => (index === 5 ? 422 : 201)));
+  expect(await statuses()).toEqual(requests.map((_, index) => (index === 5 ? 422 : 200)));
+  expect((await traveler.get("/visits")).body.items).toHaveLength(9);
+});
+
+test("a batch reaches only the JSON writes of the account", async () => {
+  const traveler = await server.signIn();
+  const requests = [
+    keyed("POST", "/batch", { requests: [] }),
+    keyed("POST", "/auth/link", { email: "a@example.com" }),
+    keyed("POST", "/readings", {}),
+    keyed("DELETE", "/me"),
+    keyed("DELETE", "/journal/../me"),
+    keyed("PUT", "/me/password", { password: "long enough by far" }),
+    keyed("PUT", "/me/avatar", {}),
+    keyed("PUT", "/me?units=km", {}),
+  ];
+  const { items } = (await traveler.post("/batch", { requests })).body;
+  expect(items.map(({ body }) => body.error.code)).toEqual(requests.map(() => "not_batchable"));
+});
+
+test("a full batch of the longest entries fits, and one request more does not", async () => {
+  const traveler = await server.signIn();
+  const tripId = await startTrip(traveler);
+  const entry = () => keyed("POST", "/journal", { id: randomUUID(), tripId, title: "Long", body: "🚗".repeat(5000) });
+  const requests = Array.from({ length: BATCH_MOST_REQUESTS }, entry);
+  expect((await traveler.post("/batch", { requests })).body.items.filter(({ status }) => status === 201)).toHaveLength(
+    BATCH_MOST_REQUESTS,
+  );
+  expect((await traveler.post("/batch", { requests: [...requests, entry()] })).status).toBe(400);
+});

@@ -1,0 +1,103 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+import { shareServer } from "../../testing/suiteServer";
+import type { TestServer, Traveler } from "../../testing/testServer";
+import { allPages, stamp, startTrip, stopAt } from "../../testing/travel";
+import { PAGE_SIZE } from "../paging";
+
+let server: TestServer;
+shareServer((started) => (server = started));
+
+const plan = async (traveler: Traveler, changes = {}) =>
+  traveler.post("/trips", { id: randomUUID(), title: "West", direction: "WB", ...changes });
+const tripsOf = async (traveler: Traveler) =>
+  Object.fromEntries((await traveler.get("/trips")).body.items.map((trip) => [trip.id, trip]));
+
+test("ruling 13: a repeated create answers with the stored trip, and another user's id is a 404", async () => {
+  const traveler = await server.signIn();
+  const first = await plan(traveler, { title: "  West  ", startDate: "2027-05-14" });
+  expect(first).toMatchObject({
+    status: 201,
+    body: { title: "West", status: "planning", startDate: "2027-05-14", startedAt: null },
+  });
+  expect(await plan(traveler, { id: first.body.id, title: "Other" })).toMatchObject({ status: 200, body: first.body });
+  expect((await plan(await server.signIn(), { id: first.body.id })).status).toBe(404);
+});
+
+test.each([
+  ["earlier first", [0, 1]],
+  ["later first", [1, 0]],
+])("ruling 4: of two trips started offline the later is active, synced %s", async (_, order) => {
+  const traveler = await server.signIn();
+  const ids = [(await plan(traveler)).body.id, (await plan(traveler)).body.id];
+  for (const index of order)
+    await traveler.patch(`/trips/${ids[index]}`, { status: "active", startedAt: `2020-01-0${index + 1}T00:00:00Z` });
+  const trips = await tripsOf(traveler);
+  expect(ids.map((id) => trips[id].status)).toEqual(["planning", "active"]);
+  expect((await stamp(traveler, ids[0], stopAt(5))).status).toBe(201);
+});
+
+test("ruling 4: racing starts leave one active trip", async () => {
+  const traveler = await server.signIn();
+  await Promise.all(Array.from({ length: 6 }, () => startTrip(traveler)));
+  expect(Object.values(await tripsOf(traveler)).filter(({ status }) => status === "active")).toHaveLength(1);
+});
+
+test("ruling 5: an abandoned trip keeps its data, takes more, and can be reopened", async () => {
+  const traveler = await server.signIn();
+  const id = await startTrip(traveler);
+  expect((await traveler.patch(`/trips/${id}`, { status: "abandoned" })).body.endedAt).not.toBeNull();
+  expect((await stamp(traveler, id, stopAt(2))).status).toBe(201);
+  expect((await traveler.patch(`/trips/${id}`, { status: "active" })).body).toMatchObject({
+    status: "active",
+    endedAt: null,
+  });
+  expect((await traveler.get("/visits")).body.items).toHaveLength(1);
+});
+
+test("ruling 3: a skip can be undone, and visited beats skipped in either order", async () => {
+  const traveler = await server.signIn();
+  const id = await startTrip(traveler);
+  const mark = async (index: number, state: string) =>
+    (await traveler.put(`/trips/${id}/stops/${stopAt(index)}`, { state })).body.state;
+  expect([await mark(0, "skipped"), await mark(0, "pending"), await mark(1, "skipped")]).toEqual([
+    "skipped",
+    "pending",
+    "skipped",
+  ]);
+  await stamp(traveler, id, stopAt(1));
+  await stamp(traveler, id, stopAt(2));
+  expect(await mark(2, "skipped")).toBe("visited");
+  const states = (await traveler.get("/changes")).body.items.filter(({ kind }) => kind === "stopState");
+  expect(Object.fromEntries(states.map(({ record }) => [record.stopId, record.state]))).toEqual({
+    [stopAt(0)]: "pending",
+    [stopAt(1)]: "visited",
+    [stopAt(2)]: "visited",
+  });
+  expect((await traveler.put(`/trips/${id}/stops/${stopAt(3)}`, { state: "visited" })).status).toBe(400);
+  expect((await traveler.put(`/trips/${id}/stops/nowhere`, { state: "skipped" })).status).toBe(404);
+});
+
+test("ruling 2: a detour ends on its own stamp or skip, and on no other", async () => {
+  const traveler = await server.signIn();
+  const id = await startTrip(traveler);
+  const detour = (currentTargetStopId: string) => traveler.patch(`/trips/${id}`, { currentTargetStopId });
+  const target = async () => (await tripsOf(traveler))[id].currentTargetStopId;
+  await detour(stopAt(9));
+  await stamp(traveler, id, stopAt(1));
+  expect(await target()).toBe(stopAt(9));
+  await stamp(traveler, id, stopAt(9));
+  expect(await target()).toBeNull();
+  await detour(stopAt(8));
+  await traveler.put(`/trips/${id}/stops/${stopAt(8)}`, { state: "skipped" });
+  expect(await target()).toBeNull();
+  expect((await detour("nowhere")).status).toBe(422);
+});
+
+test("a list pages through records that share one time, and refuses a made-up cursor", async () => {
+  const traveler = await server.signIn();
+  for (let count = 0; count <= PAGE_SIZE; count++) await plan(traveler, { createdAt: "2020-01-01T00:00:00Z" });
+  const { pages, items } = await allPages(traveler, "/trips");
+  expect([pages.length, new Set(items.map(({ id }) => id)).size]).toEqual([2, PAGE_SIZE + 1]);
+  expect((await traveler.get("/trips?cursor=nonsense")).status).toBe(400);
+});
