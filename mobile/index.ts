@@ -1,5 +1,6 @@
 import "./global.css";
 import "./i18n/i18n";
+import "./store/alerts/crossingTask";
 import { registerRootComponent } from "expo";
 import { App } from "./app/App";
 import { keepAppShell } from "./app/keepAppShell";

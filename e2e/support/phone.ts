@@ -28,7 +28,11 @@ export const phoneIn = async (context: BrowserContext, server: Server) => {
 
   const signIn = async (email: string) => {
     await page.goto((await server.letterFor(email)).link);
-    await expect(tab("Passport").or(heading("Plan a trip")).or(button("Allow location"))).toBeVisible();
+    const firstPage = tab("Passport").or(heading("Plan a trip"));
+    const pastPermissions = button("Continue").or(button("Not now"));
+    await expect(firstPage.or(pastPermissions)).toBeVisible();
+    if (await pastPermissions.isVisible()) await pastPermissions.click();
+    await expect(firstPage).toBeVisible();
   };
 
   /** Scrolls the passport, which draws only the rows near the screen, until it holds the stop. */
@@ -69,7 +73,7 @@ export const phoneIn = async (context: BrowserContext, server: Server) => {
       const trip = await account.startTrip(direction);
       for (const stopId of stamps) await account.stamp(trip.id, stopId);
       await signIn(account.email);
-      await expect(text(trip.title)).toBeVisible();
+      await expect(text(trip.title).first()).toBeVisible();
       return { account, trip };
     },
 

@@ -1,36 +1,83 @@
+import { NavigationContainer, useNavigationContainerRef, type InitialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Badges } from "@/component/badges/Badges";
 import { CheckIn } from "@/component/checkin/CheckIn";
 import { Detour } from "@/component/drive/Detour";
 import { RouteSteps } from "@/component/drive/RouteSteps";
 import { EntryEditor } from "@/component/journal/EntryEditor";
+import { StopDetail } from "@/component/passport/StopDetail";
 import { YourData } from "@/component/privacy/YourData";
+import { Credits } from "@/component/settings/Credits";
+import { Password } from "@/component/settings/Password";
+import { Settings } from "@/component/settings/Settings";
 import { Friends } from "@/component/social/Friends";
 import { Leaderboard } from "@/component/social/Leaderboard";
 import { ProfilePrivacy } from "@/component/social/ProfilePrivacy";
 import { PublicProfile } from "@/component/social/PublicProfile";
+import { Trips } from "@/component/trips/Trips";
+import { TripSetup } from "@/component/trips/TripSetup";
 import { Unsent } from "@/component/unsent/Unsent";
 import { PhotoViewer } from "@/component/vault/PhotoViewer";
+import { watchOpenedAlerts } from "@/store/alerts/alertCommands";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectTrips } from "@/store/trips/tripSelectors";
+import { navigationTheme } from "@/theme/navigationTheme";
+import { DemoFrame } from "./demoParts";
 import type { PassportRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<PassportRoutes>();
 
-export const Pages = (): ReactNode => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
-    <Stack.Screen name="Tabs" component={Tabs} />
-    <Stack.Screen name="CheckIn" component={CheckIn} />
-    <Stack.Screen name="Unsent" component={Unsent} />
-    <Stack.Screen name="Detour" component={Detour} />
-    <Stack.Screen name="RouteSteps" component={RouteSteps} />
-    <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
-    <Stack.Screen name="EntryEditor" component={EntryEditor} />
-    <Stack.Screen name="Badges" component={Badges} />
-    <Stack.Screen name="YourData" component={YourData} />
-    <Stack.Screen name="ProfilePrivacy" component={ProfilePrivacy} />
-    <Stack.Screen name="Friends" component={Friends} />
-    <Stack.Screen name="PublicProfile" component={PublicProfile} />
-    <Stack.Screen name="Leaderboard" component={Leaderboard} />
-  </Stack.Navigator>
-);
+const FIRST_TRIP: InitialState = { index: 1, routes: [{ name: "Tabs" }, { name: "TripSetup" }] };
+
+const stopIdIn = (params: object | undefined): string | undefined =>
+  (params as { stopId?: string } | undefined)?.stopId;
+
+export const Pages = (): ReactNode => {
+  const dispatch = useAppDispatch();
+  const navigator = useNavigationContainerRef<PassportRoutes>();
+  const hasTrips = useAppSelector((state) => selectTrips(state).length > 0);
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    if (ready) return dispatch(watchOpenedAlerts((stopId) => navigator.navigate("CheckIn", { stopId })));
+  }, [dispatch, navigator, ready]);
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      theme={navigationTheme}
+      initialState={hasTrips ? undefined : FIRST_TRIP}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <DemoFrame stopId={stopIdIn(state.routes.at(-1)?.params)}>{children}</DemoFrame>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="TripSetup" component={TripSetup} />
+        <Stack.Screen name="Trips" component={Trips} />
+        <Stack.Screen name="StopDetail" component={StopDetail} />
+        <Stack.Screen name="CheckIn" component={CheckIn} getId={({ params }) => params.stopId} />
+        <Stack.Screen name="Unsent" component={Unsent} />
+        <Stack.Screen name="Detour" component={Detour} />
+        <Stack.Screen name="RouteSteps" component={RouteSteps} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
+        <Stack.Screen name="EntryEditor" component={EntryEditor} />
+        <Stack.Screen name="Badges" component={Badges} />
+        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="Password" component={Password} />
+        <Stack.Screen name="Credits" component={Credits} />
+        <Stack.Screen name="YourData" component={YourData} />
+        <Stack.Screen name="ProfilePrivacy" component={ProfilePrivacy} />
+        <Stack.Screen name="Friends" component={Friends} />
+        <Stack.Screen name="PublicProfile" component={PublicProfile} />
+        <Stack.Screen name="Leaderboard" component={Leaderboard} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

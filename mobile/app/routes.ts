@@ -10,8 +10,6 @@ export type TabRoutes = {
 };
 
 export type PassportRoutes = {
-  SignIn: undefined;
-  Permissions: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   TripSetup: undefined;
   Trips: undefined;
@@ -22,7 +20,7 @@ export type PassportRoutes = {
   RouteSteps: undefined;
   PhotoViewer: { photoId: string };
   /** With no `entryId` it starts a new entry, linked to the stop and the photo if they are given. */
-  EntryEditor: { entryId?: string; stopId?: string; photoId?: string };
+  EntryEditor: { entryId?: string; stopId?: string; photoId?: string; tripId?: string };
   Badges: undefined;
   Settings: undefined;
   Password: undefined;

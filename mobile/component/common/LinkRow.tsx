@@ -3,7 +3,7 @@ import { Pressable } from "react-native";
 import { Icon } from "./Icon";
 import { RowLabel, type RowLabelProps } from "./RowLabel";
 
-interface LinkRowProps extends RowLabelProps {
+export interface LinkRowProps extends RowLabelProps {
   onPress: () => void;
 }
 

@@ -55,6 +55,7 @@ export const PillInput = (props: PillInputProps): ReactNode => {
           aria-label={label}
           placeholderTextColor={colors[muted]}
           secureTextEntry={secureTextEntry && !revealed}
+          {...(secureTextEntry && { autoCapitalize: "none", autoCorrect: false })}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);

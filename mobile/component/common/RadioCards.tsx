@@ -14,14 +14,22 @@ interface RadioCardsProps<Value> {
   options: readonly RadioOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** For a few short options. */
+  sideBySide?: boolean;
 }
 
-export const RadioCards = <Value,>({ label, options, value, onChange }: RadioCardsProps<Value>): ReactNode => (
+export const RadioCards = <Value,>({
+  label,
+  options,
+  value,
+  onChange,
+  sideBySide,
+}: RadioCardsProps<Value>): ReactNode => (
   <View className="gap-1">
     <Text variant="label" className="px-1">
       {label}
     </Text>
-    <View role="radiogroup" aria-label={label} className="gap-2">
+    <View role="radiogroup" aria-label={label} className={sideBySide ? "flex-row flex-wrap gap-2" : "gap-2"}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -30,10 +38,10 @@ export const RadioCards = <Value,>({ label, options, value, onChange }: RadioCar
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-14 flex-row items-center gap-3 rounded-tile border p-3 active:opacity-60 ${chosen ? "border-primary bg-faint" : "border-outline bg-page"}`}
+            className={`min-h-14 grow flex-row items-center gap-3 rounded-tile border p-3 active:opacity-60 ${chosen ? "border-primary bg-faint" : "border-outline bg-page"}`}
           >
             <Icon name={chosen ? "radiobox-marked" : "radiobox-blank"} color={chosen ? "title" : "label"} />
-            <View className="flex-1">
+            <View className="shrink">
               <Text variant="strong">{option.title}</Text>
               {option.detail ? <Text variant="detail">{option.detail}</Text> : null}
             </View>

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { NavigationContext } from "@react-navigation/native";
 import { useContext, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
@@ -22,12 +23,13 @@ interface ScreenProps {
 export const Screen = ({ title, action, scroll = true, footer, children }: ScreenProps): ReactNode => {
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const inPages = useContext(NavigationContext) !== undefined;
   const homeBar = inTabs ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingBottom: homeBar }}>
       {title !== undefined && <ScreenHeader title={title} back={!inTabs} action={action} />}
-      <OfflineLine />
+      {inPages && <OfflineLine />}
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}

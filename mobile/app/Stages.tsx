@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Loading } from "@/component/common/Loading";
+import { Permissions } from "@/component/onboarding/Permissions";
+import { permissionsExplained } from "@/component/onboarding/permissionsExplained";
+import { SignIn } from "@/component/onboarding/SignIn";
+import { useSignInLink } from "@/component/onboarding/useSignInLink";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectAwaitingFirstPull } from "@/store/profile/profile";
+import { selectUserId } from "@/store/session/sessionSlice";
+import { Pages } from "./Pages";
+
+const SignedIn = (): ReactNode => {
+  const { t } = useTranslation("onboarding");
+  const dispatch = useAppDispatch();
+  const awaitingPull = useAppSelector(selectAwaitingFirstPull);
+  // Each stage is passed once, even if the connection comes and goes or the preference cannot be saved.
+  const [explained, setExplained] = useState(useAppSelector(permissionsExplained.select));
+  const [pulled, setPulled] = useState(false);
+  if (!pulled && !awaitingPull) setPulled(true);
+
+  const finishExplaining = (): void => void dispatch(permissionsExplained.set(true)).then(() => setExplained(true));
+
+  if (!explained) return <Permissions onDone={finishExplaining} />;
+  return pulled ? <Pages /> : <Loading label={t("loadingAccount")} />;
+};
+
+/** Sign-in, the permission pages and the first pull each come before the pages, and cannot be gone back to. */
+export const Stages = (): ReactNode => {
+  const { t } = useTranslation("onboarding");
+  const userId = useAppSelector(selectUserId);
+  const openingLink = useSignInLink();
+  const signedOut = openingLink ? <Loading label={t("openingLink")} /> : <SignIn />;
+  return <View className="flex-1 bg-page">{userId ? <SignedIn key={userId} /> : signedOut}</View>;
+};

@@ -1,0 +1,62 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DemoSignIn } from "@/app/demoParts";
+import { SignInHero } from "@/component/art/SignInHero";
+import { Text } from "@/component/common/Text";
+import { useAppSelector } from "@/store/hooks";
+import { selectLastEnd } from "@/store/session/sessionSlice";
+import { colors, radii } from "@/theme/tokens";
+import { CodeForm } from "./CodeForm";
+import { LinkForm } from "./LinkForm";
+import { PasswordForm } from "./PasswordForm";
+import type { SignInStep } from "./signInStep";
+
+const FORMS = { link: LinkForm, code: CodeForm, password: PasswordForm };
+/** Keeps the submit pill in view under the focused field. */
+const ABOVE_KEYBOARD = 96;
+
+export const SignIn = (): ReactNode => {
+  const { t } = useTranslation(["onboarding", "common"]);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const lastEnd = useAppSelector(selectLastEnd);
+  const [{ way, email }, setStep] = useState<SignInStep>({ way: "link", email: "" });
+  const Form = FORMS[way];
+  const welcome = lastEnd && lastEnd !== "signedOut" ? t(`ended.${lastEnd}`) : t("tagline");
+  return (
+    <View className="flex-1 bg-primary" style={{ paddingTop: insets.top }}>
+      <KeyboardAwareScrollView
+        bounces={false}
+        bottomOffset={ABOVE_KEYBOARD}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View className="grow justify-center px-6 pb-2 pt-5">
+          <Text role="heading" variant={height < 640 ? "headline" : "display"} className="text-center">
+            {t("common:appName")}
+          </Text>
+        </View>
+        <SignInHero height={Math.round(height < 640 ? height / 5 : height / 3.6)} />
+        <LinearGradient
+          colors={[colors.sheetTop, colors.sheetBottom]}
+          style={{ borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, paddingBottom: insets.bottom }}
+        >
+          <View className="w-full max-w-md gap-3 self-center p-6">
+            <Text role="heading" variant="headline" color="page" className="text-center">
+              {t(way === "code" ? "checkMail" : "signIn")}
+            </Text>
+            <Text color="sheetMuted" className="text-center">
+              {way === "code" ? t("sentTo", { email }) : welcome}
+            </Text>
+            <DemoSignIn />
+            <Form email={email} onStep={setStep} />
+          </View>
+        </LinearGradient>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+};

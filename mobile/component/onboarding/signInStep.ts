@@ -1,0 +1,10 @@
+/** The address goes from form to form, so that it is typed once. */
+export interface SignInStep {
+  way: "link" | "code" | "password";
+  email: string;
+}
+
+export interface SignInFormProps {
+  email: string;
+  onStep: (step: SignInStep) => void;
+}

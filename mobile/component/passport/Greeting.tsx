@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Avatar } from "@/component/common/Avatar";
+import { IconButton } from "@/component/common/IconButton";
+import { IconDisc } from "@/component/common/IconDisc";
+import { Text } from "@/component/common/Text";
+import { useAppSelector } from "@/store/hooks";
+import { selectProfile } from "@/store/profile/profile";
+
+export const Greeting = (): ReactNode => {
+  const { t } = useTranslation("passport");
+  const navigation = useNavigation();
+  const profile = useAppSelector(selectProfile);
+  return (
+    <View className="flex-row items-center gap-3">
+      <Pressable
+        role="button"
+        aria-label={t("settings")}
+        onPress={() => navigation.navigate("Settings")}
+        className="active:opacity-60"
+      >
+        <Avatar size={48} />
+        <View className="absolute -bottom-0.5 -right-0.5">
+          <IconDisc icon="cog" size={20} fill="title" color="page" />
+        </View>
+      </Pressable>
+      <Text role="heading" variant="title" numberOfLines={2} className="flex-1 pt-1">
+        {t("greeting", { name: profile?.displayName ?? "" })}
+      </Text>
+      <IconButton icon="medal-outline" label={t("badges")} onPress={() => navigation.navigate("Badges")} />
+    </View>
+  );
+};

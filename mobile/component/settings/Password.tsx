@@ -1,0 +1,43 @@
+import { newPassword, PASSWORD_LEAST } from "@passport/core/wire/account";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "@/app/routes";
+import { ErrorLine } from "@/component/common/ErrorLine";
+import { Pill } from "@/component/common/Pill";
+import { PillField } from "@/component/common/PillField";
+import { Screen } from "@/component/common/Screen";
+import { useSnackbar } from "@/component/common/Snackbar";
+import { Text } from "@/component/common/Text";
+import { useCommandForm } from "@/component/common/useCommandForm";
+import { useAppSelector } from "@/store/hooks";
+import { selectProfile } from "@/store/profile/profile";
+import { setPassword } from "@/store/session/sessionCommands";
+
+export const Password = ({ navigation }: ScreenProps<"Password">): ReactNode => {
+  const { t } = useTranslation("settings");
+  const showSnack = useSnackbar();
+  const hasPassword = useAppSelector(selectProfile)?.hasPassword;
+  const { control, submit, busy, failure } = useCommandForm(newPassword, { password: "" }, setPassword, () => {
+    showSnack({ message: t("password.saved") });
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  return (
+    <Screen
+      title={t(hasPassword ? "password.change" : "password.set")}
+      footer={<Pill label={t("password.save")} busy={busy} onPress={submit} />}
+    >
+      <Text>{t("password.reason")}</Text>
+      <PillField
+        control={control}
+        name="password"
+        icon="lock-outline"
+        label={t("password.label")}
+        placeholder={t("password.hint", { least: PASSWORD_LEAST })}
+        secureTextEntry
+        autoComplete="new-password"
+        onSubmitEditing={submit}
+      />
+      <ErrorLine message={failure} />
+    </Screen>
+  );
+};

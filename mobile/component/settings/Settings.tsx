@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { ScreenProps } from "@/app/routes";
+import { ArrivalAlertsToggle } from "@/component/checkin/ArrivalAlertsToggle";
+import { Avatar } from "@/component/common/Avatar";
+import { LinkRow } from "@/component/common/LinkRow";
+import { RadioCards } from "@/component/common/RadioCards";
+import { Screen } from "@/component/common/Screen";
+import { Section } from "@/component/common/Section";
+import { Text } from "@/component/common/Text";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
+import { DeleteAccountRow } from "@/component/privacy/DeleteAccountRow";
+import { ReadingsToggle } from "@/component/privacy/ReadingsToggle";
+import { useAppSelector } from "@/store/hooks";
+import { selectEmail, selectProfile, selectUnits, updateProfile } from "@/store/profile/profile";
+import { SignOutRow } from "./SignOutRow";
+
+export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactNode => {
+  const { t } = useTranslation("settings");
+  const run = useReportedCommand();
+  const profile = useAppSelector(selectProfile);
+  const email = useAppSelector(selectEmail);
+  const units = useAppSelector(selectUnits);
+  return (
+    <Screen title={t("title")}>
+      <View className="flex-row items-center gap-3">
+        <Avatar size={64} />
+        <View className="flex-1">
+          <Text variant="heading">{profile?.displayName}</Text>
+          <Text variant="detail" numberOfLines={1}>
+            {email}
+          </Text>
+        </View>
+      </View>
+      <Section title={t("sections.travel")}>
+        <RadioCards
+          sideBySide
+          label={t("units.label")}
+          options={(["mi", "km"] as const).map((value) => ({ value, title: t(`units.${value}`) }))}
+          value={units}
+          onChange={(chosen) => void run(updateProfile({ units: chosen }))}
+        />
+        <View>
+          <ArrivalAlertsToggle />
+          <LinkRow icon="map-marker-path" label={t("trips")} onPress={() => navigation.navigate("Trips")} />
+          <LinkRow icon="cloud-upload-outline" label={t("unsent")} onPress={() => navigation.navigate("Unsent")} />
+        </View>
+      </Section>
+      <Section title={t("sections.people")}>
+        <View>
+          <LinkRow icon="account-outline" label={t("profile")} onPress={() => navigation.navigate("ProfilePrivacy")} />
+          <LinkRow
+            icon="account-multiple-outline"
+            label={t("friends")}
+            onPress={() => navigation.navigate("Friends")}
+          />
+          <LinkRow icon="podium" label={t("leaderboard")} onPress={() => navigation.navigate("Leaderboard")} />
+        </View>
+      </Section>
+      <Section title={t("sections.account")}>
+        <View>
+          <LinkRow
+            icon="lock-outline"
+            label={t(profile?.hasPassword ? "password.change" : "password.set")}
+            onPress={() => navigation.navigate("Password")}
+          />
+          <LinkRow icon="shield-lock-outline" label={t("yourData")} onPress={() => navigation.navigate("YourData")} />
+          <ReadingsToggle />
+          <LinkRow
+            icon="information-outline"
+            label={t("credits.title")}
+            onPress={() => navigation.navigate("Credits")}
+          />
+          <SignOutRow />
+          <DeleteAccountRow />
+        </View>
+      </Section>
+    </Screen>
+  );
+};
