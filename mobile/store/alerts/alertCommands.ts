@@ -16,9 +16,10 @@ import { momentOf } from "@/services/device/device";
 import { nextFix } from "@/services/location/nextFix";
 import type { Crossing } from "@/services/notifier/alertSystem";
 import { localNotifier, type Notifier } from "@/services/notifier/notifier";
+import type { Services } from "@/services/services";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { askForAlways } from "@/store/location/locationCommands";
-import { selectLocationAccess } from "@/store/location/locationSlice";
+import { selectFix, selectLocationAccess } from "@/store/location/locationSlice";
 import type { Outcome } from "@/store/outcome";
 import { preference } from "@/store/preferences/preferencesSlice";
 import type { AppThunk, RootState } from "@/store/store";
@@ -34,7 +35,14 @@ export const selectAlertsOn = (state: RootState): boolean =>
   arrivalAlerts.select(state) && selectLocationAccess(state) === "always";
 
 // Arming fires a burst of crossings, and each must see what the one before it announced.
-const turn = new Mutex();
+const turns = new WeakMap<Services, Mutex>();
+const inTurn =
+  (work: () => Promise<void>): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, services) => {
+    const turn = turns.get(services) ?? new Mutex();
+    turns.set(services, turn);
+    return turn.runExclusive(work);
+  };
 
 const notifier =
   (): AppThunk<Notifier> =>
@@ -64,7 +72,7 @@ const armAround =
 
 /** Brings the geofences in line with the trip, the toggle and the permission. */
 export const rearmAlerts = (): AppThunk<Promise<void>> => (dispatch, getState) =>
-  turn.runExclusive(() => dispatch(armAround(getState().location.held?.fix ?? null)));
+  dispatch(inTurn(() => dispatch(armAround(selectFix(getState())))));
 
 const announce =
   (fix: Fix, { fenceId, entered }: Crossing): AppThunk<Promise<void>> =>
@@ -97,11 +105,13 @@ export const fenceCrossed =
       return ageFix(held, momentOf(device.clock)).ageMs <= FIX_AGE_MOST_MS && isTrusted(fix);
     };
     const fix = isWanted() ? await nextFix(device, isUsable, FIX_DEADLINE_MS) : null;
-    await turn.runExclusive(async () => {
-      if (fix && isWanted()) await dispatch(announce(fix, crossing));
-      // A coarse fix is no ground for an alert, but it is good enough to move the window.
-      await dispatch(armAround(held?.fix ?? null));
-    });
+    await dispatch(
+      inTurn(async () => {
+        if (fix && isWanted()) await dispatch(announce(fix, crossing));
+        // A coarse fix is no ground for an alert, but it is good enough to move the window.
+        await dispatch(armAround(held?.fix ?? null));
+      }),
+    );
   };
 
 /** Asks for notifications and then for "always", and turns the alerts on if both are given. */

@@ -18,9 +18,11 @@ export const selectWaitingCount = createSelector(
 
 export const selectRefusedCount = (state: RootState): number => selectUnsent(state).length - selectWaitingCount(state);
 
+export const selectUnsentFileCount = (state: RootState): number => unsentPhotoIds(state.ledger).length;
+
 /** Changes and photo files that only this phone has, for the warning at sign-out. */
 export const selectOnlyHereCount = (state: RootState): number =>
-  selectUnsent(state).filter(({ write }) => write.kind !== "createPhoto").length + unsentPhotoIds(state.ledger).length;
+  selectUnsent(state).filter(({ write }) => write.kind !== "createPhoto").length + selectUnsentFileCount(state);
 
 // A skip shares its subject with the stop's stamp, but says nothing of whether that stamp is confirmed.
 const selectUnsentBySubject = createSelector(

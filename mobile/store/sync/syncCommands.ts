@@ -1,6 +1,7 @@
 import { waitingAgain } from "@passport/core/sync/outbox";
+import type { OutboxItem } from "@passport/core/sync/outboxItem";
 import type { Outcome } from "@/store/outcome";
-import { editLedger } from "@/store/records/commit";
+import { commit, editLedger } from "@/store/records/commit";
 import type { AppThunk } from "@/store/store";
 import { connectionChanged, foregroundChanged } from "./phoneSlice";
 
@@ -28,5 +29,14 @@ export const retryRefused = (): AppThunk<Promise<Outcome>> =>
     outbox: outbox.map((item) => (item.state === "refused" ? waitingAgain(item) : item)),
   }));
 
-export const discardRefused = (key: string): AppThunk<Promise<Outcome>> =>
-  editLedger(({ outbox }) => ({ outbox: outbox.filter((item) => item.key !== key || item.state !== "refused") }));
+/** A refused photo is deleted outright, so that its file goes too. */
+export const discardRefused =
+  ({ key, write }: OutboxItem): AppThunk<Promise<Outcome>> =>
+  (dispatch) =>
+    dispatch(
+      write.kind === "createPhoto"
+        ? commit(() => ({ writes: [{ kind: "deletePhoto", id: write.body.id }] }))
+        : editLedger(({ outbox }) => ({
+            outbox: outbox.filter((item) => item.key !== key || item.state !== "refused"),
+          })),
+    );

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { i18n } from "@/i18n/i18n";
 import type { SyncReport } from "@/services/sync/syncLoop";
 import type { RootState } from "@/store/store";
 
@@ -26,3 +27,10 @@ export const selectSyncing = (state: RootState): boolean => state.sync.running;
 /** No network, or a network on which our server does not answer. */
 export const selectOffline = (state: RootState): boolean =>
   !state.phone.online || state.sync.trouble?.kind === "unreachable";
+
+/** Why sending is held up although the server can be reached: for one write, or with no key, for any. */
+export const selectDelayReason = ({ sync: { trouble, postponed } }: RootState, key?: string): string | null => {
+  if (trouble?.kind === "storageFailed") return i18n.t("unsent:storageFailed");
+  if (trouble && trouble.kind !== "unreachable") return trouble.message;
+  return (key ? postponed[key] : Object.values(postponed)[0]) ?? null;
+};

@@ -1,0 +1,32 @@
+import { useEffect, useRef, useState } from "react";
+import type { Stop } from "@passport/core/wire/stops";
+import { checkIn, type CheckInResult } from "@/store/checkin/checkIn";
+import { useAppDispatch } from "@/store/hooks";
+
+interface CheckInControl {
+  checking: boolean;
+  result: CheckInResult | null;
+  attempt: () => void;
+  dismiss: () => void;
+}
+
+/** One attempt at a time. Leaving the screen ends the wait for a fix. */
+export const useCheckIn = (stop: Stop): CheckInControl => {
+  const dispatch = useAppDispatch();
+  const [state, setState] = useState<CheckInResult | "checking" | null>(null);
+  const running = useRef<AbortController | null>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  const attempt = (): void => {
+    if (running.current) return;
+    running.current = new AbortController();
+    setState("checking");
+    void dispatch(checkIn(stop, running.current.signal)).then((result) => {
+      running.current = null;
+      setState(result);
+    });
+  };
+
+  const checking = state === "checking";
+  return { checking, result: checking ? null : state, attempt, dismiss: () => setState(null) };
+};
