@@ -153,6 +153,11 @@ export class Pilot {
     return this.guidance?.status !== "onRoute" && this.guidance?.status !== "arrived";
   }
 
+  /** A saved route is no better than one that the car is on, and may be the very one that it has just left. */
+  private wouldGainFrom(saved: Track): boolean {
+    return this.needsRoute() && saved.lengthM !== this.guidance?.track.lengthM;
+  }
+
   private isAskingDue(fix: Fix, { target }: Aim): boolean {
     if (!this.isFixCurrent || this.request === "pending" || !isUsable(fix)) return false;
     if (this.isRouteWanted) return true;
@@ -175,8 +180,7 @@ export class Pilot {
     const answer = await this.directions.route({ lat, lng, heading }, target, style);
     if (this.asking !== asking) return;
 
-    // A saved route is no better than the one that the car is already on.
-    const isNews = answer.kind === "route" && (answer.source !== "saved" || this.needsRoute());
+    const isNews = answer.kind === "route" && (answer.source !== "saved" || this.wouldGainFrom(answer.track));
     this.request = isNews ? "answered" : "failed";
     if (isNews && this.fix) {
       this.listener.onRoute(answer, { target, style });
