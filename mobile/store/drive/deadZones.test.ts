@@ -61,7 +61,10 @@ test("ruling 20: a saved route is not given to someone who is not on it, or is d
     await phone.relaunch();
     phone.standAt(midway, fix);
     await phone.openRoadTripMode();
-    expect([phone.select(selectRoute), phone.way()]).toEqual([null, expect.objectContaining({ reason: "unavailable" })]);
+    expect([phone.select(selectRoute), phone.way()]).toEqual([
+      null,
+      expect.objectContaining({ reason: "unavailable" }),
+    ]);
   }
 });
 
@@ -99,7 +102,9 @@ test("signing out removes the saved routes, and an answer that comes afterwards 
   const phone = await drivingPhone();
   let release = () => {};
   phone.directions.answer = (request) =>
-    phone.directions.requests.length < 3 ? ok(cornerRoute(request)) : new Promise((resolve) => (release = () => resolve(ok(cornerRoute(request)))));
+    phone.directions.requests.length < 3
+      ? ok(cornerRoute(request))
+      : new Promise((resolve) => (release = () => resolve(ok(cornerRoute(request)))));
   phone.standAt(START);
   await phone.openRoadTripMode();
   expect(phone.services().places.entries()).toHaveLength(2);
@@ -118,7 +123,10 @@ describe.skipIf(lacksRoads())("with Valhalla", () => {
     await phone.stamp(SIGN!);
     await phone.openRoadTripMode();
     phone.setConnection({ online: false });
-    for (const [stop, source] of [[TOWER, "live"], [DINER, "saved"]] as const) {
+    for (const [stop, source] of [
+      [TOWER, "live"],
+      [DINER, "saved"],
+    ] as const) {
       expect([phone.select(selectTarget), phone.select(selectRoute)?.source]).toEqual([stop, source]);
       await phone.driveThrough(driveAlong(phone.select(selectRoute)!));
       expect(phone.state.spoken.at(-1)).toContain(stop!.name);

@@ -38,7 +38,12 @@ describe("with no directions", () => {
     ["a garbled line", () => ok({ ...ROUTE, steps: ROUTE.steps.map((step) => ({ ...step, polyline: "not a line" })) })],
   ])("%s gives the bearing and the straight-line distance", async (_, answer) => {
     const phone = await settingOff(answer);
-    expect(phone.way()).toEqual({ kind: "straightLine", reason: "unavailable", bearing: expect.closeTo(243.4, 0), distanceM: expect.closeTo(2236, -1) });
+    expect(phone.way()).toEqual({
+      kind: "straightLine",
+      reason: "unavailable",
+      bearing: expect.closeTo(243.4, 0),
+      distanceM: expect.closeTo(2236, -1),
+    });
     expect(phone.state.spoken).toEqual([]);
   });
 
@@ -147,7 +152,11 @@ describe("on a route", () => {
   test("a car in a car park is pointed to the road, and asks only once", async () => {
     const phone = await settingOff(({ from, to }) => ok(cornerRoute({ from: positionAway(from, 90, 180), to })));
     await phone.driveThrough(Array(60).fill({ ...MOMENTS[0], speedMps: 0 }));
-    expect(phone.way()).toMatchObject({ kind: "toStart", bearing: expect.closeTo(180, 0), distanceM: expect.closeTo(90, 0) });
+    expect(phone.way()).toMatchObject({
+      kind: "toStart",
+      bearing: expect.closeTo(180, 0),
+      distanceM: expect.closeTo(90, 0),
+    });
     expect(ownRequests(phone)).toHaveLength(1);
   });
 
@@ -189,7 +198,9 @@ describe("on a route", () => {
 describe("the target", () => {
   test("a late answer for an old target is dropped", async () => {
     const replies: (() => void)[] = [];
-    const phone = await settingOff((request) => new Promise((resolve) => replies.push(() => resolve(ok(cornerRoute(request))))));
+    const phone = await settingOff(
+      (request) => new Promise((resolve) => replies.push(() => resolve(ok(cornerRoute(request))))),
+    );
     await phone.dispatch(skipStops(phone.trip, [SIGN!]));
     await phone.wait();
     replies[0]!();

@@ -14,7 +14,12 @@ export const cornerRoute = ({ from, to, style = "oldRoad" }: DirectionsRequest):
   ...drawnRoute(
     from,
     [
-      { maneuver: "depart", roadName: "Long Road", instruction: "Drive along Long Road.", through: [{ lat: from.lat, lng: to.lng }] },
+      {
+        maneuver: "depart",
+        roadName: "Long Road",
+        instruction: "Drive along Long Road.",
+        through: [{ lat: from.lat, lng: to.lng }],
+      },
       { maneuver: "left", roadName: "Cross Road", instruction: "Turn left onto Cross Road.", through: [to] },
       { maneuver: "arrive", roadName: "", instruction: "You have arrived.", through: [] },
     ],
@@ -35,7 +40,8 @@ export const drivingPhone = async ({ server }: { server?: TestServer } = {}) => 
   const backend = server ?? (await startTestServer());
   const inFlight = new Set<Promise<unknown>>();
   const directions = {
-    answer: (server ? null : (request) => ok(cornerRoute(request))) as ((request: DirectionsRequest) => Reply | Promise<Reply>) | null,
+    answer: (server ? null : (request) => ok(cornerRoute(request))) as
+      ((request: DirectionsRequest) => Reply | Promise<Reply>) | null,
     requests: [] as DirectionsRequest[],
   };
   const httpAdapter: AxiosAdapter = async (config) => {
