@@ -1,0 +1,40 @@
+import type { Point } from "../viewport";
+import atlas from "./geography.generated.json";
+import { outlineOf, type Outline } from "./outlines";
+
+export interface Place {
+  name: string;
+  point: Point;
+}
+
+export interface Town extends Place {
+  population: number;
+  /** Its population, weighted for a traveller of this road. */
+  rank: number;
+}
+
+/** Outlines are stored as steps: x, y, then the change in each from point to point. */
+const unpacked = (outlines: number[][]): Outline[] =>
+  outlines.map((steps) => {
+    const points: Point[] = [];
+    for (let index = 0, x = 0, y = 0; index < steps.length; index += 2) {
+      points.push([(x += steps[index] ?? 0), (y += steps[index + 1] ?? 0)]);
+    }
+    return outlineOf(points);
+  });
+
+export const GEOGRAPHY = {
+  abroad: unpacked(atlas.abroad),
+  greatLakes: unpacked(atlas.greatLakes),
+  nation: unpacked(atlas.nation),
+  routeStates: atlas.routeStates.map(unpacked),
+  counties: unpacked(atlas.counties),
+  borders: unpacked(atlas.borders),
+  rivers: unpacked(atlas.rivers),
+  lakes: unpacked(atlas.lakes),
+  states: atlas.states as (Place & { code: string; width: number })[],
+  /** Highest rank first. */
+  towns: (atlas.towns as [string, number, number, number, number][]).map(
+    ([name, x, y, population, weight]): Town => ({ name, point: [x, y], population, rank: population * weight }),
+  ),
+};

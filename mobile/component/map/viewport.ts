@@ -1,0 +1,109 @@
+import type { Position } from "@passport/core/geo/position";
+import { geoMercator } from "d3-geo";
+import type { MapCamera, MapPadding } from "./mapProps";
+
+export type Point = [x: number, y: number];
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A window on the world: its size in points, its centre in world units, and a web map's zoom level. */
+export interface Viewport extends Size {
+  x: number;
+  y: number;
+  zoom: number;
+}
+
+/** The side of the Mercator square in world units, of which one is about 125 m on the route. */
+export const WORLD = 2 ** 18;
+export const ZOOM = { least: 3, most: 18, closestFit: 16.5, streets: 12.5 } as const;
+
+const EQUATOR_M = 40_075_017;
+const FIT_MARGIN = 32;
+
+export const mercator = geoMercator()
+  .scale(WORLD / (2 * Math.PI))
+  .translate([WORLD / 2, WORLD / 2]);
+
+const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
+
+export const toWorld = ({ lng, lat }: Position): Point => mercator([lng, clamp(lat, -85, 85)]) ?? [0, 0];
+
+export const toPosition = (point: Point): Position => {
+  const [lng, lat] = mercator.invert?.(point) ?? [0, 0];
+  return { lat, lng };
+};
+
+export const pointsPerUnit = (zoom: number): number => (256 * 2 ** zoom) / WORLD;
+
+export const zoomShowing = (units: number, points: number): number => Math.log2(points / units / pointsPerUnit(0));
+
+export const metresPerPoint = ({ x, y, zoom }: Viewport): number =>
+  (EQUATOR_M * Math.cos((toPosition([x, y]).lat * Math.PI) / 180)) / WORLD / pointsPerUnit(zoom);
+
+export const onScreen = (view: Viewport, [x, y]: Point): Point => {
+  const scale = pointsPerUnit(view.zoom);
+  return [(x - view.x) * scale + view.width / 2, (y - view.y) * scale + view.height / 2];
+};
+
+export const underScreen = (view: Viewport, [x, y]: Point): Point => {
+  const scale = pointsPerUnit(view.zoom);
+  return [(x - view.width / 2) / scale + view.x, (y - view.height / 2) / scale + view.y];
+};
+
+export const isInside = ({ width, height }: Size, [x, y]: Point, margin = 0): boolean =>
+  x >= -margin && y >= -margin && x <= width + margin && y <= height + margin;
+
+/** The viewport that shows a point of the world at a given spot on the screen. */
+const holding = ({ width, height }: Size, zoom: number, [x, y]: Point, spot: Point): Viewport => {
+  const allowed = clamp(zoom, ZOOM.least, ZOOM.most);
+  const scale = pointsPerUnit(allowed);
+  return {
+    width,
+    height,
+    zoom: allowed,
+    x: clamp(x - (spot[0] - width / 2) / scale, 0, WORLD),
+    y: clamp(y - (spot[1] - height / 2) / scale, 0, WORLD),
+  };
+};
+
+export const pannedBy = (view: Viewport, [right, down]: Point): Viewport =>
+  holding(view, view.zoom, underScreen(view, [0, 0]), [right, down]);
+
+export const zoomedAbout = (view: Viewport, levels: number, spot: Point): Viewport =>
+  holding(view, view.zoom + levels, underScreen(view, spot), spot);
+
+export const clearMiddle = ({ width, height }: Size, { top = 0, right = 0, bottom = 0, left = 0 }: MapPadding): Point => [
+  (width + left - right) / 2,
+  (height + top - bottom) / 2,
+];
+
+export const boundsOf = (points: readonly Point[]): [least: Point, most: Point] => {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [x, y] of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return [[left, top], [right, bottom]];
+};
+
+const MIDDLE_OF_THE_ROUTE: MapCamera = { kind: "follow", at: { lat: 37, lng: -103 }, zoom: 4 };
+
+export const viewportFor = (camera: MapCamera, size: Size, padding: MapPadding): Viewport => {
+  const middle = clearMiddle(size, padding);
+  if (camera.kind === "follow") return holding(size, camera.zoom, toWorld(camera.at), middle);
+  if (camera.around.length === 0) return viewportFor(MIDDLE_OF_THE_ROUTE, size, padding);
+  const [[left, top], [right, bottom]] = boundsOf(camera.around.map(toWorld));
+  const room = (side: number, before = 0, after = 0): number => Math.max(FIT_MARGIN, side - before - after - 2 * FIT_MARGIN);
+  const zoom = Math.min(
+    ZOOM.closestFit,
+    zoomShowing(right - left, room(size.width, padding.left, padding.right)),
+    zoomShowing(bottom - top, room(size.height, padding.top, padding.bottom)),
+  );
+  // In steps, so that fitting a moving traveller does not change the scale at every fix.
+  return holding(size, Math.floor(zoom * 8) / 8, [(left + right) / 2, (top + bottom) / 2], middle);
+};
