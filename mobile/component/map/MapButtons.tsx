@@ -23,7 +23,9 @@ export const MapButtons = ({ steering, padding }: { steering: Steering; padding:
       className={`absolute gap-1 ${stacked ? "flex-col" : "flex-row"}`}
       style={{ right: right + EDGE, bottom: bottom + EDGE, pointerEvents: "box-none" }}
     >
-      {steering.byHand && <MapButton icon="crosshairs-gps" fill="primary" label={t("recentre")} onPress={steering.recentre} />}
+      {steering.byHand && (
+        <MapButton icon="crosshairs-gps" fill="primary" label={t("recentre")} onPress={steering.recentre} />
+      )}
       <MapButton icon="plus" label={t("zoomIn")} onPress={() => steering.zoomBy(1)} />
       <MapButton icon="minus" label={t("zoomOut")} onPress={() => steering.zoomBy(-1)} />
     </View>

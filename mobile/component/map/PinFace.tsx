@@ -22,13 +22,33 @@ export const pinFoot = ({ pins }: PinGroup): number => (pins[0].state === "targe
 const stopFace = ({ stop, state }: MapPin): ReactElement => {
   switch (state) {
     case "target":
-      return (<><Path d={TEARDROP} fill={colors.primary} stroke={colors.title} strokeWidth={2} /><Path d={star(0, -6, 9)} fill={colors.title} /></>);
+      return (
+        <>
+          <Path d={TEARDROP} fill={colors.primary} stroke={colors.title} strokeWidth={2} />
+          <Path d={star(0, -6, 9)} fill={colors.title} />
+        </>
+      );
     case "stamped":
-      return (<><Path d={SEAL} fill={STATE_INKS[stop.state].ink} stroke={colors.page} strokeWidth={1.5} /><Path d="M-5 0l4 4 7-8" fill="none" stroke={colors.page} strokeWidth={2.6} /></>);
+      return (
+        <>
+          <Path d={SEAL} fill={STATE_INKS[stop.state].ink} stroke={colors.page} strokeWidth={1.5} />
+          <Path d="M-5 0l4 4 7-8" fill="none" stroke={colors.page} strokeWidth={2.6} />
+        </>
+      );
     case "skipped":
-      return (<><Circle r={9} fill={colors.neutral} stroke={colors.label} strokeWidth={1.5} /><Path d="M-4 0h8" stroke={colors.label} strokeWidth={2.4} /></>);
+      return (
+        <>
+          <Circle r={9} fill={colors.neutral} stroke={colors.label} strokeWidth={1.5} />
+          <Path d="M-4 0h8" stroke={colors.label} strokeWidth={2.4} />
+        </>
+      );
     case "pending":
-      return (<><Circle r={10} fill={colors.page} stroke={colors.title} strokeWidth={2} /><Circle r={4} fill={colors.title} /></>);
+      return (
+        <>
+          <Circle r={10} fill={colors.page} stroke={colors.title} strokeWidth={2} />
+          <Circle r={4} fill={colors.title} />
+        </>
+      );
   }
 };
 
@@ -38,7 +58,14 @@ const groupFace = (group: PinGroup): ReactElement => {
   return (
     <>
       <Circle r={15} fill={colors.title} stroke={colors.page} strokeWidth={1.5} />
-      {turn > 0 && <Path d={`M0-12A12 12 0 ${turn > 180 ? 1 : 0} 1 ${polar(0, 0, 12, turn)}`} fill="none" stroke={colors.primary} strokeWidth={2.6} />}
+      {turn > 0 && (
+        <Path
+          d={`M0-12A12 12 0 ${turn > 180 ? 1 : 0} 1 ${polar(0, 0, 12, turn)}`}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={2.6}
+        />
+      )}
       <Text y={4.5} textAnchor="middle" fontFamily={fonts.bold} fontSize={13} fill={colors.page}>
         {String(group.pins.length)}
       </Text>

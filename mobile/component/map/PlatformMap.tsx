@@ -34,7 +34,16 @@ const Road = memo(function Road({ coordinates, color, edge, zIndex }: RoadProps)
   );
 });
 
-const TileMap = ({ view, steer, line, groups, here, guidedRoute, padding, onPressGroup }: CanvasProps): ReactElement => {
+const TileMap = ({
+  view,
+  steer,
+  line,
+  groups,
+  here,
+  guidedRoute,
+  padding,
+  onPressGroup,
+}: CanvasProps): ReactElement => {
   const { t } = useTranslation("map");
   const map = useRef<MapView>(null);
   const shown = useRef(view);
@@ -98,7 +107,14 @@ const TileMap = ({ view, steer, line, groups, here, guidedRoute, padding, onPres
         </Marker>
       ))}
       {here && (
-        <Marker key={`here ${heading}`} coordinate={latLng(here)} anchor={{ x: 0.5, y: 0.5 }} zIndex={groups.length} tracksViewChanges={false} accessibilityLabel={t("here")}>
+        <Marker
+          key={`here ${heading}`}
+          coordinate={latLng(here)}
+          anchor={{ x: 0.5, y: 0.5 }}
+          zIndex={groups.length}
+          tracksViewChanges={false}
+          accessibilityLabel={t("here")}
+        >
           <HereDot heading={heading} />
         </Marker>
       )}

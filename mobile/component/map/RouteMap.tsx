@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { useAppSelector } from "@/store/hooks";
+import { selectOffline } from "@/store/sync/syncSlice";
 import { Atlas } from "./atlas/Atlas";
-import { pinGrouper, type PinGroup } from "./clusters";
+import { groupingLevel, pinGrouper, type PinGroup } from "./clusters";
 import { MapButtons } from "./MapButtons";
 import type { RouteMapProps } from "./mapProps";
 import { PlatformMap } from "./PlatformMap";
@@ -10,10 +12,10 @@ import { clearMiddle, viewportFor, ZOOM, zoomedAbout, type Size } from "./viewpo
 
 const SizedMap = ({ size, ...map }: RouteMapProps & { size: Size }): ReactElement => {
   const { line, pins, here, guidedRoute, camera, padding = {}, onPressStop } = map;
-  const online = true;
+  const offline = useAppSelector(selectOffline);
   const steering = useSteering(camera, size, padding);
   const { view, steer } = steering;
-  const level = Math.floor(view.zoom);
+  const level = groupingLevel(view.zoom);
   const groupsAt = useMemo(() => pinGrouper(pins), [pins]);
   const groups = useMemo(() => groupsAt(level), [groupsAt, level]);
 
@@ -23,7 +25,7 @@ const SizedMap = ({ size, ...map }: RouteMapProps & { size: Size }): ReactElemen
     steer(() => zoomedAbout(fitted, Math.max(0, level + 1 - fitted.zoom), clearMiddle(size, padding)));
   };
 
-  const Canvas = (online && PlatformMap) || Atlas;
+  const Canvas = (!offline && PlatformMap) || Atlas;
   // The overview joins towns with straight lines, which among streets would cut through buildings.
   const shownLine = line.properties.detailed || view.zoom < ZOOM.streets ? line : null;
   return (
@@ -42,7 +44,9 @@ export const RouteMap = (map: RouteMapProps): ReactElement => {
       testID="route-map"
       className="flex-1 overflow-hidden bg-fill"
       // A hidden tab is laid out with no size on the web.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize({ width: layout.width, height: layout.height })}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && layout.height > 0 && setSize({ width: layout.width, height: layout.height })
+      }
     >
       {size && <SizedMap size={size} {...map} />}
     </View>

@@ -11,7 +11,11 @@ export interface PinGroup {
   pins: [MapPin, ...MapPin[]];
 }
 
-const APART_POINTS = 46;
+const APART_POINTS = 48;
+const LEVEL_SLACK = 0.125;
+
+/** The whole level whose groups stay a thumb apart at this zoom. */
+export const groupingLevel = (zoom: number): number => Math.floor(zoom + LEVEL_SLACK);
 
 const groupOf = (position: Position, pins: PinGroup["pins"]): PinGroup => ({
   key: pins.map(({ stop, state }) => `${stop.id}:${state}`).join(),
@@ -25,7 +29,11 @@ export const pinGrouper = (pins: readonly MapPin[]): ((level: number) => PinGrou
   const index = new Supercluster<{ pin: MapPin }>({ radius: APART_POINTS, extent: 256, maxZoom: ZOOM.most - 2 }).load(
     pins
       .filter(({ state }) => state !== "target")
-      .map((pin) => ({ type: "Feature", properties: { pin }, geometry: { type: "Point", coordinates: [pin.stop.lng, pin.stop.lat] } })),
+      .map((pin) => ({
+        type: "Feature",
+        properties: { pin },
+        geometry: { type: "Point", coordinates: [pin.stop.lng, pin.stop.lat] },
+      })),
   );
   const targets = pins.filter(({ state }) => state === "target").map((pin) => groupOf(pin.stop, [pin]));
   return (level) => [

@@ -23,7 +23,11 @@ export const useSteering = (camera: MapCamera, size: Size, padding: MapPadding):
   const [wishes, setWishes] = useState<Wishes>({ kind });
   if (wishes.kind !== kind) setWishes({ kind });
 
-  const aimed = viewportFor(kind === "follow" ? { ...camera, zoom: wishes.followZoom ?? camera.zoom } : camera, size, padding);
+  const aimed = viewportFor(
+    kind === "follow" ? { ...camera, zoom: wishes.followZoom ?? camera.zoom } : camera,
+    size,
+    padding,
+  );
   const steer: Steering["steer"] = (move) =>
     setWishes((before) => ({ kind, view: move({ ...(before.view ?? aimed), ...size }) }));
 

@@ -75,10 +75,10 @@ export const pannedBy = (view: Viewport, [right, down]: Point): Viewport =>
 export const zoomedAbout = (view: Viewport, levels: number, spot: Point): Viewport =>
   holding(view, view.zoom + levels, underScreen(view, spot), spot);
 
-export const clearMiddle = ({ width, height }: Size, { top = 0, right = 0, bottom = 0, left = 0 }: MapPadding): Point => [
-  (width + left - right) / 2,
-  (height + top - bottom) / 2,
-];
+export const clearMiddle = (
+  { width, height }: Size,
+  { top = 0, right = 0, bottom = 0, left = 0 }: MapPadding,
+): Point => [(width + left - right) / 2, (height + top - bottom) / 2];
 
 export const boundsOf = (points: readonly Point[]): [least: Point, most: Point] => {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
@@ -88,7 +88,10 @@ export const boundsOf = (points: readonly Point[]): [least: Point, most: Point] 
     right = Math.max(right, x);
     bottom = Math.max(bottom, y);
   }
-  return [[left, top], [right, bottom]];
+  return [
+    [left, top],
+    [right, bottom],
+  ];
 };
 
 const MIDDLE_OF_THE_ROUTE: MapCamera = { kind: "follow", at: { lat: 37, lng: -103 }, zoom: 4 };
@@ -98,7 +101,8 @@ export const viewportFor = (camera: MapCamera, size: Size, padding: MapPadding):
   if (camera.kind === "follow") return holding(size, camera.zoom, toWorld(camera.at), middle);
   if (camera.around.length === 0) return viewportFor(MIDDLE_OF_THE_ROUTE, size, padding);
   const [[left, top], [right, bottom]] = boundsOf(camera.around.map(toWorld));
-  const room = (side: number, before = 0, after = 0): number => Math.max(FIT_MARGIN, side - before - after - 2 * FIT_MARGIN);
+  const room = (side: number, before = 0, after = 0): number =>
+    Math.max(FIT_MARGIN, side - before - after - 2 * FIT_MARGIN);
   const zoom = Math.min(
     ZOOM.closestFit,
     zoomShowing(right - left, room(size.width, padding.left, padding.right)),

@@ -21,7 +21,16 @@ const at = (x: number, y: number, scale = 1): ViewStyle => ({
 });
 
 /** The map that needs no signal and no key. */
-export const Atlas = ({ view, steer, line, groups, here, guidedRoute, padding, onPressGroup }: CanvasProps): ReactElement => {
+export const Atlas = ({
+  view,
+  steer,
+  line,
+  groups,
+  here,
+  guidedRoute,
+  padding,
+  onPressGroup,
+}: CanvasProps): ReactElement => {
   const { t } = useTranslation("map");
   const surface = useRef<View>(null);
   const draggedAt = useRef(-Infinity);
@@ -49,7 +58,13 @@ export const Atlas = ({ view, steer, line, groups, here, guidedRoute, padding, o
     <>
       <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
         <View ref={surface} testID="atlas" collapsable={false} style={StyleSheet.absoluteFill}>
-          <View aria-hidden style={[at(sheetX - sheet.width / 2, sheetY - sheet.height / 2, 2 ** (view.zoom - sheet.zoom)), { pointerEvents: "none" }]}>
+          <View
+            aria-hidden
+            style={[
+              at(sheetX - sheet.width / 2, sheetY - sheet.height / 2, 2 ** (view.zoom - sheet.zoom)),
+              { pointerEvents: "none" },
+            ]}
+          >
             <Sheet sheet={sheet} line={line} guidedRoute={guidedRoute} groups={groups} />
           </View>
           {groups.map((group) => {
@@ -69,7 +84,12 @@ export const Atlas = ({ view, steer, line, groups, here, guidedRoute, padding, o
             );
           })}
           {dot && isInside(view, dot, DOT_SIZE) && (
-            <View accessible role="img" aria-label={t("here")} style={[at(dot[0] - DOT_SIZE / 2, dot[1] - DOT_SIZE / 2), { pointerEvents: "none" }]}>
+            <View
+              accessible
+              role="img"
+              aria-label={t("here")}
+              style={[at(dot[0] - DOT_SIZE / 2, dot[1] - DOT_SIZE / 2), { pointerEvents: "none" }]}
+            >
               <HereDot heading={here.heading} />
             </View>
           )}

@@ -1,22 +1,32 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnits } from "@/store/profile/profile";
 import { Text } from "../../common/Text";
 import type { CanvasProps } from "../canvasProps";
 import { metresPerPoint, ZOOM } from "../viewport";
 import { scaleLength } from "./scaleLength";
 
-export const ScaleBar = ({ view, padding: { left = 0, bottom = 0 } = {} }: Pick<CanvasProps, "view" | "padding">): ReactElement => {
+export const ScaleBar = ({
+  view,
+  padding: { left = 0, bottom = 0 } = {},
+}: Pick<CanvasProps, "view" | "padding">): ReactElement => {
   const { t } = useTranslation("map");
-  const units = "mi";
+  const units = useAppSelector(selectUnits);
   const { text, points } = scaleLength(metresPerPoint(view), units);
   return (
-    <View className="absolute rounded-tile bg-page/80 px-2 py-1" style={{ left: left + 8, bottom: bottom + 8, pointerEvents: "none" }}>
+    <View
+      className="absolute rounded-tile bg-page/80 px-2 py-1"
+      style={{ left: left + 8, bottom: bottom + 8, pointerEvents: "none" }}
+    >
       <View className="flex-row items-center gap-2">
         <View className="h-1.5 border border-title bg-page" style={{ width: points }}>
           <View className="h-full w-1/2 bg-title" />
         </View>
-        <Text variant="tag" testID="map-scale" className="pt-0.5">{text}</Text>
+        <Text variant="tag" testID="map-scale" className="pt-0.5">
+          {text}
+        </Text>
       </View>
       {view.zoom >= ZOOM.streets && <Text variant="caption">{t("noStreets")}</Text>}
     </View>

@@ -21,10 +21,25 @@ const Lettering = ({ kind, text, size, spacing, box: [left, , right, bottom], do
   const type = { x: (left + right) / 2, y: bottom - 0.15 * size, fontFamily, fontSize: size, letterSpacing: spacing };
   return (
     <>
-      {dot && <Circle cx={dot[0]} cy={dot[1]} r={kind === "city" ? 3.2 : 2.3} fill={colors.page} stroke={color} strokeWidth={1.3} />}
+      {dot && (
+        <Circle
+          cx={dot[0]}
+          cy={dot[1]}
+          r={kind === "city" ? 3.2 : 2.3}
+          fill={colors.page}
+          stroke={color}
+          strokeWidth={1.3}
+        />
+      )}
       {/* The halo is a second text, since react-native-svg has no paint order. */}
-      {kind !== "state" && <Text {...type} textAnchor="middle" fill={mapColors.paper} stroke={mapColors.paper} strokeWidth={3}>{text}</Text>}
-      <Text {...type} textAnchor="middle" fill={color}>{text}</Text>
+      {kind !== "state" && (
+        <Text {...type} textAnchor="middle" fill={mapColors.paper} stroke={mapColors.paper} strokeWidth={3}>
+          {text}
+        </Text>
+      )}
+      <Text {...type} textAnchor="middle" fill={color}>
+        {text}
+      </Text>
     </>
   );
 };
@@ -51,7 +66,10 @@ interface SheetProps extends Pick<CanvasProps, "line" | "guidedRoute" | "groups"
 
 /** Everything that lies flat on the map. It is costly, so it is drawn once and then slid about. */
 export const Sheet = memo(function Sheet({ sheet, line, guidedRoute, groups }: SheetProps): ReactElement {
-  const highway = useMemo(() => (line ? [outlineOf(line.geometry.coordinates.map(([lng, lat]) => toWorld({ lat, lng })))] : []), [line]);
+  const highway = useMemo(
+    () => (line ? [outlineOf(line.geometry.coordinates.map(([lng, lat]) => toWorld({ lat, lng })))] : []),
+    [line],
+  );
   const guided = useMemo(() => (guidedRoute ? [outlineOf(guidedRoute.map(toWorld))] : []), [guidedRoute]);
   const width = Math.min(6, 1 + sheet.zoom / 2.5);
   return (
@@ -59,10 +77,20 @@ export const Sheet = memo(function Sheet({ sheet, line, guidedRoute, groups }: S
       <G strokeLinejoin="round">
         <Terrain sheet={sheet} />
         {sheet.zoom >= ZOOM.streets && (
-          <Path d={checkInRings(sheet, groups)} fill={colors.primary} fillOpacity={0.14} stroke={colors.outline} strokeDasharray={[4, 4]} />
+          <Path
+            d={checkInRings(sheet, groups)}
+            fill={colors.primary}
+            fillOpacity={0.14}
+            stroke={colors.outline}
+            strokeDasharray={[4, 4]}
+          />
         )}
         {line && <G testID="highway">{road(pathOn(sheet, highway, "lines"), width, colors.primary, colors.title)}</G>}
-        {guidedRoute && <G testID="guided-route">{road(pathOn(sheet, guided, "lines"), width + 1, mapColors.guided, mapColors.guidedEdge)}</G>}
+        {guidedRoute && (
+          <G testID="guided-route">
+            {road(pathOn(sheet, guided, "lines"), width + 1, mapColors.guided, mapColors.guidedEdge)}
+          </G>
+        )}
         {labelsOn(sheet, groups, [...highway, ...guided]).map((label, index) => (
           <Lettering key={index} {...label} />
         ))}

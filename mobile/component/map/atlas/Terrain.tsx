@@ -61,7 +61,12 @@ export const Terrain = ({ sheet }: { sheet: Viewport }): ReactElement => {
       <Path d={borders} stroke={mapColors.borderBand} strokeWidth={3 * weight} />
       <Path d={lines(GEOGRAPHY.rivers)} stroke={mapColors.shore} strokeWidth={weight} />
       <Path d={areas(GEOGRAPHY.lakes)} fill={mapColors.water} stroke={mapColors.shore} strokeWidth={0.6} />
-      <Path d={borders} stroke={mapColors.border} strokeWidth={0.6 * weight} strokeDasharray={zoom >= 5 ? [7, 2, 2, 2] : undefined} />
+      <Path
+        d={borders}
+        stroke={mapColors.border}
+        strokeWidth={0.6 * weight}
+        strokeDasharray={zoom >= 5 ? [7, 2, 2, 2] : undefined}
+      />
       <Path d={nation} stroke={mapColors.shore} strokeWidth={0.9} />
     </G>
   );

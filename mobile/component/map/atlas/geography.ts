@@ -34,7 +34,10 @@ export const GEOGRAPHY = {
   lakes: unpacked(atlas.lakes),
   states: atlas.states as (Place & { code: string; width: number })[],
   /** Highest rank first. */
-  towns: (atlas.towns as [string, number, number, number, number][]).map(
-    ([name, x, y, population, weight]): Town => ({ name, point: [x, y], population, rank: population * weight }),
-  ),
+  towns: (atlas.towns as [string, number, number, number, number][]).map(([name, x, y, population, weight]): Town => ({
+    name,
+    point: [x, y],
+    population,
+    rank: population * weight,
+  })),
 };

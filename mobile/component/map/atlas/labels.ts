@@ -3,6 +3,7 @@ import type { PinGroup } from "../clusters";
 import { isInside, onScreen, pointsPerUnit, type Point, type Viewport } from "../viewport";
 import { GEOGRAPHY } from "./geography";
 import type { Outline } from "./outlines";
+import { OVERHANG } from "./sheetFor";
 
 export type Box = [left: number, top: number, right: number, bottom: number];
 
@@ -25,12 +26,19 @@ const SQUARE_POINTS_PER_TOWN = 7000;
 export const overlap = (a: Box, b: Box, gap = 0): boolean =>
   a[0] < b[2] + gap && b[0] < a[2] + gap && a[1] < b[3] + gap && b[1] < a[3] + gap;
 
-const boxAt = ([x, y]: Point, width: number, height: number): Box => [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
+const boxAt = ([x, y]: Point, width: number, height: number): Box => [
+  x - width / 2,
+  y - height / 2,
+  x + width / 2,
+  y + height / 2,
+];
 
 /** Middles for a label beside a point, best first: right, left, above, below, then the corners. */
 const beside = ([x, y]: Point, reach: number, width: number, height: number): Point[] => {
   const [across, down] = [reach + width / 2, reach + height / 2];
-  const corners = [1, -1].flatMap((side) => [-1, 1].map((up): Point => [x + side * (across - reach / 2), y + up * down]));
+  const corners = [1, -1].flatMap((side) =>
+    [-1, 1].map((up): Point => [x + side * (across - reach / 2), y + up * down]),
+  );
   return [[x + across, y], [x - across, y], [x, y - down], [x, y + down], ...corners];
 };
 
@@ -62,12 +70,15 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
   const pinBoxes = pins.map(({ spot }) => boxAt(spot, 2 * PIN_REACH, 2 * PIN_REACH));
   const taken = [...pinBoxes, ...roadBoxes(sheet, roads)];
   const labels: Label[] = [];
+  const inFirstView = ([left, top, right, bottom]: Box): boolean =>
+    isInside(sheet, [left, top], -OVERHANG) && isInside(sheet, [right, bottom], -OVERHANG);
 
   const place = (label: Omit<Label, "box">, middles: (width: number, height: number) => Point[]): boolean => {
     const width = textWidth(label.text) * label.size + label.text.length * label.spacing;
-    const box = middles(width, label.size)
+    const free = middles(width, label.size)
       .map((middle) => boxAt(middle, width, label.size))
-      .find((each) => !taken.some((other) => overlap(each, other, 3)));
+      .filter((each) => !taken.some((other) => overlap(each, other, 3)));
+    const box = free.find(inFirstView) ?? free[0];
     if (!box) return false;
     labels.push({ ...label, box });
     taken.push(box, ...(label.dot ? [boxAt(label.dot, 4, 4)] : []));
@@ -75,7 +86,8 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
   };
 
   for (const { spot, name } of sheet.zoom >= STOP_NAMES_ZOOM ? pins : []) {
-    if (name) place({ kind: "stop", text: name, size: 13, spacing: 0 }, (...size) => beside(spot, PIN_REACH + 4, ...size));
+    if (name)
+      place({ kind: "stop", text: name, size: 13, spacing: 0 }, (...size) => beside(spot, PIN_REACH + 4, ...size));
   }
 
   for (const { name, code, point, width } of sheet.zoom < STATE_NAMES_UNTIL_ZOOM ? GEOGRAPHY.states : []) {
@@ -89,7 +101,7 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
     place({ kind: "state", text: fits ? name : code, size, spacing }, nudged);
   }
 
-  const leastRank = 2_400_000 / 3.4 ** (sheet.zoom - 4);
+  const leastRank = 600_000 / 3.4 ** (sheet.zoom - 4);
   let room = (sheet.width * sheet.height) / SQUARE_POINTS_PER_TOWN;
   for (const { name, point, population, rank } of GEOGRAPHY.towns) {
     if (rank < leastRank || room < 1) break;
@@ -99,7 +111,13 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
     const underPin = pinBoxes.some((box) => overlap(mark, box));
     if (labels.some(({ box, dot }) => overlap(mark, box, 3) || (dot && overlap(mark, boxAt(dot, 4, 4), 16)))) continue;
     const big = population >= CITY_POPULATION;
-    const label = { kind: big ? "city" : "town", text: name, size: big ? 12 : 11, spacing: 0, dot: underPin ? undefined : spot } as const;
+    const label = {
+      kind: big ? "city" : "town",
+      text: name,
+      size: big ? 12 : 11,
+      spacing: 0,
+      dot: underPin ? undefined : spot,
+    } as const;
     const reaches = underPin ? [12, 20, 28] : [6, 11];
     if (place(label, (...size) => reaches.flatMap((reach) => beside(spot, reach, ...size)))) room -= 1;
   }

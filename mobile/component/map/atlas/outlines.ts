@@ -16,7 +16,8 @@ export const outlineOf = (points: Point[]): Outline => ({ points, bounds: bounds
 export const thinned = (points: readonly Point[], gapAt: (point: Point) => number): Point[] => {
   let kept: Point = [Infinity, Infinity];
   return points.filter((point, index) => {
-    if (index < points.length - 1 && Math.abs(point[0] - kept[0]) + Math.abs(point[1] - kept[1]) < gapAt(point)) return false;
+    if (index < points.length - 1 && Math.abs(point[0] - kept[0]) + Math.abs(point[1] - kept[1]) < gapAt(point))
+      return false;
     kept = point;
     return true;
   });
@@ -31,7 +32,10 @@ export const windingOf = (ring: readonly Point[]): number =>
 
 /** Path data for what falls on the sheet, with no more detail than its scale can show. */
 export const pathOn = (sheet: Viewport, outlines: readonly Outline[], kind: "lines" | "areas"): string => {
-  const extent: [Point, Point] = [[-BLEED, -BLEED], [sheet.width + BLEED, sheet.height + BLEED]];
+  const extent: [Point, Point] = [
+    [-BLEED, -BLEED],
+    [sheet.width + BLEED, sheet.height + BLEED],
+  ];
   const [[left, top], [right, bottom]] = [underScreen(sheet, extent[0]), underScreen(sheet, extent[1])];
   const gap = FINEST_POINTS / pointsPerUnit(sheet.zoom);
   const coordinates = outlines
@@ -40,5 +44,10 @@ export const pathOn = (sheet: Viewport, outlines: readonly Outline[], kind: "lin
   const path = geoPath(geoIdentity().clipExtent(extent)).digits(1);
   if (kind === "lines") return path({ type: "MultiLineString", coordinates }) ?? "";
   // To d3, a ring that thinning has turned inside out means everything but itself.
-  return path({ type: "MultiPolygon", coordinates: coordinates.filter((ring) => windingOf(ring) > 0).map((ring) => [ring]) }) ?? "";
+  return (
+    path({
+      type: "MultiPolygon",
+      coordinates: coordinates.filter((ring) => windingOf(ring) > 0).map((ring) => [ring]),
+    }) ?? ""
+  );
 };

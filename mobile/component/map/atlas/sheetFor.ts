@@ -1,6 +1,6 @@
 import { onScreen, underScreen, type Viewport } from "../viewport";
 
-const OVERHANG = 160;
+export const OVERHANG = 160;
 
 /** The sheet to show under a view: the one already drawn for as long as it serves, else a new one with room to slide. */
 export const sheetFor = (view: Viewport, drawn: Viewport | null, pinching: boolean): Viewport => {
