@@ -4,6 +4,7 @@ import {
   type NewPassword,
   type PasswordSignIn,
   signedIn,
+  user,
 } from "@passport/core/wire/account";
 import { UNREACHABLE } from "@/services/backend/answer";
 import { noContent } from "@/services/backend/httpClient";
@@ -32,7 +33,7 @@ export const signInWithPassword = (credentials: PasswordSignIn): Command => sign
 export const setPassword =
   (data: NewPassword): Command =>
   async (_dispatch, _getState, { account }) => {
-    const answer = await account?.client.ask({ method: "PUT", url: "/me/password", data }, noContent);
+    const answer = await account?.client.ask({ method: "PUT", url: "/me/password", data }, user);
     if (answer?.kind === "ok") void account?.sync.wake();
     return outcomeOf(answer ?? UNREACHABLE);
   };
