@@ -1,3 +1,4 @@
 import type { Feature } from "@/store/feature";
+import { collectReadings, forgetReadingsMade } from "./readings";
 
-export const privacyFeature: Feature = {};
+export const privacyFeature: Feature = { openAccount: collectReadings, leaveAccount: forgetReadingsMade };

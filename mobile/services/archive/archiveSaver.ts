@@ -1,0 +1,20 @@
+import type { AccountClient } from "@/services/backend/accountClient";
+import type { Answer } from "@/services/backend/answer";
+
+export const ARCHIVE_PATH = "/me/export";
+export const ARCHIVE_NAME = "route-stamp-passport.zip";
+export const ARCHIVE_TYPE = "application/zip";
+
+export interface ArchiveSource {
+  apiUrl: string;
+  client: AccountClient;
+  closed: AbortSignal;
+}
+
+/** Hands the account's export to the traveller: the share sheet on a phone, a download in a browser. */
+export interface ArchiveSaver {
+  /** Rejects when the device cannot store or share it. */
+  save(source: ArchiveSource): Promise<Answer<true>>;
+  /** Removes any copy that the app still holds. */
+  forget(): void;
+}

@@ -1,0 +1,70 @@
+import { readingOf } from "@passport/core/privacy/readingRule";
+import { type ReadingQueue, readingQueue } from "@/services/readings/readingQueue";
+import { sendReadings } from "@/services/readings/sendReadings";
+import type { OpenAccount } from "@/services/services";
+import { checkInAttempted } from "@/store/checkin/checkIn";
+import { listen, onChange } from "@/store/listen";
+import { preference } from "@/store/preferences/preferencesSlice";
+import { noteSpace } from "@/store/records/noteSpace";
+import type { AppThunk, RootState } from "@/store/store";
+import { selectOnlyHereCount } from "@/store/sync/outboxSelectors";
+import { selectOnline } from "@/store/sync/phoneSlice";
+import { selectSyncing } from "@/store/sync/syncSlice";
+
+export const readingsAllowed = preference("readingsAllowed", true);
+
+/** Which trip, stop and outcome have had their reading. It names a trip, so it is kept away from the readings. */
+const alreadyRead = noteSpace<true>("alreadyRead");
+
+type Attempt = ReturnType<typeof checkInAttempted>["payload"];
+
+const keepReading = async ({ ledger }: OpenAccount, queue: ReadingQueue, attempt: Attempt): Promise<void> => {
+  const reading = readingOf(attempt.stop, attempt.position, attempt.failure);
+  if (!reading) return;
+  const key = [attempt.tripId, reading.stopId, reading.outcome].join("/");
+  let isFirst = false;
+  await ledger.edit((view) => {
+    isFirst = !alreadyRead.in(view)[key];
+    return isFirst ? { notes: [alreadyRead.edit(key, true)] } : {};
+  });
+  if (isFirst) await queue.add(reading);
+};
+
+const isAtRest = (state: RootState): boolean => selectOnline(state) && selectOnlyHereCount(state) === 0;
+
+export const collectReadings =
+  (account: OpenAccount): AppThunk =>
+  (dispatch, getState, services) => {
+    const queue = readingQueue(services.places, account.closed);
+    const isAllowed = (): boolean => !account.closed.aborted && readingsAllowed.select(getState());
+    const dropUnlessAllowed = (): void => void (isAllowed() || queue.clear().catch(() => undefined));
+
+    let writesSeen = 0;
+    const watchQuiet = (): (() => boolean) => {
+      const [wasAtRest, seenBefore] = [isAtRest(getState()), writesSeen];
+      return () =>
+        isAllowed() && wasAtRest && writesSeen === seenBefore && isAtRest(getState()) && !selectSyncing(getState());
+    };
+
+    const stops = [
+      sendReadings(queue, services, watchQuiet),
+      dispatch(onChange(selectOnlyHereCount, () => (writesSeen += 1))),
+      dispatch(onChange(readingsAllowed.select, dropUnlessAllowed)),
+      dispatch(
+        listen({
+          actionCreator: checkInAttempted,
+          effect: async ({ payload }) => {
+            if (isAllowed()) await keepReading(account, queue, payload).then(dropUnlessAllowed, () => undefined);
+          },
+        }),
+      ),
+    ];
+    account.closed.addEventListener("abort", () => stops.forEach((stop) => stop()));
+  };
+
+export const forgetReadingsMade =
+  ({ ledger }: OpenAccount): AppThunk<Promise<void>> =>
+  () =>
+    ledger.edit((view) => ({
+      notes: Object.keys(alreadyRead.in(view)).map((key) => alreadyRead.edit(key, undefined)),
+    }));
