@@ -24,9 +24,12 @@ const countsMigration: Migration = (engine) => [
   ) ${engine === "sqlite" ? "without rowid" : ""}`,
 ];
 
+export const readingsDatabaseFile = ({ dataDir }: Pick<Settings, "dataDir">): string =>
+  join(dataDir, "readings.sqlite");
+
 export const openReadingsDatabase = (
   { dataDir, readingsDatabaseUrl }: Pick<Settings, "dataDir" | "readingsDatabaseUrl">,
-  file = join(dataDir, "readings.sqlite"),
+  file = readingsDatabaseFile({ dataDir }),
 ): Promise<ReadingsDatabase> =>
   openDatabase({
     url: readingsDatabaseUrl,
