@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Text } from "@/component/common/Text";
 
 interface OfferProps {
-  title: string;
+  title?: string;
   message?: string;
   /** Pills. */
   children: ReactNode;
@@ -12,7 +12,7 @@ interface OfferProps {
 export const Offer = ({ title, message, children }: OfferProps): ReactNode => (
   <View aria-live="polite" className="gap-2 rounded-banner border border-primary bg-faint p-3">
     <View>
-      <Text variant="heading">{title}</Text>
+      {title ? <Text variant="heading">{title}</Text> : null}
       {message ? <Text variant="detail">{message}</Text> : null}
     </View>
     <View className="flex-row flex-wrap gap-2">{children}</View>

@@ -52,7 +52,7 @@ export const RoadTripMode = (): ReactNode => {
   return (
     <Screen scroll={false}>
       <WayBanner target={target} />
-      <DriveMap />
+      <DriveMap target={target} />
       <TargetSheet trip={trip} target={target} />
     </Screen>
   );

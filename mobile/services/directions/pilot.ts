@@ -23,6 +23,8 @@ export interface Aim {
 }
 
 export interface Report {
+  /** The latest fix, which outlasts a short pause. */
+  here: Fix | null;
   /** Null until there is a fix. */
   way: Way | null;
   /** How the latest request for a route stands. */
@@ -199,6 +201,6 @@ export class Pilot {
   private report(): void {
     const { fix, aim, guidance, request, isSignalLost } = this;
     const way = fix && aim && wayFrom(fix, aim.target, guidance, this.noTurnReason(fix));
-    this.listener.onReport({ way, request, isSignalLost });
+    this.listener.onReport({ here: fix, way, request, isSignalLost });
   }
 }

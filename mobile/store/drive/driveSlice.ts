@@ -22,6 +22,7 @@ interface DriveState extends Report {
 const initialState: DriveState = {
   screens: 0,
   route: null,
+  here: null,
   way: null,
   request: "none",
   isSignalLost: false,
@@ -42,6 +43,7 @@ export const driveSlice = createSlice({
     targetKept: (state, { payload }: PayloadAction<string>) => void (state.keptStopId = payload),
   },
   selectors: {
+    selectHere: (state) => state.here,
     selectWay: (state) => state.way,
     selectRoute: (state) => state.route,
     selectRouteRequest: (state) => state.request,
@@ -51,7 +53,7 @@ export const driveSlice = createSlice({
 });
 
 export const { screenEntered, screenLeft, pilotReported, routeChanged, legsSaved, targetKept } = driveSlice.actions;
-export const { selectWay, selectRoute, selectRouteRequest, selectSignalLost, selectSavedMiles } = driveSlice.selectors;
+export const { selectHere, selectWay, selectRoute, selectRouteRequest, selectSignalLost, selectSavedMiles } = driveSlice.selectors;
 
 export const routeWanted = createAction("drive/routeWanted");
 

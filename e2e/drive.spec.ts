@@ -1,0 +1,82 @@
+import { stopNamed } from "./support/phone";
+import { expect, test } from "./support/test";
+
+const [SIGN, TOWER, DINER] = ["route-66-begin-sign", "willis-tower", "lou-mitchells"].map(stopNamed);
+
+test("acceptance check 12: with directions failing, Road Trip Mode shows the bearing and distance", async ({ phone }) => {
+  await phone.beginTrip();
+  await phone.standAt(SIGN!.id, { metres: 3219, bearing: 315 });
+  // A server with no road data answers with an error.
+  const refused = phone.page.waitForResponse("**/directions");
+  await phone.openTab("Drive");
+  expect((await refused).status()).toBe(503);
+  await expect(phone.text("Directions unavailable here")).toBeVisible();
+  await expect(phone.text("2.0 mi southeast")).toBeVisible();
+  await expect(phone.page.getByTestId("bearing-arrow")).toHaveAttribute("style", /rotate\(135deg\)/);
+  await phone.screenshot("drive-fallback");
+  await phone.expectAccessible();
+
+  const askedAgain = phone.page.waitForResponse("**/directions");
+  await phone.tap("Route");
+  await askedAgain;
+  await expect(phone.button("Retry")).toBeVisible();
+  await phone.screenshot("route-fallback");
+});
+
+test("acceptance check 5: Skip marks the target skipped and moves to the next stop", async ({ phone }) => {
+  const target = phone.page.getByTestId("drive-target");
+  await phone.beginTrip();
+  await phone.standAt(SIGN!.id, { metres: 1000 });
+  await phone.openTab("Drive");
+  await expect(target).toHaveText(SIGN!.name);
+  await phone.tap("Skip");
+  await expect(target).toHaveText(TOWER!.name);
+  await phone.tap("Skip");
+  await expect(target).toHaveText(DINER!.name);
+  await phone.screenshot("drive-skipped");
+  await phone.tap("Undo");
+  await expect(target).toHaveText(TOWER!.name);
+
+  await expect(await phone.findCell(SIGN!.id)).toContainText(/skipped/i);
+  await expect(await phone.findCell(TOWER!.id)).not.toContainText(/skipped/i);
+});
+
+test("a traveller joins in Arizona, takes a detour, and finds it again after a restart", async ({ phone }) => {
+  const target = phone.page.getByTestId("drive-target");
+  const motel = stopNamed("wigwam-motel-holbrook");
+  await phone.beginTrip();
+  await phone.standAt(motel.id, { metres: 900, bearing: 80 });
+  await phone.openTab("Drive");
+  await expect(phone.text(/\d+ stops are behind you/)).toBeVisible();
+  await phone.screenshot("drive-start-here");
+  await phone.tap("Start from here");
+  await expect(target).toHaveText(motel.name);
+  await phone.tap("Close");
+
+  await phone.tap("Detour");
+  await expect(phone.button(/Wigwam.*Holbrook/).last()).toBeInViewport();
+  await phone.screenshot("detour");
+  await phone.expectAccessible();
+  await phone.page.getByLabel("Find a stop or town").fill(" lou mitchell’s ");
+  await phone.tap(new RegExp(DINER!.name));
+  await expect(target).toHaveText(DINER!.name);
+  await phone.page.reload();
+  await phone.openTab("Drive");
+  await expect(target).toHaveText(DINER!.name);
+  await phone.screenshot("drive-detour");
+  await phone.tap("End detour");
+  await expect(target).toHaveText(motel.name);
+
+  await phone.openStop(TOWER!.id);
+  await phone.tap("Set as target");
+  await expect(target).toHaveText(TOWER!.name);
+});
+
+test("without location, Road Trip Mode names the target and says what is needed", async ({ newPhone }) => {
+  const phone = await newPhone({ permissions: [] });
+  await phone.beginTrip();
+  await phone.openTab("Drive");
+  await expect(phone.text("Location needed to guide you")).toBeVisible();
+  await expect(phone.heading(SIGN!.name)).toBeVisible();
+  await phone.screenshot("drive-no-location");
+});

@@ -1,0 +1,95 @@
+import { driveAlong, fixesOf, leavingAt, type Moment } from "@passport/core/guidance/testing/drives";
+import type { Route } from "@passport/core/wire/directions";
+import { installRoads, lacksRoads } from "../server/anonymous/testing/roads";
+import { type Phone, stopNamed } from "./support/phone";
+import { expect, test } from "./support/test";
+
+const [SIGN, TOWER] = ["route-66-begin-sign", "willis-tower"].map(stopNamed);
+
+test.use({ serverEnv: {} });
+test.skip(lacksRoads(), "Valhalla or the street extracts are missing");
+
+/** The browser's own simulated location has no heading or speed, and its voice cannot be heard. */
+const fakeHardware = () => {
+  const watchers = new Map();
+  let [latest, nextId] = [null, 1];
+  const report = (watcher) => latest && watcher({ coords: latest, timestamp: Date.now() });
+  navigator.geolocation.watchPosition = (watcher) => {
+    watchers.set(nextId, watcher);
+    setTimeout(() => report(watcher));
+    return nextId++;
+  };
+  navigator.geolocation.clearWatch = (id) => void watchers.delete(id);
+  window.giveFix = (coords) => {
+    latest = coords;
+    watchers.forEach(report);
+  };
+  window.spoken = [];
+  speechSynthesis.speak = ({ text }) => window.spoken.push(text);
+};
+
+/** One noisy fix for each two seconds of the drive, on a clock that is wound on to match. */
+const driveThrough = async ({ page }: Phone, moments: Moment[]) => {
+  for (const { fix } of fixesOf(moments, { noiseM: 4, drift: 0.8 }).filter((_, index) => index % 2 === 0)) {
+    await page.clock.fastForward(2000);
+    const coords = { latitude: fix.lat, longitude: fix.lng, accuracy: 8, heading: fix.heading, speed: fix.speedMps };
+    await page.evaluate((reading) => window.giveFix(reading), coords);
+  }
+};
+
+test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, arrival and a stamp", async ({ phone, server }) => {
+  const { page } = phone;
+  const signboard = page.getByTestId("signboard");
+  const spoken = () => page.evaluate(() => window.spoken);
+  const routeToTower = () =>
+    page.waitForResponse((reply) => reply.url().endsWith("/directions") && reply.request().postDataJSON().to.lat === TOWER!.lat);
+  await installRoads(server.dataDir);
+  await page.clock.install();
+  await page.addInitScript(fakeHardware);
+  const { account } = await phone.beginTrip({ stamps: [SIGN!.id] });
+
+  const asked = routeToTower();
+  await phone.openTab("Drive");
+  await page.evaluate((coords) => window.giveFix(coords), { latitude: SIGN!.lat, longitude: SIGN!.lng, accuracy: 8, heading: null, speed: 0 });
+  const first: Route = await (await asked).json();
+  await expect(signboard).toContainText(/Turn left onto .*Wacker/);
+  await expect(phone.text("Old road")).toBeVisible();
+  await expect.poll(spoken).toEqual([expect.stringMatching(/^Drive west on .*Adams.* In .* turn left onto .*Wacker/)]);
+  await expect(phone.text(/Routes for the next .* are saved/)).toBeAttached();
+  await phone.screenshot("drive-turn");
+  await phone.expectAccessible();
+
+  // Adams Street crosses Dearborn Street, which runs one way to the north.
+  const planned = driveAlong(first);
+  const atDearborn = planned.findIndex(({ lng }) => lng <= -87.6293);
+  const rerouted = routeToTower();
+  await driveThrough(phone, leavingAt(planned, atDearborn, 358, 12));
+  const reply = await rerouted;
+  expect(Math.cos((reply.request().postDataJSON().from.heading * Math.PI) / 180)).toBeGreaterThan(0.9);
+  const second: Route = await reply.json();
+  expect(second.steps[0]!.roadName).toContain("Dearborn");
+  await expect(signboard).toContainText(second.steps[1]!.roadName);
+
+  await phone.tap("Route");
+  await expect(phone.heading(`To ${TOWER!.name}`)).toBeVisible();
+  await expect(phone.text("Finding a route")).toBeHidden();
+  await phone.screenshot("route-steps");
+  await phone.tap("Back");
+
+  await phone.goOffline();
+  const saidBefore = (await spoken()).length;
+  await driveThrough(phone, driveAlong(second));
+  const saidOffline = (await spoken()).slice(saidBefore).join(" ");
+  for (const { roadName } of second.steps.slice(2, -1)) expect(saidOffline).toContain(roadName);
+  expect(saidOffline).toMatch(/You are arriving at Willis Tower\.$/);
+  await phone.screenshot("drive-arrived");
+
+  await phone.tap(`Check in at ${TOWER!.name}`);
+  await page.getByRole("button", { name: "Check in", exact: true }).last().click();
+  await expect(phone.text("Stamp earned")).toBeVisible();
+  await phone.tap("Done");
+  await expect(phone.text("Old road · saved route")).toBeVisible();
+  await phone.screenshot("drive-saved");
+  await phone.goOnline();
+  await expect.poll(async () => (await account.get("/visits")).items.map(({ stopId }) => stopId)).toContain(TOWER!.id);
+});
