@@ -3,7 +3,9 @@ import { expect, test } from "./support/test";
 
 const [SIGN, TOWER, DINER] = ["route-66-begin-sign", "willis-tower", "lou-mitchells"].map(stopNamed);
 
-test("acceptance check 12: with directions failing, Road Trip Mode shows the bearing and distance", async ({ phone }) => {
+test("acceptance check 12: with directions failing, Road Trip Mode shows the bearing and distance", async ({
+  phone,
+}) => {
   await phone.beginTrip();
   await phone.standAt(SIGN!.id, { metres: 3219, bearing: 315 });
   // A server with no road data answers with an error.

@@ -37,12 +37,17 @@ const driveThrough = async ({ page }: Phone, moments: Moment[]) => {
   }
 };
 
-test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, arrival and a stamp", async ({ phone, server }) => {
+test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, arrival and a stamp", async ({
+  phone,
+  server,
+}) => {
   const { page } = phone;
   const signboard = page.getByTestId("signboard");
   const spoken = () => page.evaluate(() => window.spoken);
   const routeToTower = () =>
-    page.waitForResponse((reply) => reply.url().endsWith("/directions") && reply.request().postDataJSON().to.lat === TOWER!.lat);
+    page.waitForResponse(
+      (reply) => reply.url().endsWith("/directions") && reply.request().postDataJSON().to.lat === TOWER!.lat,
+    );
   await installRoads(server.dataDir);
   await page.clock.install();
   await page.addInitScript(fakeHardware);
@@ -50,7 +55,13 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
 
   const asked = routeToTower();
   await phone.openTab("Drive");
-  await page.evaluate((coords) => window.giveFix(coords), { latitude: SIGN!.lat, longitude: SIGN!.lng, accuracy: 8, heading: null, speed: 0 });
+  await page.evaluate((coords) => window.giveFix(coords), {
+    latitude: SIGN!.lat,
+    longitude: SIGN!.lng,
+    accuracy: 8,
+    heading: null,
+    speed: 0,
+  });
   const first: Route = await (await asked).json();
   await expect(signboard).toContainText(/Turn left onto .*Wacker/);
   await expect(phone.text("Old road")).toBeVisible();
@@ -88,7 +99,7 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
   await page.getByRole("button", { name: "Check in", exact: true }).last().click();
   await expect(phone.text("Stamp earned")).toBeVisible();
   await phone.tap("Done");
-  await expect(phone.text("Old road · saved route")).toBeVisible();
+  await expect(phone.text("Old road • saved route")).toBeVisible();
   await phone.screenshot("drive-saved");
   await phone.goOnline();
   await expect.poll(async () => (await account.get("/visits")).items.map(({ stopId }) => stopId)).toContain(TOWER!.id);

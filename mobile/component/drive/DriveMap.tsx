@@ -45,7 +45,15 @@ export const DriveMap = ({ target }: DriveMapProps): ReactNode => {
   const isMuted = useAppSelector(voiceMuted.select);
   return (
     <View className="flex-1 overflow-hidden">
-      <RouteMap line={line} pins={pins} here={here} guidedRoute={route?.line} camera={cameraFor(here, way, target)} padding={PADDING} onPressStop={(stopId) => navigation.navigate("StopDetail", { stopId })} />
+      <RouteMap
+        line={line}
+        pins={pins}
+        here={here}
+        guidedRoute={route?.line}
+        camera={cameraFor(here, way, target)}
+        padding={PADDING}
+        onPressStop={(stopId) => navigation.navigate("StopDetail", { stopId })}
+      />
       {route && (
         <View className="absolute left-4 top-2 flex-row items-center gap-2">
           <View className="rounded-full border border-outline">

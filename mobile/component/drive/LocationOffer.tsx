@@ -13,7 +13,9 @@ export const LocationOffer = (): ReactNode => {
   if (access === "whileUsing" || access === "always") return null;
   const { settings } = dispatch(locationAbilities());
   const [label, command] =
-    access !== "unasked" && settings ? [t("location.openSettings"), openLocationSettings] : [t("location.allow"), askForLocation];
+    access !== "unasked" && settings
+      ? [t("location.openSettings"), openLocationSettings]
+      : [t("location.allow"), askForLocation];
   return (
     <Offer message={t(access === "unasked" || settings ? `location.${access}` : "location.inBrowser")}>
       <Pill small label={label} onPress={() => void dispatch(command())} className="grow" />

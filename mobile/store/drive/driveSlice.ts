@@ -53,7 +53,8 @@ export const driveSlice = createSlice({
 });
 
 export const { screenEntered, screenLeft, pilotReported, routeChanged, legsSaved, targetKept } = driveSlice.actions;
-export const { selectHere, selectWay, selectRoute, selectRouteRequest, selectSignalLost, selectSavedMiles } = driveSlice.selectors;
+export const { selectHere, selectWay, selectRoute, selectRouteRequest, selectSignalLost, selectSavedMiles } =
+  driveSlice.selectors;
 
 export const routeWanted = createAction("drive/routeWanted");
 
