@@ -12,7 +12,7 @@ export interface AppParts {
   webRoot?: string;
   readingsInMemory?: boolean;
   /** Runs before any route is added, so that its hooks see them all. */
-  prepare?: (app: App) => Promise<void> | void;
+  prepare?: (app: App) => void;
 }
 
 export const buildApp = async (
@@ -20,8 +20,7 @@ export const buildApp = async (
   { webRoot, readingsInMemory, prepare }: AppParts = {},
 ): Promise<App> => {
   const { settings, log, now, db, readCatalogue } = services;
-  const app = createApp(settings, log);
-  await prepare?.(app);
+  const app = createApp(settings, log, prepare);
   app.register(async (scope: App) => {
     await limitRate(scope);
     catalogueRoutes(scope, services);

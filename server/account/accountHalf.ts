@@ -4,6 +4,7 @@ import type { Services } from "../services";
 import { badgeRoutes } from "./badges/routes";
 import { guardWithBearer } from "./bearerGuard";
 import { erasureRoutes } from "./erasure/routes";
+import { exportRoutes } from "./export/routes";
 import { journalRoutes } from "./journal/routes";
 import { photoRoutes } from "./photos/routes";
 import { profileRoutes } from "./profile/routes";
@@ -23,6 +24,7 @@ const BEARER_ROUTES = [
   journalRoutes,
   photoRoutes,
   socialRoutes,
+  exportRoutes,
   erasureRoutes,
 ];
 

@@ -1,3 +1,4 @@
+import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { App } from "../http/createApp";
 import { badRequest } from "../http/errors";
@@ -17,8 +18,11 @@ declare module "fastify" {
 
 const NO_QUERY = z.strictObject({});
 
-const hasFields = (body: unknown): boolean =>
-  body instanceof Object && body.constructor === Object && Object.keys(body).length > 0;
+/** The routes that carry pictures leave their bodies unparsed, so there the headers have to tell. */
+const bringsFields = ({ body, headers }: FastifyRequest): boolean =>
+  body === undefined
+    ? /^application\/json/i.test(headers["content-type"] ?? "") && Number(headers["content-length"]) > "{}".length
+    : body instanceof Object && Object.keys(body).length > 0;
 
 /**
  * Every route added to `app` from now on needs a token, and refuses any field that its schemas do not name.
@@ -34,7 +38,11 @@ export const guardWithBearer = (app: App, services: Services): void => {
   app.addHook("onRequest", async (request) => {
     request.session = await sessionOf(services, request.headers.authorization);
   });
-  app.addHook("preValidation", ({ body, routeOptions }, _reply, done) =>
-    done(hasFields(body) && !routeOptions.schema?.body ? badRequest("This request takes no fields.") : undefined),
+  app.addHook("preValidation", (request, _reply, done) =>
+    done(
+      bringsFields(request) && !request.routeOptions.schema?.body
+        ? badRequest("This request takes no fields.")
+        : undefined,
+    ),
   );
 };

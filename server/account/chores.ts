@@ -3,6 +3,7 @@ import { factsOf } from "../log";
 import type { Services } from "../services";
 import { MINUTE_MS } from "./durations";
 import { finishErasures } from "./erasure/erasure";
+import { sweepPhotos } from "./photos/sweepPhotos";
 
 const removeExpired = async ({ db, now }: Services): Promise<void> => {
   for (const table of ["sessions", "endedSessions", "attempts", "writeKeys"] as const) {
@@ -17,6 +18,7 @@ const removeExpired = async ({ db, now }: Services): Promise<void> => {
 const CHORES: { name: string; everyMs: number; run: (services: Services) => Promise<unknown> }[] = [
   { name: "expiry", everyMs: MINUTE_MS, run: removeExpired },
   { name: "erasure", everyMs: 5 * MINUTE_MS, run: finishErasures },
+  { name: "photos", everyMs: 60 * MINUTE_MS, run: sweepPhotos },
 ];
 
 /** Runs every chore now and then at its interval. Gives a function that stops them and waits for those under way. */

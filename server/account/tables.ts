@@ -47,7 +47,8 @@ export interface AccountTables {
     pair: string;
     fromUserId: string;
     toUserId: string;
-    status: "pending" | "accepted" | "declined";
+    /** A removed friend or withdrawn request is `ended`, so that a repeat of the removal can succeed. */
+    status: "pending" | "accepted" | "declined" | "ended";
     createdAt: string;
     answeredAt: string | null;
   };

@@ -36,7 +36,11 @@ const takeJsonOnly = (app: App): void => {
 };
 
 /** What both halves of the server share: zod schemas, the error shape, safe headers and GET /health. It logs only faults. */
-export const createApp = (settings: Pick<Settings, "trustProxy" | "anonymousUrl">, log: Log): App => {
+export const createApp = (
+  settings: Pick<Settings, "trustProxy" | "anonymousUrl">,
+  log: Log,
+  prepare?: (app: App) => void,
+): App => {
   const app = fastify({
     bodyLimit: BODY_MOST_BYTES,
     requestTimeout: REQUEST_MOST_MS,
@@ -81,6 +85,7 @@ export const createApp = (settings: Pick<Settings, "trustProxy" | "anonymousUrl"
     },
   });
 
+  prepare?.(app);
   app.register((scope: App, _options, done) => {
     scope.get(
       "/health",

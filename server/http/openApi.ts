@@ -1,13 +1,10 @@
+import swagger from "@fastify/swagger";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { App } from "./createApp";
 
 /** Makes `app.swagger()` describe the routes that are added from now on. */
-export const describeRoutes = async (app: App): Promise<void> => {
-  // Loaded here, since a running server has no use for them.
-  const [{ default: swagger }, { jsonSchemaTransform }] = await Promise.all([
-    import("@fastify/swagger"),
-    import("fastify-type-provider-zod"),
-  ]);
-  await app.register(swagger, {
+export const describeRoutes = (app: App): void => {
+  app.register(swagger, {
     openapi: {
       openapi: "3.1.0",
       info: { title: "Route Stamp Passport", version: "1" },

@@ -1,4 +1,4 @@
-import { Outage } from "../http/errors";
+import { ApiError, Outage } from "../http/errors";
 import type { Settings } from "../settings";
 import { StartError } from "../startError";
 import { type SignInLetter, signInMessage } from "./signInMessage";
@@ -7,6 +7,14 @@ export type Mailer = (letter: SignInLetter) => Promise<void>;
 
 const SMTP_WAIT_MS = 10_000;
 
+const NO_MAILBOX = [550, 551, 553];
+
+const explainFailure = (error: { command?: string; responseCode?: number }): never => {
+  if (error.command !== "RCPT TO" || !NO_MAILBOX.includes(error.responseCode ?? 0))
+    throw new Outage("mail server", error);
+  throw new ApiError(422, "undeliverable", "Mail could not be delivered to that address. Check its spelling.");
+};
+
 const smtpMailer =
   (url: string, from: string): Mailer =>
   async (letter) => {
@@ -14,7 +22,7 @@ const smtpMailer =
     const waits = { connectionTimeout: SMTP_WAIT_MS, greetingTimeout: SMTP_WAIT_MS, socketTimeout: SMTP_WAIT_MS };
     await createTransport({ url, ...waits })
       .sendMail({ from, to: letter.to, ...signInMessage(letter) })
-      .catch((error: unknown) => Promise.reject(new Outage("mail server", error)));
+      .catch(explainFailure);
   };
 
 export const printingMailer: Mailer = ({ link, code }) => {

@@ -6,7 +6,10 @@ import type { Created, UserWrite } from "../sync/userWrite";
 import { friendshipBetween, type FriendshipRow, pairOf } from "./friendships";
 import { dayOf } from "./travelers";
 
-export const friendshipOf = (row: FriendshipRow): Friendship => ({ ...row, createdAt: dayOf(row.createdAt) });
+export const friendshipOf = ({ status, createdAt, ...row }: FriendshipRow): Friendship => {
+  if (status === "ended") throw notFound("request");
+  return { ...row, status, createdAt: dayOf(createdAt) };
+};
 
 const refuseEarlyResend = ({ userId, now }: UserWrite, { fromUserId, answeredAt }: FriendshipRow): void => {
   const waitMs = Date.parse(answeredAt ?? now) + RESEND_AFTER_DAYS * DAY_MS - Date.parse(now);
@@ -29,7 +32,8 @@ export const answerRequest = async (write: UserWrite, id: string, { status }: Fr
     .where((eb) => eb.and({ id, toUserId: write.userId, status: "pending" }))
     .execute();
   const row = await receivedRequest(write, id);
-  if (row.status !== status) throw new ApiError(409, "already_answered", "That request has already been answered.");
+  if (friendshipOf(row).status !== status)
+    throw new ApiError(409, "already_answered", "That request has already been answered.");
   return row;
 };
 
@@ -47,10 +51,8 @@ export const requestFriendship = async (write: UserWrite, toUserId: string): Pro
     .select("id")
     .where((eb) => eb.and({ id: toUserId, isPublic: 1 }))
     .executeTakeFirstOrThrow(() => notFound("traveler"));
-  if (held) {
-    refuseEarlyResend(write, held);
-    await db.deleteFrom("friendships").where("id", "=", held.id).execute();
-  }
+  if (held?.status === "declined") refuseEarlyResend(write, held);
+  if (held) await db.deleteFrom("friendships").where("id", "=", held.id).execute();
   const record = await db
     .insertInto("friendships")
     .values({
@@ -70,8 +72,10 @@ export const requestFriendship = async (write: UserWrite, toUserId: string): Pro
 
 /** Removes a friend, or withdraws a request. A declined request stays, or removing it would cut its wait short. */
 export const endFriendship = async ({ db, userId }: UserWrite, otherId: string): Promise<void> => {
+  if (!(await friendshipBetween(db, userId, otherId))) throw notFound("friend");
   await db
-    .deleteFrom("friendships")
+    .updateTable("friendships")
+    .set({ status: "ended" })
     .where("pair", "=", pairOf(userId, otherId))
     .where((eb) => eb.or([eb("status", "=", "accepted"), eb.and({ status: "pending", fromUserId: userId })]))
     .execute();

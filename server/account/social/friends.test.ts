@@ -29,8 +29,10 @@ test("ruling 28: a request is sent, accepted only by its recipient, and the frie
   expect((await answer(b, body.id, "declined")).status).toBe(409);
   expect(await friendsOf(b)).toMatchObject({ ...NOBODY, items: [{ id: a.user.id }] });
   for (const refused of [await ask(a, b), await ask(b, a)]) expect(refused.body.error.code).toBe("already_friends");
-  expect((await b.delete(`/friends/${a.user.id}`)).status).toBe(204);
+  for (let time = 0; time < 2; time++) expect((await b.delete(`/friends/${a.user.id}`)).status).toBe(204);
+  expect((await answer(b, body.id, "accepted")).status).toBe(404);
   expect([await friendsOf(a), await friendsOf(b)]).toEqual([NOBODY, NOBODY]);
+  expect((await ask(a, b)).status).toBe(201);
 });
 
 test("a request to oneself or to a private traveller is refused, and one can be withdrawn", async () => {

@@ -13,7 +13,7 @@ import { visitOf } from "../visits/recordVisit";
 export const WRITES_PER_PAGE = 500;
 
 /** Parents come before their children. A row that is edited meanwhile moves past `upTo`, and so to a later page. */
-const changedBetween = async (db: Database, user: UserRow, after: number, upTo: number): Promise<Change[]> => {
+export const changedBetween = async (db: Database, user: UserRow, after: number, upTo: number): Promise<Change[]> => {
   const inRun = sql<boolean>`"userId" = ${user.id} and seq > ${after} and seq <= ${upTo}`;
   const trips = await db.selectFrom("trips").selectAll().where(inRun).execute();
   const visits = await db.selectFrom("visits").selectAll().where(inRun).execute();
