@@ -14,7 +14,7 @@ export const STATE_INKS: Record<RouteState, Palette> = {
   CA: { ink: "#14603D", tint: "#F9CF58", wash: "#D9EFDC", paper: "#F9FEF9" },
 };
 
-export const UNSTAMPED = { outline: "#CDD2DC", lettering: "#6D7689" } as const;
+export const UNSTAMPED = { outline: "#C5CBD7", lettering: "#6D7689" } as const;
 
 /** For pictures on the yellow of the hero, the icon and the splash. */
 export const ON_YELLOW: Palette = { ink: colors.sheetBottom, tint: "#E3A812", wash: colors.soft, paper: colors.page };

@@ -20,15 +20,15 @@ export interface StampProps {
 
 const FAINT: Palette = { ink: UNSTAMPED.outline, tint: colors.page, wash: colors.page, paper: colors.page };
 
-const outlined = (mark: Mark): Mark => ({ ...mark, fill: mark.fill && "paper", stroke: "ink", width: 1.5 });
+const outlined = (mark: Mark): Mark => ({ ...mark, fill: mark.fill && "paper", stroke: "ink", width: 1.8 });
 
 /** A picture only: whatever holds it names the stop and its state for a screen reader. */
 export const Stamp = memo(function Stamp({ stop, size, stampedAt }: StampProps): ReactElement {
   const { frame, motif, wear, tilt } = stampDesignOf(stop);
   const palette = stampedAt ? STATE_INKS[stop.state] : FAINT;
-  const marks = stampedAt
-    ? [...frame.paper, ...frame.backdrop, ...motif, ...frame.trim, wear]
-    : [...frame.paper, ...motif, ...frame.trim].map(outlined);
+  const drawn = (marks: Mark[]): ReactElement => (
+    <Drawing marks={stampedAt ? marks : marks.map(outlined)} palette={palette} />
+  );
   const lettered = (text: string, slot: Slot): ReactElement => {
     const ink = slot.reversed ? palette.paper : palette.ink;
     return <SlotText text={text} slot={slot} color={stampedAt ? ink : UNSTAMPED.lettering} />;
@@ -37,7 +37,11 @@ export const Stamp = memo(function Stamp({ stop, size, stampedAt }: StampProps):
     <View aria-hidden testID={`stamp-${stop.id}`} style={{ width: size, height: size, pointerEvents: "none" }}>
       <Svg width={size} height={size} viewBox="-4 -4 208 208">
         <G transform={`rotate(${stampedAt ? tilt : 0} 100 100)`}>
-          <Drawing marks={marks} palette={palette} />
+          {drawn(stampedAt ? [...frame.paper, ...frame.backdrop] : frame.paper)}
+          <G transform={`translate(100 ${frame.motif.y}) scale(${frame.motif.scale}) translate(-50 -40)`}>
+            {drawn(motif)}
+          </G>
+          {drawn(stampedAt ? [...frame.trim, wear] : frame.trim)}
           {lettered(stop.name, frame.name)}
           {lettered(`${stop.town}, ${stop.state}`, frame.town)}
           {stampedAt && lettered(format(parseISO(dateAtStop(stampedAt, stop)), "MMM d yyyy"), frame.date)}

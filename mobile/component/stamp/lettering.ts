@@ -1,7 +1,7 @@
 import { textWidth } from "../art/textWidth";
 import type { Slot } from "./frames";
 
-export interface Lettering {
+interface Lettering {
   lines: string[];
   size: number;
 }
@@ -9,16 +9,20 @@ export interface Lettering {
 const LARGEST = 19;
 const SMALLEST = 8;
 
-/** Every way to break the text into two lines at a space. */
+const widest = (lines: string[]): number => Math.max(...lines.map(textWidth));
+
+/** Every way to break the text into two lines at a space, the most even first. The name of the road stays whole. */
 const breaksOf = (text: string): string[][] =>
-  [...text.matchAll(/ /g)].map(({ index }) => [text.slice(0, index), text.slice(index + 1)]);
+  [...text.matchAll(/ (?!66)/g)]
+    .map(({ index }) => [text.slice(0, index), text.slice(index + 1)])
+    .sort((a, b) => widest(a) - widest(b));
 
 /** Capitals at the largest size that the slot holds, on one line or two. What is too long to read is cut short. */
 export const letteringFor = (text: string, slot: Pick<Slot, "width" | "height">): Lettering => {
   const capitals = text.trim().replace(/\s+/g, " ").toUpperCase();
   const sized = (lines: string[]): Lettering => ({
     lines,
-    size: Math.min(LARGEST, slot.height / lines.length, slot.width / Math.max(...lines.map(textWidth))),
+    size: Math.min(LARGEST, slot.height / lines.length, slot.width / widest(lines)),
   });
   const best = breaksOf(capitals)
     .map(sized)

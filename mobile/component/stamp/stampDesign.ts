@@ -1,5 +1,5 @@
 import type { Stop, StopCategory } from "@passport/core/wire/stops";
-import { cut, placed, type Mark } from "../art/marks";
+import { cut, type Mark } from "../art/marks";
 import { polar, times } from "../art/shapes";
 import { FRAMES, type Frame } from "./frames";
 import { MOTIFS } from "./motifs/motifs";
@@ -42,11 +42,11 @@ export const stampDesignOf = ({ id, category, stampArtKey }: StampedStop): Stamp
   const frame = FRAMES_BY_NAME.get(parts[0] ?? "") ?? anyFrame;
   const motif = MOTIFS_BY_NAME.get(parts.at(-1) ?? "") ?? MOTIFS[CATEGORY_MOTIFS[category]];
   const speck = (): string =>
-    `M${polar(100, 100, 96 * Math.sqrt(chance()), 360 * chance())}l${(chance() * 1.4).toFixed(1)} .3`;
+    `M${polar(100, 100, 96 * Math.sqrt(chance()), 360 * chance())}l${(chance() * 0.8).toFixed(1)} .3`;
   return {
     frame,
-    motif: placed(`translate(100 ${frame.motif.y}) scale(${frame.motif.scale}) translate(-50 -40)`, motif),
+    motif,
     tilt: (chance() < 0.5 ? -1 : 1) * (1.5 + 4 * chance()),
-    wear: cut(times(110, speck), 0.8),
+    wear: cut(times(130, speck), 0.65),
   };
 };

@@ -5,7 +5,7 @@ import { GEOGRAPHY } from "./geography";
 import type { Outline } from "./outlines";
 import { OVERHANG } from "./sheetFor";
 
-export type Box = [left: number, top: number, right: number, bottom: number];
+type Box = [left: number, top: number, right: number, bottom: number];
 
 export interface Label {
   kind: "stop" | "state" | "city" | "town";
@@ -23,7 +23,7 @@ const STATE_NAMES_UNTIL_ZOOM = 9;
 const CITY_POPULATION = 150_000;
 const SQUARE_POINTS_PER_TOWN = 7000;
 
-export const overlap = (a: Box, b: Box, gap = 0): boolean =>
+const overlap = (a: Box, b: Box, gap = 0): boolean =>
   a[0] < b[2] + gap && b[0] < a[2] + gap && a[1] < b[3] + gap && b[1] < a[3] + gap;
 
 const boxAt = ([x, y]: Point, width: number, height: number): Box => [

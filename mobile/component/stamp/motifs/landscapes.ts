@@ -1,14 +1,15 @@
-import { blank, cut, glow, line, placed, solid, streak, tinted, type Mark } from "../../art/marks";
+import { blank, cut, glow, hole, line, placed, solid, streak, tinted, type Mark } from "../../art/marks";
 import { bird, circle, oval, polar, sparkle, spokes, star, times, waves } from "../../art/shapes";
 import { GROUND } from "./ground";
 
 export const LANDSCAPES = {
   cave: [
-    solid("M2 76C4 30 22 6 50 6C78 6 96 30 98 76Z"),
-    glow("M13 76C14 56 17 42 24 31L28 48L33 23L39 38L44 18L50 46L56 18L62 35L67 23L73 50L77 32C83 44 86 58 87 76Z"),
-    solid(
-      "M20 76L27 56L33 76ZM34 76L40 64L45 76ZM56 76L63 49L70 76ZM70 76L75 63L80 76ZM42 55q4-4 7 0l1-2 1 2q3-4 7 0q-5 0-8 5q-3-5-8-5Z",
-    ),
+    solid("M1 76L5 48L14 38L17 22L33 14L44 4L62 7L72 17L85 22L89 40L96 50L99 76Z"),
+    glow("M14 76C14 56 18 44 25 34L28 47L32 28L36 24L39 35L43 21H52L56 40L60 23L66 26L69 34L72 30C82 42 86 58 86 76Z"),
+    hole("M43 57L76 44V72Z"),
+    solid(circle(35, 53, 3.4) + "M31 58h8l1 9-1 9H36V69H34v7H30ZM66 76L73 52L79 76ZM58 76l4-9 4 9ZM16 76l5-14 5 14Z"),
+    line("M38 60l5-2", 2),
+    cut("M22 25l9-5M48 11l10 2M78 26l4 10M10 52l4-7", 1.3),
     GROUND,
   ],
   sunflower: [

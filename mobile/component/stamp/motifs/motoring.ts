@@ -73,14 +73,15 @@ export const MOTORING = {
     GROUND,
   ],
   classicCar: [
-    tinted("M26 43L36 27Q52 22 64 27L75 43Z"),
-    line("M50 25V43", 2.4),
-    solid("M1 34L24 42H76Q94 43 98 50V63H5Z"),
-    hole("M7 45L52 51L9 54Z" + circle(25, 64, 12.5) + circle(78, 64, 12.5) + oval(94, 50, 2, 3)),
-    cut("M52 51H86M56 46h5", 1.4),
-    solid(circle(25, 65, 10) + circle(78, 65, 10) + sparkle(82, 20, 8)),
-    cut(circle(25, 65, 5.5) + circle(78, 65, 5.5), 2.6),
-    line("M4 26H22M12 18H32", 2.2),
+    tinted("M27 50L37 37Q50 33 62 37L72 50Z"),
+    line("M50 35V50"),
+    solid("M0 42L22 49H76Q95 50 99 56V69H4Z"),
+    hole("M7 52L50 56L9 59Z" + circle(25, 69, 9.5) + circle(79, 69, 9.5) + oval(95, 57, 1.8, 2.6)),
+    cut("M50 56H88", 1.4),
+    solid(circle(25, 68, 8) + circle(79, 68, 8) + sparkle(82, 28, 9)),
+    cut(circle(25, 68, 4.2) + circle(79, 68, 4.2), 2.4),
+    blank(cloud(42, 20), 1.8),
+    line("M4 33H22M12 25H30", 2.2),
     GROUND,
   ],
   motorcycle: [
@@ -113,15 +114,15 @@ export const MOTORING = {
     GROUND,
   ],
   cadillacs: [
-    ...[4, 34, 64].flatMap((x, i) =>
-      placed(`translate(${x} 76) skewX(-17)`, [
-        solid(circle(18, -42, 6.5) + circle(18, -10, 6.5)),
-        hole(circle(19.5, -42, 2.2) + circle(19.5, -10, 2.2)),
-        (i === 1 ? blank : tinted)("M3 0V-10L-4-17V-33L3-42L0-68L9-57H17V0Z"),
-        solid("M4-15L0-19V-31L4-36Z"),
-        line("M10-50V-36l3 5-4 6 4 6-3 5", 1.8),
+    ...[13, 43, 73].flatMap((x, i) =>
+      placed(`translate(${x} 75) rotate(-66) scale(.98)`, [
+        solid(circle(46, 0, 7.5)),
+        cut(circle(46, 0, 3.4), 2),
+        (i === 1 ? blank : tinted)("M0 0V-12H10L17-21H33L41-12H48L72-21L66-9V0H56a10 9 0 0 0-20 0Z", 2.2),
+        solid("M15-12L19-18H24V-12ZM27-18H32L37-12H27Z"),
+        line("M10-6l5-2 4 4 5-4 4 3M50-11l12-2", 1.5),
       ]),
     ),
-    line("M2 76H98", 3.4),
+    solid("M0 78V69Q14 65 28 69Q44 65 58 69Q78 65 100 72V78Z"),
   ],
 } satisfies Record<string, Mark[]>;
