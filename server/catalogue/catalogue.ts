@@ -3,7 +3,10 @@ import { OVERVIEW_LINE } from "@passport/core/catalogue/overviewLine";
 import { inTripOrder } from "@passport/core/trips/stopOrder";
 import { type Stop, stopList } from "@passport/core/wire/stops";
 import type { Database } from "../database/accountDatabase";
+import type { Stored } from "../database/columns";
 import { ApiError } from "../http/errors";
+import { timeZoneNamed, USUAL_TIME_ZONES } from "./checks/timeZones";
+import { parseStoredLine } from "./line/storeLine";
 
 export interface TaggedJson {
   json: string;
@@ -30,6 +33,18 @@ const tagged = (json: string): TaggedJson => ({
   tag: `"${createHash("sha256").update(json).digest("base64url").slice(0, 22)}"`,
 });
 
+/** Mends what plain SQL can slip past the table's checks: an unknown zone, and in SQLite, bytes where text belongs. */
+const servable = (row: Stored<Stop>): Stop => ({
+  ...row,
+  id: String(row.id),
+  name: String(row.name),
+  town: String(row.town),
+  description: String(row.description),
+  stampArtKey: String(row.stampArtKey),
+  timeZone: timeZoneNamed(String(row.timeZone)) ?? USUAL_TIME_ZONES[row.state],
+  retired: row.retired === 1,
+});
+
 const load = async (db: Database): Promise<Catalogue> => {
   const rows = await db
     .selectFrom("stops")
@@ -38,13 +53,13 @@ const load = async (db: Database): Promise<Catalogue> => {
     .select("widestM as widestRadiusM")
     .execute();
   const line = await db.selectFrom("routeLine").select("geojson").executeTakeFirst();
-  const withRadii = rows.map((row) => ({ ...row, retired: row.retired === 1 }));
+  const withRadii = rows.map(({ widestRadiusM, ...row }) => ({ ...servable(row), widestRadiusM }));
   const list = stopList.parse({ items: inTripOrder(withRadii, "EB") });
   return {
     stops: list.items,
     byId: new Map(withRadii.map((stop) => [stop.id, stop])),
     stopsReply: tagged(JSON.stringify(list)),
-    routeLineReply: tagged(line?.geojson ?? JSON.stringify(OVERVIEW_LINE)),
+    routeLineReply: tagged(JSON.stringify((line && parseStoredLine(line.geojson)) ?? OVERVIEW_LINE)),
   };
 };
 

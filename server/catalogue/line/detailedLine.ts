@@ -1,0 +1,74 @@
+import { OVERVIEW_LINE } from "@passport/core/catalogue/overviewLine";
+import type { RouteLine } from "@passport/core/wire/stops";
+import simplify from "simplify-js";
+import { StartError } from "../../startError";
+import { chainPieces } from "./chainPieces";
+import { flattened, kmText, lengthOf, metresApart, type Point, pointText } from "./linePoints";
+import { readPieces } from "./readPieces";
+
+const PIECES_MOST = 30_000;
+/** Every phone downloads the line, keeps it and draws it. */
+const POINTS_MOST = 20_000;
+const END_OFF_MOST_M = 50_000;
+const GAP_MOST_M = 50_000;
+const GAP_WORTH_A_NOTE_M = 1000;
+
+const CHICAGO = OVERVIEW_LINE.geometry.coordinates[0] as Point;
+const SANTA_MONICA = OVERVIEW_LINE.geometry.coordinates.at(-1) as Point;
+
+const checkEnd = (end: Point, place: Point, name: string): void => {
+  const offM = metresApart(end, place);
+  if (offM <= END_OFF_MOST_M) return;
+  throw new StartError(
+    `The line ends ${kmText(offM)} from ${name}, at ${pointText(end)}. It must cover the whole route, one way.`,
+  );
+};
+
+const gapNotes = (chain: Point[][]): string[] =>
+  chain.slice(1).flatMap((piece, index) => {
+    const [from, to] = [chain[index]?.at(-1), piece[0]] as [Point, Point];
+    const gapM = metresApart(from, to);
+    const gap = `gap of ${kmText(gapM)} at ${pointText(from)}`;
+    if (gapM > GAP_MOST_M) throw new StartError(`The line has a ${gap}. Add the missing part.`);
+    return gapM > GAP_WORTH_A_NOTE_M ? [`A ${gap} is bridged with a straight line.`] : [];
+  });
+
+/** Five decimals are about a metre. */
+const rounded = (line: Point[]): Point[] =>
+  line
+    .map(([lng, lat]): Point => [Math.round(lng * 1e5) / 1e5, Math.round(lat * 1e5) / 1e5])
+    .filter(([lng, lat], index, all) => lng !== all[index - 1]?.[0] || lat !== all[index - 1]?.[1]);
+
+const thinned = (line: Point[]): { points: Point[]; notes: string[] } => {
+  if (line.length <= POINTS_MOST) return { points: line, notes: [] };
+  const all = line.map((point) => ({ ...flattened(point), point }));
+  for (let toleranceM = 5; ; toleranceM *= 2) {
+    const kept = simplify(all, toleranceM, true) as typeof all;
+    const notes = [`Its ${line.length} points were thinned, to within about ${toleranceM} m.`];
+    if (kept.length <= POINTS_MOST) return { points: kept.map(({ point }) => point), notes };
+  }
+};
+
+/** One line from Chicago to Santa Monica, out of a file's pieces in any order and direction. */
+export const detailedLineFrom = (text: string): { line: RouteLine; notes: string[] } => {
+  const pieces = readPieces(text);
+  if (pieces.length > PIECES_MOST) {
+    throw new StartError(`The file holds ${pieces.length} lines, and the limit is ${PIECES_MOST}. Merge them first.`);
+  }
+  const chain = chainPieces(pieces, CHICAGO, SANTA_MONICA);
+  const joined = rounded(chain.flat());
+  checkEnd(joined[0] as Point, CHICAGO, "Chicago");
+  checkEnd(joined.at(-1) as Point, SANTA_MONICA, "Santa Monica");
+
+  const notes = gapNotes(chain);
+  if (chain.length < pieces.length) {
+    const [allM = 0, usedM = 0] = [pieces, chain].map((some) => some.reduce((sum, one) => sum + lengthOf(one), 0));
+    const count = `${pieces.length - chain.length} of ${pieces.length} pieces (${kmText(allM - usedM)})`;
+    notes.push(`Left out as spurs, repeats or longer alternatives: ${count}.`);
+  }
+  const { points, notes: thinning } = thinned(joined);
+  return {
+    line: { type: "Feature", properties: { detailed: true }, geometry: { type: "LineString", coordinates: points } },
+    notes: [...notes, ...thinning],
+  };
+};

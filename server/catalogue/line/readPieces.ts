@@ -1,0 +1,64 @@
+import { gpx } from "@tmcw/togeojson";
+import { DOMParser } from "@xmldom/xmldom";
+import type { GeoJSON } from "geojson";
+import { StartError } from "../../startError";
+import type { Point } from "./linePoints";
+
+const parseGpx = (text: string): GeoJSON => {
+  const refuse = (message: string): never => {
+    throw new Error(/\]\s*(.*)/.exec(message)?.[1] ?? message);
+  };
+  const errorHandler = { warning: refuse, error: refuse, fatalError: refuse };
+  const all = gpx(new DOMParser({ errorHandler }).parseFromString(text, "text/xml"));
+  // Planners save one road twice: as a track, and as a route of a few waypoints.
+  const tracks = all.features.filter(({ properties }) => properties?._gpxType === "trk");
+  return tracks.length > 0 ? { ...all, features: tracks } : all;
+};
+
+const linesIn = (shape: GeoJSON | null | undefined): unknown[] => {
+  switch (shape?.type) {
+    case "FeatureCollection":
+      return shape.features.flatMap(linesIn);
+    case "Feature":
+      return linesIn(shape.geometry);
+    case "GeometryCollection":
+      return shape.geometries.flatMap(linesIn);
+    case "MultiLineString":
+      return shape.coordinates;
+    case "LineString":
+      return [shape.coordinates];
+    default:
+      return [];
+  }
+};
+
+const pointOf = (given: unknown, where: () => string): Point => {
+  const [lng, lat] = Array.isArray(given) ? (given as unknown[]) : [];
+  const refuse = (why: string): StartError => new StartError(`${where()} is ${JSON.stringify(given)}: ${why}.`);
+  if (typeof lng !== "number" || typeof lat !== "number") throw refuse("a point must be two numbers");
+  if (Math.abs(lng) > 180 || Math.abs(lat) > 180)
+    throw refuse("these are not degrees. Export it in WGS 84 (EPSG:4326)");
+  if (Math.abs(lat) > 90 || (lng > 0 && lat < 0)) throw refuse("latitude and longitude are swapped");
+  if (lng >= 0) throw refuse("longitudes in the United States are negative");
+  return [lng, lat];
+};
+
+/** Every line in a GeoJSON or GPX file, as it stands there. Waypoints, areas and heights are left out. */
+export const readPieces = (text: string): Point[][] => {
+  const isXml = text.trimStart().startsWith("<");
+  let lines: unknown[];
+  try {
+    lines = linesIn(isXml ? parseGpx(text) : (JSON.parse(text) as GeoJSON));
+  } catch (error) {
+    throw new StartError(`The file is not valid ${isXml ? "GPX" : "GeoJSON"}: ${(error as Error).message}`);
+  }
+  const pieces = lines
+    .map((line, piece) =>
+      (Array.isArray(line) ? line : [line]).map((point, index) =>
+        pointOf(point, () => `Point ${index + 1} of line ${piece + 1}`),
+      ),
+    )
+    .filter((piece) => piece.length > 1);
+  if (pieces.length > 0) return pieces;
+  throw new StartError("The file holds no line. Give GeoJSON with LineStrings, or GPX with a track or a route.");
+};
