@@ -10,7 +10,7 @@ interface Fixtures {
   server: Server;
   /** A fresh profile with location allowed. It has opened no page yet. */
   phone: Phone;
-  /** Another profile. `permissions: []` leaves location unasked. */
+  /** Another profile. `permissions: []` denies location, and `permissions: undefined` leaves it unasked. */
   newPhone: (options?: BrowserContextOptions, on?: Server) => Promise<Phone>;
   needsChromium: undefined;
 }

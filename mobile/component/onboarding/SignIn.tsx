@@ -40,7 +40,7 @@ export const SignIn = (): ReactNode => {
             {t("common:appName")}
           </Text>
         </View>
-        <SignInHero height={Math.round(height < 640 ? height / 5 : height / 3.6)} />
+        <SignInHero height={height < 640 ? 116 : 208} />
         <LinearGradient
           colors={[colors.sheetTop, colors.sheetBottom]}
           style={{ borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, paddingBottom: insets.bottom }}

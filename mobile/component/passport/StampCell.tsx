@@ -30,10 +30,10 @@ export const StampCell = ({ entry, stampSize }: StampCellProps): ReactNode => {
       testID={`cell-${stop.id}`}
       aria-label={t("cell", { name: stop.name, standing: t(`standing.${standing}`) })}
       onPress={() => navigation.navigate("StopDetail", { stopId: stop.id })}
-      className="items-center gap-1 px-0.5 pb-4 active:opacity-60"
+      className="items-center gap-1 px-0.5 pb-3 active:opacity-60"
     >
       <Stamp stop={stop} size={stampSize} stampedAt={visit?.checkedInAt ?? null} />
-      <Text variant={visit ? "tag" : "caption"} numberOfLines={2} className="px-1 text-center">
+      <Text variant={visit ? "tag" : "caption"} numberOfLines={2} className="min-h-8 px-1 text-center">
         {stop.name}
       </Text>
       {standing !== "pending" && (

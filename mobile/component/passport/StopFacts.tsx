@@ -4,6 +4,7 @@ import type { ItineraryStop } from "@passport/core/trips/itinerary";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { StampStanding } from "@/component/checkin/StampStanding";
 import { Pill } from "@/component/common/Pill";
 import { StatTile } from "@/component/common/StatTile";
 import { Text } from "@/component/common/Text";
@@ -40,6 +41,7 @@ export const StopFacts = ({ entry }: StopFactsProps): ReactNode => {
           label={t(`stop.from.${trip?.direction ?? "EB"}`)}
         />
       </View>
+      {visit && standing !== "confirmed" && <StampStanding visit={visit} />}
       {trip && trip.status !== "active" && (
         <Text variant="detail" className="text-center">
           {t("stop.onTrip", { title: trip.title })}

@@ -35,7 +35,7 @@ export const TripBanner = (): ReactNode => {
         </View>
         <Text variant="headline">{t("progress", { stamps, total })}</Text>
         <Text variant="detail" color="title">
-          {trip && !active ? `${t(`trips:status.${trip.status}`)} · ${covered}` : covered}
+          {trip && !active ? `${t(`trips:status.${trip.status}`)} • ${covered}` : covered}
         </Text>
       </Pressable>
       <ProgressRing share={share} label={t("ring")} track={active ? "page" : "soft"} />

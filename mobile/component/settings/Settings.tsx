@@ -17,7 +17,7 @@ import { selectEmail, selectProfile, selectUnits, updateProfile } from "@/store/
 import { SignOutRow } from "./SignOutRow";
 
 export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactNode => {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "unsent"]);
   const run = useReportedCommand();
   const profile = useAppSelector(selectProfile);
   const email = useAppSelector(selectEmail);
@@ -44,7 +44,11 @@ export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactNode => 
         <View>
           <ArrivalAlertsToggle />
           <LinkRow icon="map-marker-path" label={t("trips")} onPress={() => navigation.navigate("Trips")} />
-          <LinkRow icon="cloud-upload-outline" label={t("unsent")} onPress={() => navigation.navigate("Unsent")} />
+          <LinkRow
+            icon="cloud-upload-outline"
+            label={t("unsent:title")}
+            onPress={() => navigation.navigate("Unsent")}
+          />
         </View>
       </Section>
       <Section title={t("sections.people")}>

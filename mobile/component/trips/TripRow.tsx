@@ -52,7 +52,7 @@ export const TripRow = ({ trip, ordinal }: TripRowProps): ReactNode => {
       label={t(action)}
       spokenLabel={t("onTrip", { action: t(action), title })}
       onPress={onPress}
-      className="grow"
+      className="flex-1"
     />
   );
 
@@ -63,12 +63,12 @@ export const TripRow = ({ trip, ordinal }: TripRowProps): ReactNode => {
     <NumberedRow
       ordinal={ordinal}
       title={title}
-      detail={`${t(`common:direction.${trip.direction}`)}\n${facts.filter(Boolean).join(" · ")}`}
+      detail={`${t(`common:direction.${trip.direction}`)}\n${facts.filter(Boolean).join(" • ")}`}
       active={status === "active"}
       problem={refusal ?? undefined}
       onPress={showPassport}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         {status === "active"
           ? pill("end", "neutral", () => setAsking("completed"))
           : pill(startAction, ended ? "neutral" : "primary", () =>
