@@ -33,5 +33,14 @@ export const fileNotesIn = ({ notes }: HasNotes): FileNotes => (notes[space] as 
 export const unsentPhotoIds = (view: HasNotes): string[] =>
   Object.entries(fileNotesIn(view)).flatMap(([photoId, { sent }]) => (sent ? [] : [photoId]));
 
+/** What the notes must become to agree with the records: a photo was deleted, arrived, or was lost by the server. */
+export const noteCorrections = (view: LedgerView): NoteEdit[] =>
+  Object.entries(fileNotesIn(view)).flatMap(([photoId, note]) => {
+    if (view.records.photo[photoId] === null) return [fileNote(photoId, undefined)];
+    const record = view.records.photo[photoId];
+    const sent = record ? record.uploadState === "done" : note.sent;
+    return sent === note.sent ? [] : [fileNote(photoId, { ...note, ...UNTRIED, sent })];
+  });
+
 export const fileName = (photoId: string, size: PhotoSize): string => `${photoId}.${size}.jpg`;
 export const photoIdOf = (name: string): string => name.slice(0, name.indexOf("."));

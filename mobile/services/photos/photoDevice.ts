@@ -18,7 +18,7 @@ export interface PickedFile {
   read(): Promise<FileBytes>;
   decode(): Promise<Picture>;
   /** Removes the picker's copy, which still has the camera's position in it. */
-  discard(): void;
+  discard(): Promise<void>;
 }
 
 /** One account's files in the app's own storage. Only names are ever stored, because iOS moves the folder on update. */

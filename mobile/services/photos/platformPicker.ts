@@ -22,10 +22,7 @@ const pickedFile = ({ uri, fileName }: ImagePicker.ImagePickerAsset): PickedFile
   read: () => new File(uri).bytes(),
   // Both platforms turn the picture upright as they load it.
   decode: () => rendered(ImageManipulator.manipulate(uri)),
-  discard: () => {
-    const file = new File(uri);
-    if (file.exists) file.delete();
-  },
+  discard: () => Promise.resolve().then(() => new File(uri).delete()),
 });
 
 // At full quality both pickers copy the library's file as it is, so its fingerprint and date come through.

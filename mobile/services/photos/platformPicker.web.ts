@@ -29,7 +29,7 @@ const pickedFile = (file: File): PickedFile => ({
   name: file.name,
   read: async () => new Uint8Array(await file.arrayBuffer()),
   decode: async () => pictureOf(await createImageBitmap(file)),
-  discard: () => undefined,
+  discard: () => Promise.resolve(),
 });
 
 // expo-image-picker's web build fails a whole selection over one file of an unknown type, and decodes all at once.

@@ -10,8 +10,11 @@ export interface PreparedPhoto extends PixelSize {
   thumb: FileBytes;
 }
 
+export const base64Of = (bytes: Uint8Array): string =>
+  btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
+
 export const digestOf = async (photos: PhotoDevice, bytes: FileBytes): Promise<string> =>
-  btoa(String.fromCharCode(...new Uint8Array(await photos.sha256(bytes))));
+  base64Of(new Uint8Array(await photos.sha256(bytes)));
 
 // iOS writes an EXIF block even into a new file. With none, the server stores exactly the bytes that the phone holds.
 const cleanJpeg = async (picture: Picture, quality: number): Promise<FileBytes> => {

@@ -1,3 +1,121 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import type { Write } from "@passport/core/sync/writes";
+import { fileNote, fileNotesIn, noteCorrections, photoIdOf, unsentPhotoIds } from "@/services/photos/fileNotes";
+import type { OpenAccount } from "@/services/services";
+import { uploadQueue } from "@/services/uploads/uploadQueue";
 import type { Feature } from "@/store/feature";
+import { listen, onChange } from "@/store/listen";
+import { commit } from "@/store/records/commit";
+import { ledgerChanged, selectRecords } from "@/store/records/ledgerSlice";
+import type { AppThunk } from "@/store/store";
+import { selectOutboxDrained } from "@/store/sync/outboxSelectors";
+import { connectionChanged, foregroundChanged, selectInForeground } from "@/store/sync/phoneSlice";
+import { syncSettled } from "@/store/sync/syncSlice";
+import { copiesOf } from "./accountCopies";
+import { pickingNote, recoverPicked } from "./addPhotos";
+import { avatarNote } from "./serverPicture";
+import { selectTransfersAllowed, selectWaitingPhotoCount } from "./uploadStatus";
+import { queueEmptied, queueRested, queueStarted, retryAsked, uploadFinished, uploadMoved } from "./vaultSlice";
 
-export const vaultFeature: Feature = {};
+type Stop = () => void;
+
+const runUploads =
+  (account: OpenAccount): AppThunk<Stop[]> =>
+  (dispatch, getState, { device }) => {
+    const queue = uploadQueue({
+      account,
+      device,
+      isAllowed: () => selectTransfersAllowed(getState()),
+      isOutboxDrained: () => selectOutboxDrained(getState()),
+      onStart: () => dispatch(queueStarted()),
+      onProgress: (photoId, share) => account.closed.aborted || dispatch(uploadMoved({ photoId, share })),
+      onSent: () => selectWaitingPhotoCount(getState()) > 0 && dispatch(uploadFinished()),
+      onRest: (backoff) => dispatch(queueRested(backoff)),
+    });
+    const afterSync = (): void => {
+      const { vault, sync } = getState();
+      if (vault.backoff === "unreachable" && !sync.trouble) queue.hurry();
+      else queue.review();
+    };
+    // Nothing starts before the first of these, so Wi-Fi only never acts on a connection that is not yet known.
+    return [
+      dispatch(
+        listen({ matcher: isAnyOf(connectionChanged, foregroundChanged, retryAsked), effect: () => queue.hurry() }),
+      ),
+      dispatch(onChange(selectTransfersAllowed, () => queue.hurry())),
+      dispatch(listen({ actionCreator: ledgerChanged, effect: () => queue.review() })),
+      dispatch(listen({ actionCreator: syncSettled, effect: afterSync })),
+      dispatch(onChange(selectWaitingPhotoCount, (count) => count === 0 && dispatch(queueEmptied()))),
+    ];
+  };
+
+const keepFilesInStep =
+  (account: OpenAccount): AppThunk<Stop[]> =>
+  (dispatch, getState, services) => {
+    const copies = copiesOf(account, services);
+    const follow = (): void => {
+      if (noteCorrections(account.ledger.view()).length > 0) {
+        void dispatch(commit((view) => ({ notes: noteCorrections(view) }), account));
+      }
+      // What fails now is tried again at the next change or launch.
+      copies.tidy().catch(() => undefined);
+    };
+    const fetchThumbnails = (): void => {
+      const mayFetch = (): boolean => selectTransfersAllowed(getState()) && !getState().sync.trouble;
+      copies.fetchThumbnails(mayFetch).catch(() => undefined);
+    };
+    follow();
+    return [
+      dispatch(onChange((state) => selectRecords(state).photo, follow)),
+      dispatch(listen({ actionCreator: syncSettled, effect: fetchThumbnails })),
+    ];
+  };
+
+/** Sign-out forgets the records, so each unsent photo's is queued again. Repeating a create changes nothing. */
+const recreations = ({ ledger }: OpenAccount): Write[] => {
+  const view = ledger.view();
+  const queued = view.outbox.flatMap(({ write, state }) =>
+    write.kind === "createPhoto" && state !== "accepted" ? [write.body.id] : [],
+  );
+  return unsentPhotoIds(view).flatMap((photoId): Write[] => {
+    const photo = view.records.photo[photoId];
+    if (!photo || queued.includes(photoId)) return [];
+    const { userId, storagePath, uploadState, receivedBytes, ...body } = photo;
+    return [{ kind: "createPhoto", body }];
+  });
+};
+
+export const vaultFeature: Feature = {
+  openAccount: (account) => (dispatch) => {
+    const stops = [
+      ...dispatch(keepFilesInStep(account)),
+      ...dispatch(runUploads(account)),
+      dispatch(onChange(selectInForeground, () => void dispatch(recoverPicked(account)))),
+    ];
+    account.closed.addEventListener("abort", () => stops.forEach((stop) => stop()));
+    void dispatch(recoverPicked(account));
+  },
+
+  leaveAccount:
+    (account) =>
+    async (dispatch, _getState, { device }) => {
+      const forgetSent = commit((view) => {
+        const sent = Object.entries(fileNotesIn(view)).filter(([, note]) => note.sent);
+        const notes = [
+          ...sent.map(([photoId]) => fileNote(photoId, undefined)),
+          pickingNote(undefined),
+          avatarNote(undefined),
+        ];
+        return { notes, writes: recreations(account) };
+      }, account);
+      await dispatch(forgetSent);
+      const [files, unsent] = [device.photos.filesOf(account.userId), new Set(unsentPhotoIds(account.ledger.view()))];
+      if (unsent.size === 0) return files.clear();
+      for (const name of await files.names()) if (!unsent.has(photoIdOf(name))) await files.remove(name);
+    },
+
+  forgetAccount:
+    ({ userId }) =>
+    (_dispatch, _getState, { device }) =>
+      device.photos.filesOf(userId).clear(),
+};

@@ -36,7 +36,7 @@ const pickedFile = ({ name, bytes }: LibraryFile): PickedFile => {
     name,
     read,
     decode: async () => pictureOf(sharp(await read()).autoOrient()),
-    discard: () => void (copy = null),
+    discard: async () => void (copy = null),
   };
 };
 

@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { dateAtStop } from "@passport/core/catalogue/dateAtStop";
+import { sharedSections } from "@passport/core/privacy/sharing";
+import type { Photo } from "@passport/core/wire/photos";
+import { ErrorLine } from "@/component/common/ErrorLine";
+import { Icon } from "@/component/common/Icon";
+import { LinkRow } from "@/component/common/LinkRow";
+import { Text } from "@/component/common/Text";
+import { ToggleRow } from "@/component/common/ToggleRow";
+import { selectStopsById } from "@/store/catalogue/catalogue";
+import { useAppSelector } from "@/store/hooks";
+import { selectProfile } from "@/store/profile/profile";
+import { selectUnsentWrite } from "@/store/sync/outboxSelectors";
+import { editPhoto } from "@/store/vault/photoCommands";
+import { selectPhotoStatus, selectSentShare } from "@/store/vault/uploadStatus";
+import { photoTime } from "@/store/vault/vaultSelectors";
+import { dayText } from "@/utils/dayText";
+import { CaptionDialog } from "./CaptionDialog";
+import { isStuck, STATUS_ICONS } from "./statusLooks";
+import { StuckNotice } from "./StuckNotice";
+import { useCommand } from "./useCommand";
+
+interface PhotoDetailsProps {
+  photo: Photo;
+}
+
+export const PhotoDetails = ({ photo }: PhotoDetailsProps): ReactNode => {
+  const { t } = useTranslation("vault");
+  const run = useCommand();
+  const [isEditing, setEditing] = useState(false);
+  const status = useAppSelector((state) => selectPhotoStatus(state, photo.id));
+  const percent = useAppSelector((state) => Math.floor(100 * selectSentShare(state, photo.id)));
+  const refusedEdit = useAppSelector((state) => selectUnsentWrite(state, "photo", photo.id)?.reason);
+  const profile = useAppSelector(selectProfile);
+  const timeZone = useAppSelector(selectStopsById)[photo.stopId]?.timeZone ?? "UTC";
+  const day = dayText(dateAtStop(photoTime(photo), { timeZone }));
+  const statusText = t(`status.${status}`);
+  const shownAs = profile && sharedSections(profile).photos ? "publicDetail" : "publicButHidden";
+
+  return (
+    <View className="px-4 pb-2">
+      {isStuck(status) ? (
+        <StuckNotice title={statusText} photoIds={[photo.id]} />
+      ) : (
+        <View className="flex-row items-center justify-center gap-2">
+          <Icon name={STATUS_ICONS[status]} size={18} color="label" />
+          <Text variant="label" className="shrink pt-0.5">
+            {status === "uploading" ? `${statusText} ${percent}%` : statusText}
+          </Text>
+        </View>
+      )}
+      {status !== "refused" && refusedEdit && <ErrorLine message={`${t("status.refused")}. ${refusedEdit}`} />}
+      <LinkRow
+        icon="pencil-outline"
+        label={photo.caption || t("viewer.addCaption")}
+        detail={day}
+        onPress={() => setEditing(true)}
+      />
+      <ToggleRow
+        icon={photo.isPublic ? "earth" : "lock-outline"}
+        label={t("public")}
+        detail={t(`viewer.${photo.isPublic ? shownAs : "privateDetail"}`)}
+        value={photo.isPublic}
+        onChange={(isPublic) => run(editPhoto(photo.id, { isPublic }))}
+      />
+      {isEditing && <CaptionDialog photo={photo} onClose={() => setEditing(false)} />}
+    </View>
+  );
+};

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import type { Photo } from "@passport/core/wire/photos";
+import { IconDisc } from "@/component/common/IconDisc";
+import { ProgressRing } from "@/component/common/ProgressRing";
+import { Text } from "@/component/common/Text";
+import { useAppSelector } from "@/store/hooks";
+import { selectPhotoStatus, selectSentShare } from "@/store/vault/uploadStatus";
+import { PhotoThumbnail } from "./PhotoThumbnail";
+import { isStuck } from "./statusLooks";
+
+interface PhotoTileProps {
+  photo: Photo;
+  /** Its place among the stop's photos, from 1. */
+  number: number;
+}
+
+export const PhotoTile = memo(function PhotoTile({ photo, number }: PhotoTileProps): ReactNode {
+  const { t } = useTranslation("vault");
+  const navigation = useNavigation();
+  const status = useAppSelector((state) => selectPhotoStatus(state, photo.id));
+  const share = useAppSelector((state) => (status === "uploading" ? selectSentShare(state, photo.id) : null));
+  const statusText = t(`status.${status}`);
+  const spoken = [t("tile", { number }), photo.caption, photo.isPublic && t("public"), statusText];
+  return (
+    <Pressable
+      role="button"
+      aria-label={spoken.filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("PhotoViewer", { photoId: photo.id })}
+      className="flex-1 overflow-hidden rounded-tile active:opacity-70"
+    >
+      <PhotoThumbnail photoId={photo.id} />
+      {photo.isPublic && (
+        <View className="absolute right-1 top-1">
+          <IconDisc icon="earth" size={24} fill="page" />
+        </View>
+      )}
+      {share !== null ? (
+        <View aria-hidden className="absolute inset-0 items-center justify-center">
+          <View className="rounded-full bg-primary p-1">
+            <ProgressRing share={share} label={statusText} size={48} />
+          </View>
+        </View>
+      ) : (
+        status !== "done" && (
+          <View
+            className={`absolute inset-x-0 bottom-0 px-1 pb-0.5 pt-1 ${isStuck(status) ? "bg-danger" : "bg-sheetTop"}`}
+          >
+            <Text variant="tag" color="page" maxFontSizeMultiplier={1.3} className="text-center">
+              {statusText}
+            </Text>
+          </View>
+        )
+      )}
+    </Pressable>
+  );
+});

@@ -1,0 +1,58 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { fitContainer } from "react-native-zoom-toolkit";
+import type { PixelSize } from "@passport/core/photos/fitting";
+import type { Photo } from "@passport/core/wire/photos";
+import { Icon } from "@/component/common/Icon";
+import { Text } from "@/component/common/Text";
+import { colors } from "@/theme/tokens";
+import { usePhotoUri } from "./usePhotoUri";
+
+interface ViewerPictureProps {
+  photo: Photo;
+  number: number;
+  stage: PixelSize;
+  /** Only the photo in view is worth a download on a data plan. */
+  inView: boolean;
+}
+
+export const ViewerPicture = ({ photo, number, stage, inView }: ViewerPictureProps): ReactNode => {
+  const { t } = useTranslation(["vault", "common"]);
+  const thumb = usePhotoUri(photo.id, "thumb");
+  const full = usePhotoUri(photo.id, "full", inView);
+  const uri = full ?? thumb;
+  return (
+    <View
+      aria-hidden={!inView}
+      className="items-center justify-center"
+      style={fitContainer(photo.width / photo.height, stage)}
+    >
+      {uri ? (
+        <Image
+          source={{ uri }}
+          alt={photo.caption || t("tile", { number })}
+          cachePolicy="memory"
+          // Otherwise it is decoded at the view's size, and zooming shows no more.
+          allowDownscaling={false}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="image-outline" size={64} color="sheetMuted" />
+      )}
+      {inView && full === undefined && (
+        <ActivityIndicator aria-label={t("common:loading")} color={colors.primary} className="absolute" />
+      )}
+      {inView && full === null && photo.uploadState === "done" && (
+        <Text
+          variant="tag"
+          color="page"
+          className="absolute bottom-2 mx-2 rounded-tile bg-sheetTop px-3 py-1 text-center"
+        >
+          {t("viewer.previewOnly")}
+        </Text>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,121 @@
+import type { AxiosResponse } from "axios";
+import { jpegLayout } from "@passport/core/photos/jpeg";
+import type { PhotoSize } from "@passport/core/wire/photos";
+import type { Answer } from "@/services/backend/answer";
+import type { OpenAccount } from "@/services/services";
+import { fileName, type FileNote, fileNote, fileNotesIn, photoIdOf, UNTRIED } from "./fileNotes";
+import type { FileBytes, PhotoDevice } from "./photoDevice";
+import { digestOf } from "./preparePhoto";
+
+/** A whole photo on one bar of signal. */
+const DOWNLOAD_MS = 3 * 60_000;
+
+/** The account's photo files on this phone: those that were added here, and those fetched from the server. */
+export interface PhotoCopies {
+  save(photoId: string, size: PhotoSize, bytes: FileBytes): Promise<void>;
+  remove(photoId: string): Promise<void>;
+  /** Fetches the file first if the phone lacks it and `mayFetch`. Null when there is nothing to show. */
+  uriOf(photoId: string, size: PhotoSize, mayFetch: boolean): Promise<string | null>;
+  /** Removes the files of deleted photos. */
+  tidy(): Promise<void>;
+  /** Fetches the thumbnails that the phone lacks, for as long as `mayFetch` holds. */
+  fetchThumbnails(mayFetch: () => boolean): Promise<void>;
+}
+
+/** A Wi-Fi sign-in page also answers 200, and a download can be cut short. */
+export const wholeJpeg = ({ data }: AxiosResponse<unknown>): FileBytes | undefined => {
+  const bytes = new Uint8Array(data as ArrayBuffer);
+  return typeof jpegLayout(bytes) === "string" ? undefined : bytes;
+};
+
+export const noteFor = async (photos: PhotoDevice, file: FileBytes, sent: boolean): Promise<FileNote> => ({
+  ...UNTRIED,
+  size: file.length,
+  digest: await digestOf(photos, file),
+  sent,
+});
+
+export const openPhotoCopies = ({ userId, client, ledger, closed }: OpenAccount, photos: PhotoDevice): PhotoCopies => {
+  const files = photos.filesOf(userId);
+  const held = new Set<string>();
+  const fetching = new Map<string, Promise<Answer<FileBytes>>>();
+
+  const removeFile = async (name: string): Promise<void> => {
+    held.delete(name);
+    await files.remove(name);
+  };
+
+  /** A file with no note was being added or written when the app was killed. */
+  const isLeftover = (name: string): boolean => {
+    const [view, photoId] = [ledger.view(), photoIdOf(name)];
+    if (name === fileName(photoId, "full")) return !fileNotesIn(view)[photoId];
+    return name !== fileName(photoId, "thumb") || !(fileNotesIn(view)[photoId] ?? view.records.photo[photoId]);
+  };
+
+  const listed = (async () => {
+    for (const name of await files.names()) await (isLeftover(name) ? files.remove(name) : held.add(name));
+  })().catch(() => undefined);
+
+  const save: PhotoCopies["save"] = async (photoId, size, bytes) => {
+    await listed;
+    await files.save(fileName(photoId, size), bytes);
+    held.add(fileName(photoId, size));
+  };
+
+  const download = async (photoId: string, size: PhotoSize): Promise<Answer<FileBytes>> => {
+    const request = { url: `/photos/${photoId}/file`, params: { size }, timeout: DOWNLOAD_MS, signal: closed };
+    const answer = await client.ask({ ...request, responseType: "arraybuffer" }, wholeJpeg);
+    if (answer.kind !== "ok") return answer;
+    await save(photoId, size, answer.data);
+    if (closed.aborted || !ledger.view().records.photo[photoId]) {
+      await removeFile(fileName(photoId, size));
+    } else if (size === "full") {
+      // With a note, this phone too can send the file again if the server ever loses it.
+      const note = await noteFor(photos, answer.data, true);
+      await ledger.edit(() => ({ notes: [fileNote(photoId, note)] }));
+    }
+    return answer;
+  };
+
+  const fetchOnce = (photoId: string, size: PhotoSize): Promise<Answer<FileBytes>> => {
+    const name = fileName(photoId, size);
+    const running = fetching.get(name) ?? download(photoId, size).finally(() => fetching.delete(name));
+    fetching.set(name, running);
+    return running;
+  };
+
+  const isOnServer = (photoId: string): boolean => ledger.view().records.photo[photoId]?.uploadState === "done";
+  /** Left until last from then on, so that one bad file cannot keep the others from coming. */
+  const failedBefore = new Set<string>();
+
+  return {
+    save,
+    remove: async (photoId) => {
+      await removeFile(fileName(photoId, "full"));
+      await removeFile(fileName(photoId, "thumb"));
+    },
+    uriOf: async (photoId, size, mayFetch) => {
+      await listed;
+      const uri = await files.uriOf(fileName(photoId, size));
+      if (uri || !mayFetch || !isOnServer(photoId)) return uri;
+      await fetchOnce(photoId, size);
+      return files.uriOf(fileName(photoId, size));
+    },
+    tidy: async () => {
+      await listed;
+      for (const name of held) if (ledger.view().records.photo[photoIdOf(name)] === null) await removeFile(name);
+    },
+    fetchThumbnails: async (mayFetch) => {
+      await listed;
+      const lacks = (photoId: string): boolean => isOnServer(photoId) && !held.has(fileName(photoId, "thumb"));
+      const lacking = Object.keys(ledger.view().records.photo).filter(lacks);
+      for (const photoId of [...lacking.filter((id) => !failedBefore.has(id)), ...failedBefore]) {
+        if (closed.aborted || !mayFetch()) return;
+        if (!lacks(photoId) || (await fetchOnce(photoId, "thumb")).kind === "ok") continue;
+        failedBefore.delete(photoId);
+        failedBefore.add(photoId);
+        return;
+      }
+    },
+  };
+};

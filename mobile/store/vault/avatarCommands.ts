@@ -1,0 +1,35 @@
+import { user } from "@passport/core/wire/account";
+import { i18n } from "@/i18n/i18n";
+import type { PhotoSource } from "@/services/photos/photoDevice";
+import { digestOf, preparePhoto } from "@/services/photos/preparePhoto";
+import { putJpeg } from "@/services/uploads/putJpeg";
+import { type Outcome, outcomeOf } from "@/store/outcome";
+import type { AppThunk } from "@/store/store";
+
+/** Picks a picture and makes it the avatar, which needs a connection. Backing out of the picker is no failure. */
+export const changeAvatar =
+  (source: PhotoSource = "library"): AppThunk<Promise<Outcome>> =>
+  async (_dispatch, _getState, { account, device: { photos, clock } }) => {
+    const picked = await photos.picker.pick(source, false).catch(() => "unavailable" as const);
+    if (typeof picked === "string") return { ok: false, message: i18n.t(`vault:pick.${picked}`) };
+    const [picture] = picked;
+    if (!picture || !account) return { ok: true };
+    const prepared = await preparePhoto(picture).catch(() => null);
+    await picture.discard().catch(() => undefined);
+    if (!prepared) return { ok: false, message: `${picture.name}: ${i18n.t("vault:problem.unreadable")}` };
+
+    const { thumb: file } = prepared;
+    const upload = { url: "/me/avatar", file, digest: await digestOf(photos, file), signal: account.closed };
+    const answer = await putJpeg(account.client, clock, upload, user);
+    await account.sync.wake();
+    return outcomeOf(answer);
+  };
+
+export const removeAvatar =
+  (): AppThunk<Promise<Outcome>> =>
+  async (_dispatch, _getState, { account }) => {
+    if (!account) return { ok: true };
+    const answer = await account.client.ask({ method: "DELETE", url: "/me/avatar" }, user);
+    await account.sync.wake();
+    return outcomeOf(answer);
+  };

@@ -1,0 +1,88 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { i18n } from "@/i18n/i18n";
+import { fileNotesIn, type UploadFailure } from "@/services/photos/fileNotes";
+import { preference } from "@/store/preferences/preferencesSlice";
+import { selectOutbox, selectRecords } from "@/store/records/ledgerSlice";
+import type { RootState } from "@/store/store";
+import { selectMetered, selectOnline } from "@/store/sync/phoneSlice";
+import { selectOffline } from "@/store/sync/syncSlice";
+
+export const uploadsPaused = preference("uploadsPaused", false);
+export const wifiOnly = preference("wifiOnly", false);
+
+/** What the queue as a whole is doing, while it has photos to send. */
+export type QueueStatus = "paused" | "waitingForConnection" | "waitingForWifi" | "retrying" | "uploading";
+export type PhotoStatus = QueueStatus | "queued" | "done" | "failed" | "refused" | "elsewhere";
+
+const selectAwaitingWifi = (state: RootState): boolean => wifiOnly.select(state) && selectMetered(state);
+
+/** Whether photos may use the network without being asked for. */
+export const selectTransfersAllowed = (state: RootState): boolean =>
+  selectOnline(state) && !uploadsPaused.select(state) && !selectAwaitingWifi(state);
+
+export const selectQueueStatus = (state: RootState): QueueStatus => {
+  const { sending, backoff } = state.vault;
+  if (uploadsPaused.select(state)) return "paused";
+  if (!selectOnline(state)) return "waitingForConnection";
+  if (selectAwaitingWifi(state)) return "waitingForWifi";
+  if (sending) return "uploading";
+  if (selectOffline(state) || backoff === "unreachable") return "waitingForConnection";
+  return backoff || state.sync.trouble ? "retrying" : "uploading";
+};
+
+export const selectFileNotes = (state: RootState): ReturnType<typeof fileNotesIn> => fileNotesIn(state.ledger);
+
+const failureText = (failure: UploadFailure): string =>
+  failure.cause === "server" ? failure.message : i18n.t(`vault:failure.${failure.cause}`);
+
+/** The reasons of the photos whose record the server would not take. */
+const selectRefusals = createSelector(
+  [selectOutbox],
+  (outbox) =>
+    new Map(
+      outbox.flatMap(({ write, reason }) => (write.kind === "createPhoto" && reason ? [[write.body.id, reason]] : [])),
+    ),
+);
+
+/** Why the photo is not going to be sent until the traveller acts. */
+export const selectPhotoProblem = (state: RootState, photoId: string): string | null => {
+  const failure = selectFileNotes(state)[photoId]?.failure;
+  return selectRefusals(state).get(photoId) ?? (failure ? failureText(failure) : null);
+};
+
+export const selectPhotoStatus = (state: RootState, photoId: string): PhotoStatus => {
+  const note = selectFileNotes(state)[photoId];
+  if (selectRefusals(state).has(photoId)) return "refused";
+  if (selectRecords(state).photo[photoId]?.uploadState === "done") return "done";
+  if (!note) return "elsewhere";
+  if (note.failure) return "failed";
+  const status = selectQueueStatus(state);
+  return status === "uploading" && state.vault.sending?.photoId !== photoId ? "queued" : status;
+};
+
+/** From 0 to 1. */
+export const selectSentShare = (state: RootState, photoId: string): number => {
+  const { sending } = state.vault;
+  const note = selectFileNotes(state)[photoId];
+  return sending?.photoId === photoId ? sending.share : note ? note.furthest / note.size : 0;
+};
+
+const selectUnsentIds = createSelector(
+  [selectFileNotes, (state: RootState) => selectRecords(state).photo, selectRefusals],
+  (notes, photos, refusals) => {
+    const unsent = Object.keys(notes).filter((id) => notes[id]?.sent === false && photos[id]);
+    const isStuck = (id: string): boolean => refusals.has(id) || Boolean(notes[id]?.failure);
+    return { waiting: unsent.filter((id) => !isStuck(id)), stuck: unsent.filter(isStuck) };
+  },
+);
+
+export const selectWaitingPhotoCount = (state: RootState): number => selectUnsentIds(state).waiting.length;
+export const selectStuckPhotoIds = (state: RootState): string[] => selectUnsentIds(state).stuck;
+
+/** From 0 to 1, over the photos that have been in the queue since it was last empty. */
+export const selectQueueShare = (state: RootState): number => {
+  const { waiting } = selectUnsentIds(state);
+  const { sentCount } = state.vault;
+  const sent = waiting.reduce((sum, photoId) => sum + selectSentShare(state, photoId), sentCount);
+  return sent / Math.max(1, sentCount + waiting.length);
+};
