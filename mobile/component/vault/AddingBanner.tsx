@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Animation } from "@/component/art/Animation";
+import { NewBadges } from "@/component/checkin/NewBadges";
 import { Pill } from "@/component/common/Pill";
 import { ResultCard } from "@/component/common/ResultCard";
 import { useSnackbar } from "@/component/common/Snackbar";
@@ -39,6 +40,7 @@ export const AddingBanner = (): ReactNode => {
   const picture = <Animation name={report.added > 0 ? "success" : "refusal"} size={120} />;
   return (
     <ResultCard visible picture={picture} title={title} onDismiss={close}>
+      <NewBadges badgeIds={report.newBadgeIds} />
       {report.problems.map(({ name, problem }, at) => (
         <View key={at} className="rounded-tile bg-fill px-3 py-2">
           <Text variant="strong">{name}</Text>

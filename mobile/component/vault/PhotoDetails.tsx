@@ -9,6 +9,7 @@ import { Icon } from "@/component/common/Icon";
 import { LinkRow } from "@/component/common/LinkRow";
 import { Text } from "@/component/common/Text";
 import { ToggleRow } from "@/component/common/ToggleRow";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
 import { selectProfile } from "@/store/profile/profile";
@@ -20,7 +21,6 @@ import { dayText } from "@/utils/dayText";
 import { CaptionDialog } from "./CaptionDialog";
 import { isStuck, STATUS_ICONS } from "./statusLooks";
 import { StuckNotice } from "./StuckNotice";
-import { useCommand } from "./useCommand";
 
 interface PhotoDetailsProps {
   photo: Photo;
@@ -28,7 +28,7 @@ interface PhotoDetailsProps {
 
 export const PhotoDetails = ({ photo }: PhotoDetailsProps): ReactNode => {
   const { t } = useTranslation("vault");
-  const run = useCommand();
+  const run = useReportedCommand();
   const [isEditing, setEditing] = useState(false);
   const status = useAppSelector((state) => selectPhotoStatus(state, photo.id));
   const percent = useAppSelector((state) => Math.floor(100 * selectSentShare(state, photo.id)));
@@ -63,7 +63,7 @@ export const PhotoDetails = ({ photo }: PhotoDetailsProps): ReactNode => {
         label={t("public")}
         detail={t(`viewer.${photo.isPublic ? shownAs : "privateDetail"}`)}
         value={photo.isPublic}
-        onChange={(isPublic) => run(editPhoto(photo.id, { isPublic }))}
+        onChange={(isPublic) => void run(editPhoto(photo.id, { isPublic }))}
       />
       {isEditing && <CaptionDialog photo={photo} onClose={() => setEditing(false)} />}
     </View>

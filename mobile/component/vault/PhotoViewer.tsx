@@ -5,17 +5,17 @@ import type { ScreenProps } from "@/app/routes";
 import { Notice } from "@/component/common/Notice";
 import { Question } from "@/component/common/Question";
 import { Screen } from "@/component/common/Screen";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
 import { deletePhoto } from "@/store/vault/photoCommands";
 import { selectPhoto, selectPhotosAt } from "@/store/vault/vaultSelectors";
 import { PhotoDetails } from "./PhotoDetails";
 import { PhotoPager } from "./PhotoPager";
-import { useCommand } from "./useCommand";
 
 export const PhotoViewer = ({ route, navigation }: ScreenProps<"PhotoViewer">): ReactNode => {
   const { t } = useTranslation(["vault", "common"]);
-  const run = useCommand();
+  const run = useReportedCommand();
   const opened = useAppSelector((state) => selectPhoto(state, route.params.photoId));
   const [stopId] = useState(opened?.stopId ?? "");
   const photos = useAppSelector((state) => selectPhotosAt(state, stopId));
@@ -40,7 +40,7 @@ export const PhotoViewer = ({ route, navigation }: ScreenProps<"PhotoViewer">): 
 
   const confirmDeletion = (): void => {
     setDeletingId(null);
-    run(deletePhoto(photo.id), () => photos.length === 1 && navigation.goBack());
+    void run(deletePhoto(photo.id)).then((deleted) => deleted && photos.length === 1 && navigation.goBack());
   };
 
   return (

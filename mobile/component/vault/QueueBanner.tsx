@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { useAppSelector } from "@/store/hooks";
 import {
   selectQueueShare,
@@ -8,11 +9,10 @@ import {
   uploadsPaused,
 } from "@/store/vault/uploadStatus";
 import { ProgressBanner } from "./ProgressBanner";
-import { useCommand } from "./useCommand";
 
 export const QueueBanner = (): ReactNode => {
   const { t } = useTranslation("vault");
-  const run = useCommand();
+  const run = useReportedCommand();
   const count = useAppSelector(selectWaitingPhotoCount);
   const status = useAppSelector(selectQueueStatus);
   const share = useAppSelector(selectQueueShare);
@@ -28,7 +28,7 @@ export const QueueBanner = (): ReactNode => {
       action={{
         icon: isPaused ? "play" : "pause",
         label: t(isPaused ? "queue.resume" : "queue.pause"),
-        onPress: () => run(uploadsPaused.set(!isPaused)),
+        onPress: () => void run(uploadsPaused.set(!isPaused)),
       }}
     />
   );

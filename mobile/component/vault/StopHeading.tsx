@@ -19,7 +19,7 @@ export const StopHeading = ({ stopId, count }: StopHeadingProps): ReactNode => {
       <Text role="heading" variant="heading">
         {stop?.name ?? t("unknownStop")}
       </Text>
-      <Text variant="detail">{[place, t("photoCount", { count })].filter(Boolean).join(" · ")}</Text>
+      <Text variant="detail">{[place, t("photoCount", { count })].filter(Boolean).join(" • ")}</Text>
     </View>
   );
 };

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Pill } from "@/component/common/Pill";
 import { Text } from "@/component/common/Text";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { useAppSelector } from "@/store/hooks";
 import { retryPhotos } from "@/store/vault/photoCommands";
 import { selectPhotoProblem } from "@/store/vault/uploadStatus";
-import { useCommand } from "./useCommand";
 
 interface StuckNoticeProps {
   title: string;
@@ -16,7 +16,7 @@ interface StuckNoticeProps {
 
 export const StuckNotice = ({ title, photoIds }: StuckNoticeProps): ReactNode => {
   const { t } = useTranslation(["vault", "common"]);
-  const run = useCommand();
+  const run = useReportedCommand();
   const reason = useAppSelector((state) => selectPhotoProblem(state, photoIds[0] ?? ""));
   if (!reason) return null;
   return (
@@ -31,7 +31,7 @@ export const StuckNotice = ({ title, photoIds }: StuckNoticeProps): ReactNode =>
         small
         kind="outline"
         label={t(photoIds.length > 1 ? "queue.retryAll" : "common:retry")}
-        onPress={() => run(retryPhotos(photoIds))}
+        onPress={() => void run(retryPhotos(photoIds))}
       />
     </View>
   );

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Pill } from "@/component/common/Pill";
 import { ResultCard } from "@/component/common/ResultCard";
 import { ToggleRow } from "@/component/common/ToggleRow";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { useAppSelector } from "@/store/hooks";
 import { uploadsPaused, wifiOnly } from "@/store/vault/uploadStatus";
-import { useCommand } from "./useCommand";
 
 interface UploadSettingsProps {
   onClose: () => void;
@@ -13,7 +13,7 @@ interface UploadSettingsProps {
 
 export const UploadSettings = ({ onClose }: UploadSettingsProps): ReactNode => {
   const { t } = useTranslation(["vault", "common"]);
-  const run = useCommand();
+  const run = useReportedCommand();
   return (
     <ResultCard visible title={t("queue.settings")} onDismiss={onClose}>
       <ToggleRow
@@ -21,14 +21,14 @@ export const UploadSettings = ({ onClose }: UploadSettingsProps): ReactNode => {
         label={t("queue.wifiOnly")}
         detail={t("queue.wifiOnlyDetail")}
         value={useAppSelector(wifiOnly.select)}
-        onChange={(on) => run(wifiOnly.set(on))}
+        onChange={(on) => void run(wifiOnly.set(on))}
       />
       <ToggleRow
         icon="pause"
         label={t("queue.pause")}
         detail={t("queue.pauseDetail")}
         value={useAppSelector(uploadsPaused.select)}
-        onChange={(on) => run(uploadsPaused.set(on))}
+        onChange={(on) => void run(uploadsPaused.set(on))}
       />
       <Pill label={t("common:done")} onPress={onClose} />
     </ResultCard>

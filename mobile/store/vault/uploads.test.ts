@@ -1,0 +1,316 @@
+import { renameSync } from "node:fs";
+import axios, { type AxiosAdapter } from "axios";
+import { describe, expect, test, vi } from "vitest";
+import { noiseJpeg } from "@passport/server/account/photos/testing/pictures";
+import { keysNaming } from "@passport/server/account/photos/testing/uploading";
+import { fileName } from "@/services/photos/fileNotes";
+import { deleteAccount, signOut } from "@/store/session/sessionCommands";
+import { selectOnlyHereCount } from "@/store/sync/outboxSelectors";
+import { deletePhoto, editPhoto, photoUri, retryPhotos } from "./photoCommands";
+import { letPass, uploadsAtRest } from "./testing/photoSteps";
+import { photoTrip } from "./testing/photoTrip";
+import * as status from "./uploadStatus";
+import { selectPhoto } from "./vaultSelectors";
+
+const MINUTE = 60_000;
+const [small, large] = [await noiseJpeg(1), await noiseJpeg(2, 900, 700)];
+const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 20_000, interval: 5 });
+
+/** One photo whose record is on the server, and whose file waits behind Pause. */
+const withPausedPhoto = async (picture = large, ...options: Parameters<typeof photoTrip>) => {
+  const trip = await photoTrip(...options);
+  const { phone, link, traveler, onServer } = trip;
+  await phone.dispatch(status.uploadsPaused.set(true));
+  const id = (await phone.add(picture))[0]!;
+  await uploadsAtRest(phone);
+  const file = await phone.fileOf(id);
+  const bytesBefore = link.bytesUp;
+  const resume = () => phone.dispatch(status.uploadsPaused.set(false));
+  return {
+    ...trip,
+    id,
+    file,
+    resume,
+    /** Resolves when the link has stalled that far into the file, with the way to drop it. */
+    sendUpTo: async (share: number) => {
+      const stalled = link.stalledAfter(file.length * share);
+      await resume();
+      return stalled;
+    },
+    costInSizes: () => (link.bytesUp - bytesBefore) / file.length,
+    problem: () => phone.select((state) => status.selectPhotoProblem(state, id)),
+    expectArrivedOnce: async (on = phone) => {
+      await uploadsAtRest(on);
+      expect(on.statusOf(id)).toBe("done");
+      expect((await traveler.get("/photos")).body.items).toMatchObject([{ id, uploadState: "done" }]);
+      expect((await onServer(id)).equals(file)).toBe(true);
+    },
+  };
+};
+
+/** The real transport, with a say over each upload request. */
+const meddling = (withPut: (send: () => ReturnType<AxiosAdapter>, config) => ReturnType<AxiosAdapter>) => {
+  const http = axios.getAdapter("http");
+  return { httpAdapter: (config) => (config.method === "put" ? withPut(() => http(config), config) : http(config)) };
+};
+
+describe("ruling 22: only errors while the server is reachable use up the six tries", () => {
+  test("three days offline use none", async () => {
+    const { phone, server, id, resume, expectArrivedOnce } = await withPausedPhoto(small);
+    phone.setConnection({ online: false });
+    await resume();
+    await letPass(phone, 3 * 24 * 60 * MINUTE);
+    expect(phone.statusOf(id)).toBe("waitingForConnection");
+    server.memoryFiles.failNext(5);
+    phone.setConnection({ online: true });
+    await letPass(phone, 10 * MINUTE);
+    await expectArrivedOnce();
+  });
+
+  test("hours behind a Wi-Fi sign-in page use none", async () => {
+    let isCaptive = false;
+    const http = axios.getAdapter("http");
+    const httpAdapter: AxiosAdapter = async (config) =>
+      isCaptive ? { config, status: 200, statusText: "", headers: {}, data: "<h1>Welcome</h1>" } : http(config);
+    const { phone, id, resume, expectArrivedOnce } = await withPausedPhoto(small, {}, { httpAdapter });
+    isCaptive = true;
+    await resume();
+    await letPass(phone, 180 * MINUTE);
+    expect([phone.statusOf(id), phone.select(status.selectFileNotes)[id]!.errors]).toEqual(["waitingForConnection", 0]);
+    isCaptive = false;
+    await phone.sync();
+    await expectArrivedOnce();
+  });
+
+  test("six server errors, ever further apart, give failed with the reason, and Retry finishes it", async () => {
+    const triedAt: number[] = [];
+    const counting = meddling((send) => (triedAt.push(phone.clock.monotonicMs()), send()));
+    const trip = await withPausedPhoto(small, {}, { ...counting, random: () => 1 });
+    const { phone, server, id } = trip;
+    server.memoryFiles.failNext(6);
+    await trip.resume();
+    await letPass(phone, 60 * MINUTE);
+    // The server's Retry-After is 5 seconds.
+    expect(triedAt.map((ms) => (ms - triedAt[0]!) / 1000)).toEqual([0, 5, 10, 18, 34, 66]);
+    await phone.relaunch();
+    await letPass(phone, MINUTE);
+    expect([phone.statusOf(id), trip.problem()]).toEqual(["failed", expect.stringContaining("not available")]);
+    await phone.dispatch(retryPhotos([id]));
+    await trip.expectArrivedOnce();
+  });
+
+  test("a link that drops twenty times, each time further on, uses none", async () => {
+    const { link, file, resume, expectArrivedOnce, costInSizes } = await withPausedPhoto();
+    link.dropEvery(() => file.length / 20);
+    await resume();
+    await expectArrivedOnce();
+    expect(costInSizes()).toBeLessThan(1.15);
+  });
+
+  test("a 429 uses none, and its Retry-After is honoured even when the connection changes", async () => {
+    const triedAt: number[] = [];
+    const data = JSON.stringify({ error: { code: "too_many_requests", message: "Wait." } });
+    const limiting = meddling(async (send, config) =>
+      triedAt.push(phone.clock.monotonicMs()) > 8
+        ? send()
+        : { config, data, status: 429, statusText: "", headers: { "retry-after": "600" } },
+    );
+    const { phone, resume, expectArrivedOnce } = await withPausedPhoto(small, {}, limiting);
+    await resume();
+    await uploadsAtRest(phone);
+    phone.setConnection({ metered: true });
+    await letPass(phone, 81 * MINUTE);
+    expect(triedAt.map((ms) => ms / MINUTE)).toEqual([0, 10, 20, 30, 40, 50, 60, 70, 80]);
+    await expectArrivedOnce();
+  });
+
+  test("a proxy that spoils every upload ends in failed, and does not send it for ever", async () => {
+    const spoiling = meddling((send, config) => ((new Uint8Array(config.data)[5_000] = 0x11), send()));
+    const { phone, id, resume, problem, costInSizes } = await withPausedPhoto(large, {}, spoiling);
+    await resume();
+    await letPass(phone, 120 * MINUTE);
+    expect([phone.statusOf(id), problem()]).toEqual(["failed", expect.stringContaining("damaged on the way")]);
+    expect(costInSizes()).toBeLessThan(10);
+  });
+
+  test("a refusal fails at once with the server's words, keeps the file, and holds up no other photo", async () => {
+    const tooBig = await noiseJpeg(3, 1_600, 1_200);
+    const { phone, id, file, resume, problem } = await withPausedPhoto(tooBig, { env: { PHOTO_QUOTA_MB: "1" } });
+    const [other] = await phone.add(small);
+    await resume();
+    await uploadsAtRest(phone);
+    expect([phone.statusOf(id), problem(), phone.statusOf(other!)]).toEqual([
+      "failed",
+      expect.stringContaining("Your vault is full"),
+      "done",
+    ]);
+    expect((await phone.fileOf(id)).equals(file)).toBe(true);
+  });
+});
+
+describe("an interrupted upload goes on from what the server holds", () => {
+  test("when the reply is lost, there is one photo and nothing is sent again", async () => {
+    const losing = meddling((send) => send().then(() => Promise.reject(new Error("reset"))));
+    const { resume, expectArrivedOnce, costInSizes } = await withPausedPhoto(large, {}, losing);
+    await resume();
+    await expectArrivedOnce();
+    expect(costInSizes()).toBeLessThan(1.02);
+  });
+
+  test("when the app is killed at 60%, its folder is moved, and the server restarts", async () => {
+    const trip = await withPausedPhoto(large, { onDisk: true });
+    const { phone, server, id } = trip;
+    const drop = await trip.sendUpTo(0.6);
+    phone.kill();
+    phone.setConnection({ online: false });
+    drop();
+    await eventually(async () => expect((await trip.traveler.get(`/photos/${id}`)).body.uploadState).toBe("uploading"));
+    await server.restart();
+    renameSync(phone.folder, `${phone.folder}-updated`);
+    const updated = await trip.newPhone(`${phone.folder}-updated`);
+    await trip.expectArrivedOnce(updated);
+    expect(trip.costInSizes()).toBeLessThan(1.03);
+    expect(await updated.dispatch(photoUri(id, "thumb"))).toContain("-updated/");
+  });
+
+  test("when the link goes silent without closing", async () => {
+    const { phone, sendUpTo, expectArrivedOnce, costInSizes } = await withPausedPhoto();
+    await sendUpTo(0.5);
+    await eventually(async () => {
+      await phone.clock.advance(5_000);
+      expect(phone.select(status.selectWaitingPhotoCount)).toBe(0);
+    });
+    await expectArrivedOnce();
+    expect(costInSizes()).toBeLessThan(1.6);
+  });
+
+  test("when Wi-Fi only meets mobile data midway, and no photo bytes go until Wi-Fi is back", async () => {
+    const { phone, id, sendUpTo, expectArrivedOnce, costInSizes } = await withPausedPhoto();
+    await phone.dispatch(status.wifiOnly.set(true));
+    await sendUpTo(0.4);
+    phone.setConnection({ metered: true });
+    await letPass(phone, 2 * MINUTE);
+    await phone.relaunch();
+    await letPass(phone, 2 * MINUTE);
+    expect([phone.statusOf(id), costInSizes()]).toEqual(["waitingForWifi", expect.closeTo(0.4, 1)]);
+    phone.setConnection({ metered: false });
+    await expectArrivedOnce();
+    expect(costInSizes()).toBeLessThan(1.03);
+  });
+
+  test("when it is paused and resumed, with a caption and the public toggle set in between", async () => {
+    const { phone, id, traveler, sendUpTo, resume, expectArrivedOnce, costInSizes } = await withPausedPhoto();
+    await sendUpTo(0.5);
+    await phone.dispatch(editPhoto(id, { caption: "Skydeck" }));
+    await phone.dispatch(status.uploadsPaused.set(true));
+    await phone.dispatch(editPhoto(id, { isPublic: true }));
+    await uploadsAtRest(phone);
+    expect(phone.statusOf(id)).toBe("paused");
+    await resume();
+    await expectArrivedOnce();
+    expect(costInSizes()).toBeLessThan(1.03);
+    const edited = { caption: "Skydeck", isPublic: true };
+    expect((await traveler.get(`/photos/${id}`)).body).toMatchObject(edited);
+    expect(phone.select((state) => selectPhoto(state, id))).toMatchObject(edited);
+  });
+});
+
+describe("a deleted photo", () => {
+  test.each(["this phone", "another phone"])("leaves no bytes anywhere, when %s deletes it midway", async (who) => {
+    const { phone, server, id, traveler, sendUpTo, newPhone } = await withPausedPhoto();
+    const deleter = who === "this phone" ? phone : await newPhone();
+    const drop = await sendUpTo(0.5);
+    await deleter.dispatch(deletePhoto(id));
+    await deleter.sync();
+    drop();
+    await uploadsAtRest(phone);
+    await letPass(phone, 5 * MINUTE);
+    await eventually(async () => {
+      expect([await phone.files.names(), await keysNaming(server.memoryFiles, id)]).toEqual([[], []]);
+    });
+    expect([(await traveler.get("/photos")).body.items, phone.select(selectOnlyHereCount)]).toEqual([[], 0]);
+  });
+});
+
+describe("a second phone", () => {
+  test("waits on the other phone, then keeps the thumbnail and any photo it has opened for use offline", async () => {
+    const { id, file, resume, expectArrivedOnce, newPhone } = await withPausedPhoto();
+    const second = await newPhone();
+    expect([second.statusOf(id), await second.dispatch(photoUri(id, "thumb"))]).toEqual(["elsewhere", null]);
+    await resume();
+    await expectArrivedOnce();
+    await second.sync();
+    await eventually(async () => expect(await second.files.names()).toEqual([fileName(id, "thumb")]));
+    await second.dispatch(photoUri(id, "full"));
+    second.setConnection({ online: false });
+    await second.relaunch();
+    expect(await second.dispatch(photoUri(id, "thumb"))).toMatch(/^file:/);
+    expect((await second.fileOf(id)).equals(file)).toBe(true);
+  });
+
+  test("completes a photo that a lost phone never sent, when the same picture is added", async () => {
+    const { id, newPhone, expectArrivedOnce } = await withPausedPhoto(small);
+    const second = await newPhone();
+    await second.add(small);
+    await expectArrivedOnce(second);
+    expect(second.statusOf(id)).toBe("done");
+  });
+});
+
+test("a file that the server loses is sent again", async () => {
+  const { phone, server, id, traveler, resume, expectArrivedOnce } = await withPausedPhoto(small);
+  await resume();
+  await expectArrivedOnce();
+  await server.memoryFiles.remove((await keysNaming(server.memoryFiles, id))[0]!);
+  expect((await traveler.get(`/photos/${id}/file`)).status).toBe(404);
+  await letPass(phone, 2 * MINUTE);
+  await expectArrivedOnce();
+});
+
+test("a file that was damaged on the phone is never sent, and adding its picture again mends it", async () => {
+  const { phone, id, resume, problem, expectArrivedOnce } = await withPausedPhoto(small);
+  await phone.files.save(fileName(id, "full"), new Uint8Array(await noiseJpeg(9)));
+  await resume();
+  await uploadsAtRest(phone);
+  expect([phone.statusOf(id), problem()]).toEqual(["failed", expect.stringContaining("copy is damaged")]);
+  await phone.add(small);
+  await expectArrivedOnce();
+});
+
+describe("leaving the account", () => {
+  const withOneSentAndOneNot = async () => {
+    const trip = await photoTrip();
+    const [sent] = await trip.phone.add(small);
+    await uploadsAtRest(trip.phone);
+    await trip.phone.dispatch(status.uploadsPaused.set(true));
+    const [unsent] = await trip.phone.add(await noiseJpeg(5));
+    await uploadsAtRest(trip.phone);
+    return { ...trip, sent: sent!, unsent: unsent! };
+  };
+
+  test("ruling 17: signing out removes sent photos, and keeps unsent ones for the same account alone", async () => {
+    const { phone, server, traveler, unsent, onServer } = await withOneSentAndOneNot();
+    expect(phone.select(selectOnlyHereCount)).toBe(1);
+    await phone.dispatch(signOut());
+    expect(await phone.files.names()).toEqual([fileName(unsent, "full"), fileName(unsent, "thumb")]);
+    await phone.dispatch(status.uploadsPaused.set(false));
+
+    const stranger = await server.signIn();
+    await phone.signIn(stranger);
+    await letPass(phone, MINUTE);
+    expect([(await stranger.get("/photos")).body.items, await phone.dispatch(photoUri(unsent, "thumb"))]).toEqual([
+      [],
+      null,
+    ]);
+
+    await phone.signIn(await server.signIn(traveler.user.email));
+    await uploadsAtRest(phone);
+    expect((await onServer(unsent)).equals(await phone.fileOf(unsent))).toBe(true);
+  });
+
+  test("ruling 29: deleting the account removes every photo from the phone", async () => {
+    const { phone } = await withOneSentAndOneNot();
+    expect(await phone.dispatch(deleteAccount())).toMatchObject({ ok: true });
+    expect(await phone.files.names()).toEqual([]);
+  });
+});
