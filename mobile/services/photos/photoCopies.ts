@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import type { AxiosResponse } from "axios";
 import { jpegLayout } from "@passport/core/photos/jpeg";
 import type { PhotoSize } from "@passport/core/wire/photos";
@@ -12,6 +13,8 @@ const DOWNLOAD_MS = 3 * 60_000;
 
 /** The account's photo files on this phone: those that were added here, and those fetched from the server. */
 export interface PhotoCopies {
+  /** Pictures are added one at a time: a decoded one is large, and two alike must not both pass for new. */
+  addingTurn: Mutex;
   save(photoId: string, size: PhotoSize, bytes: FileBytes): Promise<void>;
   remove(photoId: string): Promise<void>;
   /** Fetches the file first if the phone lacks it and `mayFetch`. Null when there is nothing to show. */
@@ -89,6 +92,7 @@ export const openPhotoCopies = ({ userId, client, ledger, closed }: OpenAccount,
   const failedBefore = new Set<string>();
 
   return {
+    addingTurn: new Mutex(),
     save,
     remove: async (photoId) => {
       await removeFile(fileName(photoId, "full"));

@@ -1,4 +1,3 @@
-import { Mutex } from "async-mutex";
 import { listOf } from "@passport/core/sync/records";
 import { type Photo, PHOTO_MOST_BYTES } from "@passport/core/wire/photos";
 import { dateTaken } from "@/services/photos/dateTaken";
@@ -20,9 +19,6 @@ type Place = Pick<Photo, "tripId" | "stopId">;
 /** Where the open picker's pictures are to go. Android may kill the app behind the camera. */
 const picking = noteSpace<Place>("picking");
 export const pickingNote = (place: Place | undefined): ReturnType<typeof picking.edit> => picking.edit("place", place);
-
-/** A decoded picture is so large that only one is ever held. */
-const decoding = new Mutex();
 
 /** A photo that no phone is known to be able to send is completed by adding its picture again. */
 const needsItsFile = ({ ledger }: OpenAccount, photo: Photo): boolean => {
@@ -64,12 +60,12 @@ const addOne =
 
 const addAll =
   (account: OpenAccount, place: Place, pictures: readonly PickedFile[]): AppThunk<Promise<void>> =>
-  async (dispatch) => {
+  async (dispatch, _getState, services) => {
     void dispatch(commit(() => ({ notes: [pickingNote(undefined)] }), account));
     const badgeIds = (): string[] => Object.keys(account.ledger.view().records.badge);
     if (pictures.length > 0 && !account.closed.aborted) dispatch(picturesChosen(pictures.length));
     for (const picked of pictures) {
-      await decoding.runExclusive(async () => {
+      await copiesOf(account, services).addingTurn.runExclusive(async () => {
         if (account.closed.aborted) return;
         const before = new Set(badgeIds());
         const problem = await dispatch(addOne(account, place, picked)).catch((): AddProblem => "unreadable");

@@ -176,12 +176,13 @@ describe("an interrupted upload goes on from what the server holds", () => {
   test("when the link goes silent without closing", async () => {
     const { phone, sendUpTo, expectArrivedOnce, costInSizes } = await withPausedPhoto();
     await sendUpTo(0.5);
+    const costAtStall = costInSizes();
     await eventually(async () => {
-      await phone.clock.advance(5_000);
-      expect(phone.select(status.selectWaitingPhotoCount)).toBe(0);
+      if (costInSizes() === costAtStall) await phone.clock.advance(1_000);
+      expect(costInSizes()).toBeGreaterThan(costAtStall);
     });
     await expectArrivedOnce();
-    expect(costInSizes()).toBeLessThan(1.6);
+    expect(costInSizes()).toBeLessThan(1.03);
   });
 
   test("when Wi-Fi only meets mobile data midway, and no photo bytes go until Wi-Fi is back", async () => {
