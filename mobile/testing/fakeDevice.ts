@@ -95,6 +95,7 @@ export const fakeDevice = ({ folder, httpAdapter, ...overrides }: FakeDeviceOpti
     },
     speaker: { say: (words) => void state.spoken.push(words), hush: () => undefined },
     photos,
+    archive: { save: async () => ({ kind: "ok", data: true }), forget: () => undefined },
     watchConnection: (onChange) => connections.on(onChange, state.connection),
     watchForeground: (onChange) => foregrounds.on(onChange, state.inForeground),
     ...overrides,

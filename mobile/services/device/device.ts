@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from "axios";
 import type { Moment } from "@passport/core/checkin/fixAge";
+import type { ArchiveSaver } from "@/services/archive/archiveSaver";
 import type { SqlFiles } from "@/services/cache/sqlFiles";
 import type { Directions } from "@/services/directions/directions";
 import type { Locator } from "@/services/location/locator";
@@ -41,6 +42,7 @@ export interface Device {
   alerts: AlertSystem;
   speaker: Speaker;
   photos: PhotoDevice;
+  archive: ArchiveSaver;
   watchConnection(onChange: (connection: Connection) => void): Unsubscribe;
   /** Reports the present state at once, then each change. */
   watchForeground(onChange: (inForeground: boolean) => void): Unsubscribe;

@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { AppState } from "react-native";
 import { anonymousUrl, apiUrl } from "@/environment/addresses";
+import { platformArchive } from "@/services/archive/platformArchive";
 import { expoSqlFiles } from "@/services/cache/expoSqlFiles";
 import { platformLocator } from "@/services/location/platformLocator";
 import { platformAlerts } from "@/services/notifier/platformAlerts";
@@ -23,6 +24,7 @@ export const platformDevice: Device = {
   alerts: platformAlerts,
   speaker: platformSpeaker,
   photos: platformPhotos,
+  archive: platformArchive,
   watchConnection,
   watchForeground: (onChange) => {
     onChange(AppState.currentState !== "background");
