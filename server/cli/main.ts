@@ -1,4 +1,6 @@
 import { program } from "commander";
+import { version } from "../../package.json";
+import { backupCommand, moveCommand, restoreCommand } from "./backup";
 import { catalogueCommand } from "./catalogue";
 import { openApiCommand } from "./openApi";
 import { roadsCommand } from "./roads";
@@ -6,8 +8,17 @@ import { runProgram } from "./runProgram";
 import { serveCommand } from "./serve";
 import { serveAnonymousCommand } from "./serveAnonymous";
 
-program.name("route-stamp-passport").description("The Route Stamp Passport server and its tools");
-for (const command of [serveCommand, serveAnonymousCommand, roadsCommand, catalogueCommand, openApiCommand])
-  program.addCommand(command);
+program.name("route-stamp-passport").description("The Route Stamp Passport server and its tools").version(version);
+const commands = [
+  serveCommand,
+  serveAnonymousCommand,
+  catalogueCommand,
+  roadsCommand,
+  backupCommand,
+  restoreCommand,
+  moveCommand,
+  openApiCommand,
+];
+for (const command of commands) program.addCommand(command);
 
 await runProgram(program);

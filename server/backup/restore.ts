@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdir, mkdtemp, rm } from "node:fs/promises";
+import { basename, join } from "node:path";
+import { openReadingsDatabase, readingsDatabaseFile } from "../anonymous/readings/readingsDatabase";
+import { accountDatabaseFile, openAccountDatabase } from "../database/accountDatabase";
+import { createDiskStore } from "../files/diskStore";
+import { openFileStore } from "../files/openFileStore";
+import type { Settings } from "../settings";
+import { StartError } from "../startError";
+import { readChecksums } from "./checksums";
+import { copyFile, forEachFile } from "./copyFiles";
+import { ACCOUNTS, PHOTOS, READINGS } from "./layout";
+
+export interface RestoreReport {
+  files: number;
+  /** Files that were missing or did not match their checksums, and were left out. */
+  damaged: string[];
+}
+
+// SQLite would play an old log into the new file.
+const remainsOf = (file: string): string | undefined => [file, `${file}-wal`].find((path) => existsSync(path));
+
+const refuseIfInUse = (settings: Settings): void => {
+  const found = remainsOf(accountDatabaseFile(settings));
+  if (found) throw new StartError(`${found} exists, and a restore replaces nothing. Set DATA_DIR to a new folder.`);
+};
+
+/** Never changes the backup. The account database goes in last, so a restore that was cut short can be run again. */
+export const restore = async (settings: Settings, folder: string): Promise<RestoreReport> => {
+  if (settings.databaseUrl) {
+    throw new StartError('DATABASE_URL is set. Restore without it, then set it and run "move".');
+  }
+  refuseIfInUse(settings);
+  const checksums = await readChecksums(folder);
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const workFolder = await mkdtemp(join(settings.dataDir, "restoring-"));
+  const [backup, work] = [createDiskStore(folder), createDiskStore(workFolder)];
+
+  const stage = (key: string): Promise<string | null> =>
+    copyFile({ store: backup, key }, { store: work, key }, checksums.get(key) ?? "");
+  const install = (key: string, file: string): Promise<unknown> =>
+    copyFile({ store: work, key }, { store: createDiskStore(settings.dataDir), key: basename(file) });
+
+  try {
+    if (!(await stage(ACCOUNTS))) throw new StartError(`The backup's ${ACCOUNTS} is damaged. Use another backup.`);
+    const db = await openAccountDatabase({ dataDir: workFolder }, join(workFolder, ACCOUNTS));
+    await db
+      .updateTable("installation")
+      .set({ historyId: randomUUID() })
+      .execute()
+      .finally(() => db.destroy());
+
+    const damaged: string[] = [];
+    const wantsReadings = checksums.has(READINGS) && !remainsOf(readingsDatabaseFile(settings));
+    if (wantsReadings && (await stage(READINGS))) {
+      await (await openReadingsDatabase({ dataDir: workFolder }, join(workFolder, READINGS))).destroy();
+      await install(READINGS, readingsDatabaseFile(settings));
+    } else if (wantsReadings) damaged.push(READINGS);
+
+    const live = openFileStore(settings);
+    let files = 0;
+    await forEachFile(checksums, async ([path, checksum]) => {
+      if (!path.startsWith(PHOTOS)) return;
+      const to = { store: live, key: path.slice(PHOTOS.length) };
+      if (await copyFile({ store: backup, key: path }, to, checksum)) files++;
+      else damaged.push(path);
+    });
+
+    refuseIfInUse(settings);
+    await install(ACCOUNTS, accountDatabaseFile(settings));
+    return { files, damaged: damaged.sort() };
+  } finally {
+    await rm(workFolder, { recursive: true, force: true });
+  }
+};
