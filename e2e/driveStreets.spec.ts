@@ -59,26 +59,28 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
     latitude: SIGN!.lat,
     longitude: SIGN!.lng,
     accuracy: 8,
-    heading: null,
-    speed: 0,
+    heading: 270,
+    speed: 3,
   });
   const first: Route = await (await asked).json();
-  await expect(signboard).toContainText(/Turn left onto .*Wacker/);
+  await expect(signboard).toContainText(/Turn left onto .*State Street/);
   await expect(phone.text("Old road")).toBeVisible();
-  await expect.poll(spoken).toEqual([expect.stringMatching(/^Drive west on .*Adams.* In .* turn left onto .*Wacker/)]);
+  await expect
+    .poll(spoken)
+    .toEqual([expect.stringMatching(/^Drive west on .*Adams.* In .* turn left onto .*State Street/)]);
   await expect(phone.text(/Routes for the next .* are saved/)).toBeAttached();
   await phone.screenshot("drive-turn");
   await phone.expectAccessible();
 
-  // Adams Street crosses Dearborn Street, which runs one way to the north.
+  // The driver misses that turn, and carries on along Adams Street.
   const planned = driveAlong(first);
-  const atDearborn = planned.findIndex(({ lng }) => lng <= -87.6293);
+  const atTheTurn = planned.findLastIndex(({ stepIndex }) => stepIndex === 0);
   const rerouted = routeToTower();
-  await driveThrough(phone, leavingAt(planned, atDearborn, 358, 12));
+  await driveThrough(phone, leavingAt(planned, atTheTurn, 269, 16));
   const reply = await rerouted;
-  expect(Math.cos((reply.request().postDataJSON().from.heading * Math.PI) / 180)).toBeGreaterThan(0.9);
+  expect(Math.abs(reply.request().postDataJSON().from.heading - 269)).toBeLessThan(45);
   const second: Route = await reply.json();
-  expect(second.steps[0]!.roadName).toContain("Dearborn");
+  expect(second.steps[0]!.roadName).toContain("Adams");
   await expect(signboard).toContainText(second.steps[1]!.roadName);
 
   await phone.tap("Route");

@@ -23,11 +23,12 @@ interface DriveMapProps {
 
 /** The sheet's rounded top lies over the map's lower edge. */
 const PADDING = { bottom: 16 };
-const [TURN_ZOOM, OPEN_ROAD_ZOOM] = [15, 12];
+const [TURN_ZOOM, OPEN_ROAD_ZOOM, REGION_ZOOM] = [15, 12, 9];
 const TURN_NEAR_M = 1500;
 
 const cameraFor = (here: Fix | null, way: Way | null, target: Stop): MapCamera => {
-  if (!here || !way || way.kind === "straightLine") return { kind: "fit", around: here ? [here, target] : [target] };
+  if (!here || !way) return { kind: "follow", at: target, zoom: REGION_ZOOM };
+  if (way.kind === "straightLine") return { kind: "fit", around: [here, target] };
   const isTurnNear = way.kind === "toStart" || way.outlook.toNextM <= TURN_NEAR_M;
   return { kind: "follow", at: here, zoom: isTurnNear ? TURN_ZOOM : OPEN_ROAD_ZOOM };
 };

@@ -8,7 +8,7 @@ import { Screen } from "@/component/common/Screen";
 import { Segments } from "@/component/common/Segments";
 import { Text } from "@/component/common/Text";
 import { selectNextStepIndex } from "@/store/drive/driveSelectors";
-import { routeStyle, routeWanted, selectRoute, selectRouteRequest } from "@/store/drive/driveSlice";
+import { routeStyle, routeWanted, selectRoute, selectRouteRequest, type ShownRoute } from "@/store/drive/driveSlice";
 import { useDriving } from "@/store/drive/useDriving";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnits } from "@/store/profile/profile";
@@ -35,13 +35,14 @@ export const RouteSteps = (): ReactNode => {
   useEffect(() => void dispatch(routeWanted()), [dispatch]);
 
   const stopName = target?.name ?? "";
-  const isOnlyMotorway = route?.source === "live" && route.style === "fastest" && style === "oldRoad";
-  const notes = {
-    none: null,
-    pending: t("way.finding"),
-    failed: t("steps.notRenewed"),
-    answered: isOnlyMotorway ? t("steps.onlyMotorway") : null,
+  const noteOn = ({ source, style: given, followsLine }: ShownRoute): string | null => {
+    if (request === "pending") return t("way.finding");
+    if (request === "failed") return t("steps.notRenewed");
+    if (source === "fixed") return null;
+    if (given === "oldRoad") return t(followsLine ? "steps.followsLine" : "steps.offMotorways");
+    return source === "live" && style === "oldRoad" ? t("steps.onlyMotorway") : null;
   };
+  const note = route && noteOn(route);
   return (
     <Screen title={t("steps.title")} scroll={false}>
       <Segments
@@ -65,7 +66,7 @@ export const RouteSteps = (): ReactNode => {
                   duration: durationText(route.durationS),
                 })}
               </Text>
-              {notes[request] ? <Text variant="detail">{notes[request]}</Text> : null}
+              {note ? <Text variant="detail">{note}</Text> : null}
             </View>
           }
           ListFooterComponent={route.source === "fixed" ? null : <Text variant="caption">{t("steps.credit")}</Text>}

@@ -6,6 +6,8 @@ interface SignboardProps {
   picture: ReactNode;
   /** The largest words, read at a glance. */
   glance?: string;
+  /** Beside them, smaller. */
+  aside?: string;
   words: string;
   footnote?: string | null;
   /** Pale, while there is nothing to follow. */
@@ -15,7 +17,7 @@ interface SignboardProps {
 /** The type is large already, and the board must leave room for the rest of the screen. */
 const SCALE_MOST = 1.3;
 
-export const Signboard = ({ picture, glance, words, footnote, idle }: SignboardProps): ReactNode => (
+export const Signboard = ({ picture, glance, aside, words, footnote, idle }: SignboardProps): ReactNode => (
   <View
     testID="signboard"
     className={`mx-4 my-2 overflow-hidden rounded-banner border border-primary ${idle ? "bg-faint" : "bg-primary"}`}
@@ -24,8 +26,9 @@ export const Signboard = ({ picture, glance, words, footnote, idle }: SignboardP
       {picture}
       <View className="flex-1 pt-1">
         {glance ? (
-          <Text variant="display" maxFontSizeMultiplier={SCALE_MOST} numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="display" maxFontSizeMultiplier={SCALE_MOST}>
             {glance}
+            {aside ? <Text variant="heading">{` ${aside}`}</Text> : null}
           </Text>
         ) : null}
         <Text aria-live="polite" variant="heading" maxFontSizeMultiplier={SCALE_MOST} numberOfLines={3}>

@@ -55,10 +55,8 @@ export const WayBanner = ({ target }: WayBannerProps): ReactNode => {
     <Signboard
       idle={warning !== null}
       picture={<CompassArrow bearing={way.bearing} />}
-      glance={t("way.straightLine", {
-        distance: distanceText(way.distanceM, units),
-        compass: t(`compass.${compassPoint(way.bearing)}`),
-      })}
+      glance={distanceText(way.distanceM, units)}
+      aside={t(`compass.${compassPoint(way.bearing)}`)}
       words={t(`way.${isToStart ? "toStart" : way.reason}`)}
       footnote={warning ?? (isToStart ? t("way.then", { instruction: stepText(way.departure, target.name) }) : null)}
     />

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import type { Stop } from "@passport/core/wire/stops";
 import type { Trip } from "@passport/core/wire/trips";
 import { useSnackbar } from "@/component/common/Snackbar";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { skipStops, undoSkip } from "@/store/drive/driveCommands";
-import { useAppDispatch } from "@/store/hooks";
 import type { Outcome } from "@/store/outcome";
 import type { AppThunk } from "@/store/store";
 
@@ -15,12 +15,9 @@ interface TripActions {
 
 export const useTripActions = (): TripActions => {
   const { t } = useTranslation("drive");
-  const dispatch = useAppDispatch();
+  const report = useReportedCommand();
   const showSnack = useSnackbar();
-  const run: TripActions["run"] = (command, then) =>
-    void dispatch(command).then((outcome) =>
-      outcome.ok ? then?.() : showSnack({ message: outcome.message, error: true }),
-    );
+  const run: TripActions["run"] = (command, then) => void report(command).then((worked) => worked && then?.());
   const skip: TripActions["skip"] = (trip, stops, then) =>
     run(skipStops(trip, stops), () => {
       const message = t("skipped", { count: stops.length, stopName: stops[0]?.name });
