@@ -1,3 +1,73 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Animation } from "@/component/art/Animation";
+import { EmptyState } from "@/component/common/EmptyState";
+import { FLOATING_PLUS_CLEARANCE, FloatingPlus } from "@/component/common/FloatingPlus";
+import { Loading } from "@/component/common/Loading";
+import { Screen } from "@/component/common/Screen";
+import { useAppSelector } from "@/store/hooks";
+import { selectDrafts, selectEntries } from "@/store/journal/journalSelectors";
+import { selectAwaitingFirstPull } from "@/store/profile/profile";
+import { selectTrips } from "@/store/trips/tripSelectors";
+import { GUTTER } from "@/theme/tokens";
+import { DraftRows } from "./DraftRows";
+import { EntryRow } from "./EntryRow";
+import { TripFilter } from "./TripFilter";
 
-export const Journal = (): ReactNode => null;
+export const Journal = (): ReactNode => {
+  const { t } = useTranslation("journal");
+  const navigation = useNavigation();
+  const trips = useAppSelector(selectTrips);
+  const allEntries = useAppSelector(selectEntries);
+  const allDrafts = useAppSelector(selectDrafts);
+  const loading = useAppSelector(selectAwaitingFirstPull);
+  const [chosenId, setChosenId] = useState<string>();
+
+  const tripId = trips.find(({ id }) => id === chosenId)?.id;
+  const entries = useMemo(() => allEntries.filter((entry) => !tripId || entry.tripId === tripId), [allEntries, tripId]);
+  const drafts = allDrafts.filter(({ values }) => !tripId || values.tripId === tripId);
+
+  const empty = loading ? (
+    <Loading />
+  ) : (
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: FLOATING_PLUS_CLEARANCE }}>
+      <EmptyState
+        picture={<Animation name="journal" size={200} />}
+        title={t(allEntries.length > 0 ? "emptyTrip" : "empty")}
+        message={t("emptyHint")}
+      />
+    </ScrollView>
+  );
+
+  return (
+    <Screen title={t("title")} scroll={false}>
+      {trips.length > 1 && <TripFilter trips={trips} tripId={tripId} onChange={setChosenId} />}
+      {entries.length + drafts.length === 0 ? (
+        empty
+      ) : (
+        <FlashList
+          key={tripId}
+          data={entries}
+          keyExtractor={({ id }) => id}
+          // Holding the rows in place would leave a new entry above the top of the screen.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: FLOATING_PLUS_CLEARANCE }}
+          ListHeaderComponent={
+            <View className="gap-2 pb-2">
+              <DraftRows drafts={drafts} />
+            </View>
+          }
+          renderItem={({ item }) => (
+            <View className="pb-2">
+              <EntryRow entry={item} />
+            </View>
+          )}
+        />
+      )}
+      <FloatingPlus label={t("write")} onPress={() => navigation.navigate("EntryEditor", { tripId })} />
+    </Screen>
+  );
+};

@@ -6,6 +6,7 @@ export interface EntryOpening {
   entryId?: string;
   stopId?: string;
   photoId?: string;
+  tripId?: string;
 }
 
 export type EntryValues = Pick<JournalEntry, "tripId" | "title" | "body" | "stopId" | "photoId">;
@@ -20,8 +21,8 @@ export interface EntryDraft {
 export const entryDrafts = noteSpace<EntryDraft>("entryDrafts");
 
 /** Opening the editor in the same way finds the same draft, and a draft about one stop never replaces another's. */
-export const draftKey = ({ entryId, stopId = "", photoId = "" }: EntryOpening): string =>
-  entryId ?? `new:${stopId}:${photoId}`;
+export const draftKey = ({ entryId, stopId = "", photoId = "", tripId = "" }: EntryOpening): string =>
+  entryId ?? `new:${stopId}:${photoId}:${tripId}`;
 
 export const valuesOf = ({ tripId, title, body, stopId, photoId }: JournalEntry): EntryValues => ({
   tripId,

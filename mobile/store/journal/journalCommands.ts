@@ -2,7 +2,8 @@ import type { Write } from "@passport/core/sync/writes";
 import type { Outcome } from "@/store/outcome";
 import { commit } from "@/store/records/commit";
 import type { AppThunk } from "@/store/store";
-import { draftKey, entryDrafts, type EntryDraft, type EntryOpening } from "./drafts";
+import { draftKey, entryDrafts, type EntryDraft, type EntryOpening, type EntryValues } from "./drafts";
+import { selectUntouchedDraft } from "./journalSelectors";
 
 type Command = AppThunk<Promise<Outcome>>;
 
@@ -30,3 +31,19 @@ export const saveEntry = ({ opening, baseVersion, values }: EntryDraft): Command
 
 export const deleteEntry = (id: string): Command =>
   commit(() => ({ writes: [{ kind: "deleteEntry", id }], notes: [entryDrafts.edit(id, undefined)] }));
+
+export interface EditorStart {
+  /** The kept draft, or else the entry as it stands. */
+  draft: EntryDraft;
+  /** A draft that differs from these has something to lose. */
+  untouched: EntryValues | undefined;
+}
+
+/** Read once, so that a change arriving from another phone never replaces what is being typed. */
+export const editorStart =
+  (opening: EntryOpening): AppThunk<EditorStart | null> =>
+  (_dispatch, getState) => {
+    const untouched = selectUntouchedDraft(getState(), opening);
+    const draft = entryDrafts.select(getState())[draftKey(opening)] ?? untouched;
+    return draft && { draft, untouched: untouched?.values };
+  };

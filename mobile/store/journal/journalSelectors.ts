@@ -4,7 +4,8 @@ import type { JournalEntry } from "@passport/core/wire/journal";
 import { selectRecords } from "@/store/records/ledgerSlice";
 import type { RootState } from "@/store/store";
 import { selectUnsentWrite } from "@/store/sync/outboxSelectors";
-import { entryDrafts } from "./drafts";
+import { selectShownTrip } from "@/store/trips/tripSelectors";
+import { entryDrafts, valuesOf, type EntryDraft, type EntryOpening } from "./drafts";
 
 /** Newest first. */
 export const selectEntries = createSelector([(state: RootState) => selectRecords(state).entry], (entries) =>
@@ -22,3 +23,25 @@ export const selectEntryRefusal = (state: RootState, id: string | undefined): st
 
 export const selectDeletedElsewhere = (state: RootState, id: string | undefined): boolean =>
   state.ledger.confirmed.entry[id ?? ""] === null;
+
+/** What the editor holds before anything is typed. Null when the entry is gone, or there is no trip for a new one. */
+export const selectUntouchedDraft = (state: RootState, opening: EntryOpening): EntryDraft | null => {
+  if (opening.entryId) {
+    const entry = selectEntry(state, opening.entryId);
+    return entry && { opening, baseVersion: entry.version, values: valuesOf(entry) };
+  }
+  const photo = selectRecords(state).photo[opening.photoId ?? ""];
+  const tripId = opening.tripId ?? photo?.tripId ?? selectShownTrip(state)?.id;
+  const links = { stopId: opening.stopId ?? photo?.stopId ?? null, photoId: photo?.id ?? null };
+  return tripId ? { opening, values: { tripId, title: "", body: "", ...links } } : null;
+};
+
+/** The linked stop's photos first, and each group newest first. */
+export const selectPhotosToLink = createSelector(
+  [(state: RootState) => selectRecords(state).photo, (_state: RootState, stopId: string | null) => stopId],
+  (photos, stopId) =>
+    listOf(photos).sort(
+      (a, b) =>
+        Number(b.stopId === stopId) - Number(a.stopId === stopId) || Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    ),
+);

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from "react";
+import { useController, type Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+import { IconDisc } from "@/component/common/IconDisc";
+import { PhotoThumbnail } from "@/component/vault/PhotoThumbnail";
+import { selectStopsById } from "@/store/catalogue/catalogue";
+import { useAppSelector } from "@/store/hooks";
+import type { EntryValues } from "@/store/journal/drafts";
+import { selectPhoto } from "@/store/vault/vaultSelectors";
+import { LinkTile } from "./LinkTile";
+import { PhotoChoice } from "./PhotoChoice";
+import { StopChoice } from "./StopChoice";
+
+interface EntryLinksProps {
+  control: Control<EntryValues>;
+}
+
+export const EntryLinks = ({ control }: EntryLinksProps): ReactNode => {
+  const { t } = useTranslation(["journal", "common"]);
+  const stopField = useController({ control, name: "stopId" }).field;
+  const photoField = useController({ control, name: "photoId" }).field;
+  const stop = useAppSelector(selectStopsById)[stopField.value ?? ""];
+  const photo = useAppSelector((state) => selectPhoto(state, photoField.value));
+  const [choosing, setChoosing] = useState<"stopId" | "photoId" | null>(null);
+
+  const open = (link: "stopId" | "photoId"): void => {
+    Keyboard.dismiss();
+    setChoosing(link);
+  };
+  const close = (): void => setChoosing(null);
+  const choose = (id: string): void => {
+    (choosing === "stopId" ? stopField : photoField).onChange(id);
+    close();
+  };
+
+  return (
+    <View className="gap-2">
+      <LinkTile
+        picture={<IconDisc icon="map-marker-outline" fill={stop ? "primary" : "fill"} />}
+        title={stop?.name ?? t(stopField.value ? "stop.unknown" : "stop.link")}
+        detail={stop && t("common:place", { town: stop.town, state: stop.state })}
+        onPress={() => open("stopId")}
+        unlink={stopField.value ? { label: t("stop.unlink"), onPress: () => stopField.onChange(null) } : undefined}
+      />
+      <LinkTile
+        picture={
+          photo ? <PhotoThumbnail photoId={photo.id} size={72} /> : <IconDisc icon="image-outline" fill="fill" />
+        }
+        title={t(photoField.value ? "photo.linked" : "photo.link")}
+        detail={photo?.caption}
+        onPress={() => open("photoId")}
+        unlink={photoField.value ? { label: t("photo.unlink"), onPress: () => photoField.onChange(null) } : undefined}
+      />
+      {choosing === "stopId" && <StopChoice onChoose={choose} onClose={close} />}
+      {choosing === "photoId" && <PhotoChoice stopId={stopField.value} onChoose={choose} onClose={close} />}
+    </View>
+  );
+};

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { IconButton } from "@/component/common/IconButton";
+import { Text } from "@/component/common/Text";
+
+interface LinkTileProps {
+  picture: ReactNode;
+  title: string;
+  detail?: string;
+  onPress: () => void;
+  /** Given once something is linked. */
+  unlink?: { label: string; onPress: () => void };
+}
+
+export const LinkTile = ({ picture, title, detail, onPress, unlink }: LinkTileProps): ReactNode => (
+  <View
+    className={`flex-row items-center rounded-tile border pr-1 ${unlink ? "border-primary bg-faint" : "border-outline"}`}
+  >
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="flex-1 flex-row items-center gap-3 p-2 active:opacity-60"
+    >
+      {picture}
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </Pressable>
+    {unlink && <IconButton icon="close" fill="transparent" {...unlink} />}
+  </View>
+);

@@ -1,0 +1,46 @@
+import debounce from "lodash.debounce";
+import { useEffect, useMemo, useState } from "react";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectInForeground } from "@/store/sync/phoneSlice";
+import type { EntryDraft } from "./drafts";
+import { dropDraft, keepDraft } from "./journalCommands";
+
+const PAUSE_MS = 300;
+const LONGEST_WAIT_MS = 1000;
+
+interface Keeping {
+  /** The draft has something to lose. Otherwise it is removed. */
+  unsaved: boolean;
+  /** Off while a save or a deletion is on its way, and after it, since a late write would bring the draft back. */
+  active: boolean;
+}
+
+/** Writes the draft to disk as it is typed, and at once when the app is put away. Answers with why it could not. */
+export const useDraftKeeper = (draft: EntryDraft, { unsaved, active }: Keeping): string | null => {
+  const dispatch = useAppDispatch();
+  const inForeground = useAppSelector(selectInForeground);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  const write = useMemo(
+    () =>
+      debounce(
+        async (latest: EntryDraft, keep: boolean) => {
+          const outcome = await dispatch(keep ? keepDraft(latest) : dropDraft(latest.opening));
+          setProblem(outcome.ok ? null : outcome.message);
+        },
+        PAUSE_MS,
+        { maxWait: LONGEST_WAIT_MS },
+      ),
+    [dispatch],
+  );
+
+  useEffect(() => {
+    if (!active) return write.cancel();
+    void write(draft, unsaved);
+    if (!inForeground) void write.flush();
+  }, [write, draft, unsaved, active, inForeground]);
+
+  useEffect(() => () => void write.flush(), [write]);
+
+  return problem;
+};
