@@ -1,3 +1,43 @@
-import type { ReactNode } from "react";
+import { travelerSearch } from "@passport/core/wire/social";
+import debounce from "lodash.debounce";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PillInput } from "@/component/common/PillInput";
+import { Screen } from "@/component/common/Screen";
+import { FriendLists } from "./FriendLists";
+import { SearchResults } from "./SearchResults";
 
-export const Friends = (): ReactNode => null;
+const SEARCH_PAUSE_MS = 300;
+
+export const Friends = (): ReactNode => {
+  const { t } = useTranslation("social");
+  const [typed, setTyped] = useState("");
+  const [sought, setSought] = useState("");
+  const seekAfterPause = useMemo(() => debounce(setSought, SEARCH_PAUSE_MS), []);
+  useEffect(() => seekAfterPause.cancel, [seekAfterPause]);
+  const problem = travelerSearch.safeParse({ name: sought }).error?.issues[0]?.message;
+
+  const type = (text: string): void => {
+    setTyped(text);
+    seekAfterPause(text.trim());
+  };
+
+  return (
+    <Screen title={t("friends.title")}>
+      <PillInput
+        hideLabel
+        icon="magnify"
+        label={t("friends.search")}
+        placeholder={t("friends.search")}
+        value={typed}
+        error={problem}
+        onChangeText={type}
+        onSubmitEditing={() => seekAfterPause.flush()}
+        autoCorrect={false}
+        returnKeyType="search"
+        clearButtonMode="always"
+      />
+      {!sought ? <FriendLists /> : !problem && <SearchResults name={sought} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,50 @@
+import { SEARCH_MOST_RESULTS } from "@passport/core/wire/social";
+import { useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Notice } from "@/component/common/Notice";
+import { Text } from "@/component/common/Text";
+import { searchTravelers } from "@/services/social/socialApi";
+import { useRemote } from "@/store/social/useRemote";
+import { FriendPills } from "./FriendPills";
+import { RemoteView } from "./RemoteView";
+import { TravelerRow } from "./TravelerRow";
+
+interface SearchResultsProps {
+  name: string;
+}
+
+export const SearchResults = ({ name }: SearchResultsProps): ReactNode => {
+  const { t } = useTranslation("social");
+  const remote = useRemote(useMemo(() => searchTravelers(name), [name]));
+  return (
+    <RemoteView remote={remote}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <Notice
+            icon="account-search-outline"
+            title={t("friends.noMatch.title")}
+            message={t("friends.noMatch.message")}
+          />
+        ) : (
+          <View className="gap-2">
+            {items.map(({ relation, ...traveler }) => (
+              <TravelerRow
+                key={traveler.id}
+                traveler={traveler}
+                detail={relation === "none" ? undefined : t(`friends.relation.${relation}`)}
+              >
+                {(relation === "none" || relation === "requestReceived") && (
+                  <FriendPills traveler={traveler} relation={relation} onChanged={remote.reload} />
+                )}
+              </TravelerRow>
+            ))}
+            {items.length === SEARCH_MOST_RESULTS && (
+              <Text variant="detail">{t("friends.firstMatches", { count: items.length })}</Text>
+            )}
+          </View>
+        )
+      }
+    </RemoteView>
+  );
+};
