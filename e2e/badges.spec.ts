@@ -1,6 +1,8 @@
 import { expect, test } from "./support/test";
 
-test("acceptance check 11: a first check-in earns the First stamp badge with today's date, even offline", async ({ phone }) => {
+test("acceptance check 11: a first check-in earns the First stamp badge with today's date, even offline", async ({
+  phone,
+}) => {
   const badge = phone.page.getByTestId("badge-first-stamp");
   const openBadges = async () => {
     await phone.openTab("Passport");

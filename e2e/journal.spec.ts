@@ -12,7 +12,9 @@ const startEntry = async (phone: Phone, title: string, body: string) => {
   await field(phone, "Entry").fill(body);
 };
 
-test("acceptance check 8: an entry linked to a stop is created, retitled and deleted, and the list ends empty", async ({ phone }) => {
+test("acceptance check 8: an entry linked to a stop is created, retitled and deleted, and the list ends empty", async ({
+  phone,
+}) => {
   const { account } = await phone.beginTrip({ stamps: ["willis-tower"] });
   const onServer = async () => (await account.get("/journal")).items;
   await phone.openTab("Journal");
@@ -48,7 +50,10 @@ test("acceptance check 8: an entry linked to a stop is created, retitled and del
   await expect.poll(onServer).toEqual([]);
 });
 
-test("a draft outlives the app, and markup and right-to-left text written offline come back as typed", async ({ phone, newPhone }) => {
+test("a draft outlives the app, and markup and right-to-left text written offline come back as typed", async ({
+  phone,
+  newPhone,
+}) => {
   const title = `<script>alert("66")</script> 100%_ {{title}} 🚗`;
   const body = "  مرحبا بكم في الطريق ٦٦\nשלום, Café d’été 👨‍👩‍👧\n'; DROP TABLE entries; -- $t(title) <b>&amp;</b>\n";
   const { account } = await phone.beginTrip();
@@ -81,11 +86,24 @@ test("a draft outlives the app, and markup and right-to-left text written offlin
   await expect(field(other, "Entry")).toHaveValue(body);
 });
 
-test("entries are newest first, can be filtered by trip, and a new one joins the filtered trip", async ({ phone, server }) => {
+test("entries are newest first, can be filtered by trip, and a new one joins the filtered trip", async ({
+  phone,
+  server,
+}) => {
   const account = await server.account();
-  const [earlier, current] = [await account.startTrip("WB", "Spring 2025"), await account.startTrip("EB", "With the kids")];
+  const [earlier, current] = [
+    await account.startTrip("WB", "Spring 2025"),
+    await account.startTrip("EB", "With the kids"),
+  ];
   const write = (tripId: string, title: string, createdAt: string) =>
-    account.post("/journal", { id: randomUUID(), tripId, title, createdAt, stopId: "santa-monica-pier", body: "We sat on the end of the pier until the wheel lit up, and nobody wanted to be the first to say that it was over." });
+    account.post("/journal", {
+      id: randomUUID(),
+      tripId,
+      title,
+      createdAt,
+      stopId: "santa-monica-pier",
+      body: "We sat on the end of the pier until the wheel lit up, and nobody wanted to be the first to say that it was over.",
+    });
   await write(current.id, "Second", "2026-06-02T18:00:00Z");
   await write(earlier.id, "First", "2025-04-20T18:00:00Z");
   await phone.signIn(account.email);

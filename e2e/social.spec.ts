@@ -19,11 +19,15 @@ const traveler = async (server: Server, profile: object, stamps: string[] = []) 
   return account;
 };
 
-test("acceptance check 9: opting in adds a leaderboard row with the count of unique stops, and opting out removes it", async ({ phone, server }) => {
+test("acceptance check 9: opting in adds a leaderboard row with the count of unique stops, and opting out removes it", async ({
+  phone,
+  server,
+}) => {
   const rival = await traveler(server, { displayName: "Neon Chaser", onLeaderboard: true }, ["willis-tower"]);
   const account = await traveler(server, { displayName: "Pie Hunter" }, ["willis-tower", "lou-mitchells"]);
   await account.stamp((await account.startTrip("WB")).id, "willis-tower");
-  const names = async () => (await rival.get("/leaderboard")).items.map((row: { displayName: string }) => row.displayName);
+  const names = async () =>
+    (await rival.get("/leaderboard")).items.map((row: { displayName: string }) => row.displayName);
   await phone.signIn(account.email);
   await open(phone, "Leaderboard");
   await expect(phone.heading("Join the leaderboard")).toBeVisible();
@@ -45,7 +49,10 @@ test("acceptance check 9: opting in adds a leaderboard row with the count of uni
   await expect.poll(names).not.toContain("Pie Hunter");
 });
 
-test("acceptance check 10: a search for a private traveler's name finds nobody, until they go public", async ({ phone, server }) => {
+test("acceptance check 10: a search for a private traveler's name finds nobody, until they go public", async ({
+  phone,
+  server,
+}) => {
   const hidden = await traveler(server, { displayName: "Café Crawler" });
   await phone.beginTrip();
   await open(phone, "Friends");
@@ -62,11 +69,17 @@ test("acceptance check 10: a search for a private traveler's name finds nobody, 
   await phone.screenshot("friends-search");
 });
 
-test("requests are sent, accepted and declined, and a friend shows only what they share until removed", async ({ phone, server }) => {
+test("requests are sent, accepted and declined, and a friend shows only what they share until removed", async ({
+  phone,
+  server,
+}) => {
   const sharing = { isPublic: true, shareStamps: true, shareProgress: true };
   const stamps = ["route-66-begin-sign", "willis-tower", "lou-mitchells"];
   const asked = await traveler(server, { displayName: "Burro Whisperer", ...sharing }, stamps);
-  const [welcome, unwelcome] = [await traveler(server, { displayName: "Motel Moth" }), await traveler(server, { displayName: "Tailgater" })];
+  const [welcome, unwelcome] = [
+    await traveler(server, { displayName: "Motel Moth" }),
+    await traveler(server, { displayName: "Tailgater" }),
+  ];
   const { account } = await phone.beginTrip();
   await account.put("/me", { isPublic: true });
   for (const sender of [welcome, unwelcome]) await sender.post("/friends/requests", { toUserId: account.user.id });
@@ -104,7 +117,9 @@ test("requests are sent, accepted and declined, and a friend shows only what the
   expect((await asked.get("/friends")).items).toEqual([]);
 });
 
-test("a privacy change made offline says that it has not applied, and a name full of markup stays text", async ({ phone }) => {
+test("a privacy change made offline says that it has not applied, and a name full of markup stays text", async ({
+  phone,
+}) => {
   const name = `<b>"%_"</b> مسافر 🌵`;
   const { account } = await phone.beginTrip();
   await open(phone, "Profile & Privacy");

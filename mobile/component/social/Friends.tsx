@@ -14,7 +14,7 @@ export const Friends = (): ReactNode => {
   const [typed, setTyped] = useState("");
   const [sought, setSought] = useState("");
   const seekAfterPause = useMemo(() => debounce(setSought, SEARCH_PAUSE_MS), []);
-  useEffect(() => seekAfterPause.cancel, [seekAfterPause]);
+  useEffect(() => () => seekAfterPause.cancel(), [seekAfterPause]);
   const problem = travelerSearch.safeParse({ name: sought }).error?.issues[0]?.message;
 
   const type = (text: string): void => {

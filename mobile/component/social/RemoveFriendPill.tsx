@@ -14,7 +14,7 @@ interface RemoveFriendPillProps {
 export const RemoveFriendPill = ({ userId, onRemoved }: RemoveFriendPillProps): ReactNode => {
   const { t } = useTranslation("social");
   const [asking, setAsking] = useState(false);
-  const { running, problem, run } = useFriendAction(async () => {
+  const { running, problem, run } = useFriendAction(() => {
     setAsking(false);
     onRemoved();
   });

@@ -10,7 +10,7 @@ interface FriendAction<Name> {
 }
 
 /** Stays running until `onChanged` has brought in the result, so that a pill is never pressed twice for one thing. */
-export const useFriendAction = <Name extends string>(onChanged: () => Promise<void>): FriendAction<Name> => {
+export const useFriendAction = <Name extends string>(onChanged: () => Promise<void> | void): FriendAction<Name> => {
   const dispatch = useAppDispatch();
   const [running, setRunning] = useState<Name | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
