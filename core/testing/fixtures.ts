@@ -1,0 +1,39 @@
+import { BUNDLED_STOPS } from "../catalogue/bundledStops";
+import type { Fix } from "../geo/fix";
+import { positionAway } from "../geo/position";
+import { plannedTrip } from "../trips/lifecycle";
+import type { Stop } from "../wire/stops";
+import type { Trip } from "../wire/trips";
+import type { Visit } from "../wire/visits";
+
+export const stopNamed = (id: string): Stop => BUNDLED_STOPS.find((stop) => stop.id === id)!;
+
+/** So many minutes into the trip. */
+export const minute = (count: number): string => new Date(Date.UTC(2027, 4, 14, 12, count)).toISOString();
+
+export const tripWith = (fields: Partial<Trip> = {}): Trip => ({
+  ...plannedTrip({ id: "trip", title: "Summer", direction: "EB" }, "user", minute(0)),
+  ...fields,
+});
+
+export const visitAt = (stopId: string, atMinute: number, tripId = "trip"): Visit => ({
+  id: `${tripId}-${stopId}`,
+  userId: "user",
+  tripId,
+  stopId,
+  checkedInAt: minute(atMinute),
+  distanceM: 10,
+  accuracyM: 10,
+  fixAgeMs: 0,
+  verified: true,
+});
+
+export const fixNear = (stop: Stop, metres: number, fields: Partial<Fix> = {}): Fix => ({
+  ...positionAway(stop, metres, 90),
+  accuracyM: 20,
+  heading: null,
+  speedMps: null,
+  timestamp: 0,
+  mocked: false,
+  ...fields,
+});

@@ -1,0 +1,144 @@
+import { expect, test } from "vitest";
+import { selectEmail } from "@/store/profile/profile";
+import { selectVisits } from "@/store/records/ledgerSlice";
+import { selectOnlyHereCount } from "@/store/sync/outboxSelectors";
+import { onTheRoad, ourError } from "@/testing/onTheRoad";
+import { launchPhone, stopNamed, type TestPhone } from "@/testing/testPhone";
+import { confirmLink, deleteAccount, requestLink, setPassword, signInWithPassword, signOut } from "./sessionCommands";
+import { selectLastEnd, selectUserId } from "./sessionSlice";
+
+const [POPS, CAFE] = [stopNamed("pops"), stopNamed("rock-cafe")];
+
+const bytesOn = ({ sqlFiles }: TestPhone) =>
+  sqlFiles
+    .names()
+    .map((name) => sqlFiles.connection(name).serialize().toString("latin1"))
+    .join();
+const accountFiles = ({ sqlFiles }: TestPhone) => sqlFiles.names().filter((name) => name.startsWith("account-"));
+const closed = (phone: TestPhone) => expect.poll(() => phone.state.secret).toBeNull();
+
+/** One stamp that the server has, and one that it lacks. */
+const withAnUnsentStamp = async () => {
+  const road = await onTheRoad();
+  const synced = await road.phone.stamp(CAFE);
+  await road.phone.sync();
+  road.phone.setConnection({ online: false });
+  await road.phone.stamp(POPS);
+  return { ...road, syncedId: synced.kind === "stamped" ? synced.visit.id : "" };
+};
+
+test("a code and then a password sign in, and the token is in the keychain alone", async () => {
+  const { phone, server } = await onTheRoad();
+  const [email, password] = ["driver@example.com", "get your kicks"];
+  await phone.dispatch(signOut());
+  expect(await phone.dispatch(requestLink({ email }))).toMatchObject({ ok: true });
+  await expect.poll(() => server.letters.length).toBe(1);
+  expect(await phone.dispatch(confirmLink({ email, code: server.letters[0]!.code }))).toEqual({ ok: true });
+  expect(await phone.dispatch(setPassword({ password }))).toMatchObject({ ok: true });
+  await phone.dispatch(signOut());
+  expect(await phone.dispatch(signInWithPassword({ email, password: "wrong" }))).toMatchObject({ ok: false });
+  await phone.dispatch(signInWithPassword({ email, password }));
+  await phone.relaunch();
+  expect(phone.select(selectEmail)).toBe(email);
+  expect(bytesOn(phone)).not.toContain(phone.state.secret!.split(" ")[1]);
+});
+
+test("ruling 16: a 401 signs out, and the hidden stamp goes up only when the same account returns", async () => {
+  const { phone, server, traveler, stampsOnServer } = await withAnUnsentStamp();
+  await traveler.post("/auth/sign-out");
+  phone.setConnection({ online: true });
+  await closed(phone);
+  expect([phone.select(selectLastEnd), phone.select(selectVisits)]).toEqual(["expired", []]);
+
+  const stranger = await server.signIn();
+  await phone.signIn(stranger);
+  await phone.sync();
+  expect([phone.select(selectVisits), (await stranger.get("/visits")).body.items]).toEqual([[], []]);
+  expect(await stampsOnServer()).toHaveLength(1);
+
+  await phone.signIn(await server.signIn(traveler.user.email));
+  await phone.sync();
+  expect(await stampsOnServer()).toHaveLength(2);
+});
+
+test("ruling 16: a late 401 for an older token signs nobody out", async () => {
+  const { phone, server, link, traveler } = await onTheRoad();
+  let answerLate = () => {};
+  link.intercept = () => new Promise((resolve) => (answerLate = () => resolve(ourError(401, "signed_out"))));
+  const stale = phone.sync();
+  await phone.clock.advance(0);
+  link.intercept = () => undefined;
+  await phone.signIn(await server.signIn(traveler.user.email));
+  answerLate();
+  await stale;
+  await phone.sync();
+  expect(phone.select(selectUserId)).toBe(traveler.user.id);
+});
+
+test("ruling 16: a keychain read that throws signs nobody out, and stamps go up once it can be read", async () => {
+  const { phone, stampsOnServer } = await onTheRoad();
+  phone.state.keychainLocked = true;
+  await phone.relaunch();
+  expect((await phone.stamp(POPS)).kind).toBe("stamped");
+  await phone.sync();
+  expect(await stampsOnServer()).toEqual([]);
+  phone.state.keychainLocked = false;
+  await phone.sync();
+  expect(await stampsOnServer()).toHaveLength(1);
+});
+
+test("a token that outlived a reinstall opens no account", async () => {
+  const { phone } = await onTheRoad();
+  const reinstalled = await launchPhone({ keychain: phone.device.keychain });
+  expect(reinstalled.select(selectUserId)).toBeNull();
+});
+
+test("ruling 17: signing out keeps what is unsent, and removes what has synced", async () => {
+  const { phone, server, traveler, syncedId, stampsOnServer } = await withAnUnsentStamp();
+  expect(phone.select(selectOnlyHereCount)).toBe(1);
+  expect(bytesOn(phone)).toContain(syncedId);
+  await phone.dispatch(signOut());
+  for (const synced of [syncedId, traveler.user.email]) expect(bytesOn(phone)).not.toContain(synced);
+
+  phone.setConnection({ online: true });
+  await phone.signIn(await server.signIn(traveler.user.email));
+  await phone.sync();
+  expect([phone.select(selectVisits).length, (await stampsOnServer()).length]).toEqual([2, 2]);
+});
+
+test("signing out with nothing unsent ends the session and leaves no account database", async () => {
+  const { phone, traveler } = await onTheRoad();
+  await phone.dispatch(signOut());
+  expect(accountFiles(phone)).toEqual([]);
+  await expect.poll(async () => (await traveler.get("/me")).status).toBe(401);
+});
+
+test("ruling 29: deleting the account on one phone wipes the other, unsent stamps included", async () => {
+  const { phone, traveler, secondPhone } = await withAnUnsentStamp();
+  const other = await secondPhone();
+  expect(await other.dispatch(deleteAccount())).toMatchObject({ ok: true });
+  phone.setConnection({ online: true });
+  await closed(phone);
+  for (const one of [phone, other]) {
+    expect([one.select(selectLastEnd), accountFiles(one)]).toEqual(["deleted", []]);
+    await expect.poll(() => bytesOn(one)).not.toContain(traveler.user.id);
+  }
+});
+
+test("ruling 29: deletion needs a connection", async () => {
+  const { phone } = await withAnUnsentStamp();
+  expect(await phone.dispatch(deleteAccount())).toMatchObject({
+    ok: false,
+    message: expect.stringContaining("cannot be reached"),
+  });
+  expect(phone.select(selectVisits)).toHaveLength(2);
+});
+
+test("data from a newer version of the app is refused, untouched", async () => {
+  const { phone } = await withAnUnsentStamp();
+  phone.kill();
+  phone.sqlFiles.connection(accountFiles(phone)[0]!).pragma("user_version = 99");
+  const before = bytesOn(phone);
+  await expect(phone.relaunch()).rejects.toThrow("newer version");
+  expect(bytesOn(phone)).toBe(before);
+});
