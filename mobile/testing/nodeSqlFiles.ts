@@ -6,6 +6,8 @@ import type { SqlFiles } from "@/services/cache/sqlFiles";
 export interface NodeSqlFiles extends SqlFiles {
   /** Runs before each statement, and may throw in its place. */
   beforeStatement: (sql: string) => void;
+  /** Breaks the driver, to show that a test would notice. */
+  ignoresTransactions: boolean;
   /** What the end of the process does: open transactions are lost, and the old handles work no more. */
   dropConnections(): void;
   connection(name: string): BetterSqlite.Database;
@@ -19,6 +21,7 @@ export const nodeSqlFiles = (folder?: string): NodeSqlFiles => {
 
   const files: NodeSqlFiles = {
     beforeStatement: () => undefined,
+    ignoresTransactions: false,
     connection: (name) => {
       if (!connections.has(name)) connections.set(name, new BetterSqlite(folder ? join(folder, name) : ":memory:"));
       return connections.get(name)!;
@@ -39,7 +42,8 @@ export const nodeSqlFiles = (folder?: string): NodeSqlFiles => {
         return run();
       };
       return {
-        exec: (sql) => step(sql, () => void connection.exec(sql)),
+        exec: (sql) =>
+          step(sql, () => void ((files.ignoresTransactions && /^(BEGIN|COMMIT)/.test(sql)) || connection.exec(sql))),
         run: (sql, parameter) => step(sql, () => connection.prepare(sql).run(parameter)),
         all: <Row>(sql: string) => step(sql, () => connection.prepare(sql).all() as Row[]),
         close: () => step("", () => void (closed = true)),

@@ -1,0 +1,52 @@
+import fc from "fast-check";
+import { afterEach, beforeEach, expect, test } from "vitest";
+import { startTestServer, type TestServer } from "@passport/server/testing/testServer";
+import { drive, type DriveOptions } from "./drive";
+import { drives } from "./steps";
+
+const SEEDS = Number(process.env.SEEDS ?? 200);
+const SEEDS_A_TEST = 50;
+const TIMEOUT_MS = 300_000;
+
+let server: TestServer;
+beforeEach(async () => void (server = await startTestServer()));
+afterEach(() => server.close());
+
+const run = (seed: number, options?: DriveOptions) =>
+  fc.assert(
+    fc.asyncProperty(drives, (steps) => drive(server, steps, options)),
+    { seed, numRuns: 1, endOnFailure: options !== undefined || !process.env.SHRINK, includeErrorInReport: true },
+  );
+
+const runSeeds = async (first: number, last: number, options?: DriveOptions) => {
+  for (let seed = first; seed <= last; seed++) await run(seed, options);
+};
+
+for (let first = Number(process.env.FIRST_SEED ?? 1); first <= SEEDS; first += SEEDS_A_TEST) {
+  const last = Math.min(SEEDS, first + SEEDS_A_TEST - 1);
+  test(
+    `seeds ${first} to ${last}: nothing is lost, doubled or sent as another account, and all end equal`,
+    { timeout: TIMEOUT_MS },
+    () => runSeeds(first, last),
+  );
+}
+
+test("it catches a record and its outbox row saved outside one transaction", { timeout: TIMEOUT_MS }, async () => {
+  const sabotage: DriveOptions["sabotage"] = ({ app }) => void (app.sqlFiles.ignoresTransactions = true);
+  await expect(runSeeds(1, 200, { sabotage })).rejects.toThrow("a stamp was lost");
+});
+
+test("it catches the phone's duplicate guard deciding on stale records", { timeout: TIMEOUT_MS }, async () => {
+  const broken = new WeakSet<object>();
+  const sabotage: DriveOptions["sabotage"] = ({ app }) => {
+    const ledger = app.services().account?.ledger;
+    if (!ledger || broken.has(ledger)) return;
+    broken.add(ledger);
+    const { edit } = ledger;
+    ledger.edit = (decide) => {
+      const { records } = ledger.view();
+      return edit((view) => decide({ ...view, records }));
+    };
+  };
+  await expect(runSeeds(1, 200, { sabotage })).rejects.toThrow("a stamp was doubled");
+});

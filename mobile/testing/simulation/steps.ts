@@ -1,0 +1,74 @@
+import fc from "fast-check";
+
+export const FATES = [
+  "delivered",
+  "requestLost",
+  "replyLost",
+  "repeated",
+  "requestLate",
+  "replyLate",
+  "sessionEnded",
+  "tooManyRequests",
+  "failsBefore",
+  "failsAfter",
+  "oneWriteFails",
+  "signInPage",
+] as const;
+export type Fate = (typeof FATES)[number];
+
+/** What can happen, with its weight. Each step also carries a phone and a number that picks among trips, stops and the like. */
+const ODDS = {
+  stamp: 16,
+  doubleTap: 3,
+  skip: 6,
+  unskip: 5,
+  detour: 2,
+  newTrip: 2,
+  switchTrip: 2,
+  endTrip: 1,
+  setUnits: 3,
+  writeEntry: 3,
+  editEntry: 5,
+  deleteEntry: 1,
+  addPhoto: 4,
+  captionPhoto: 2,
+  deletePhoto: 1,
+  network: 40,
+  goodSignal: 8,
+  lateArrival: 4,
+  wait: 6,
+  toggleAirplaneMode: 3,
+  returnToApp: 2,
+  kill: 3,
+  killInMidWrite: 6,
+  toggleFullDisk: 2,
+  jumpClock: 2,
+  switchAccount: 2,
+  restartServer: 1,
+};
+export type StepKind = keyof typeof ODDS;
+
+export interface Step {
+  kind: StepKind;
+  phone: 0 | 1;
+  pick: number;
+  fate: Fate;
+}
+
+const step: fc.Arbitrary<Step> = fc.noBias(
+  fc.record(
+    {
+      kind: fc.oneof(
+        ...Object.entries(ODDS).map(([kind, weight]) => ({ weight, arbitrary: fc.constant(kind as StepKind) })),
+      ),
+      phone: fc.constantFrom(0 as const, 1 as const),
+      pick: fc.nat(9999),
+      fate: fc.oneof(fc.constant("delivered" as const), fc.constantFrom(...FATES), fc.constantFrom(...FATES)),
+    },
+    { noNullPrototype: true },
+  ),
+);
+
+export const drives = fc.noBias(fc.array(step, { maxLength: 120, size: "max" }));
+
+export const pickFrom = <Item>(items: readonly Item[], pick: number): Item | undefined => items[pick % items.length];
