@@ -39,7 +39,8 @@ const pointOf = (given: unknown, where: () => string): Point => {
   if (Math.abs(lng) > 180 || Math.abs(lat) > 180)
     throw refuse("these are not degrees. Export it in WGS 84 (EPSG:4326)");
   if (Math.abs(lat) > 90 || (lng > 0 && lat < 0)) throw refuse("latitude and longitude are swapped");
-  if (lng >= 0) throw refuse("longitudes in the United States are negative");
+  if (lng > 0) throw refuse("longitudes in the United States are negative");
+  if (lng < -125 || lng > -80 || lat < 28 || lat > 46) throw refuse("it is far from the route. Remove it");
   return [lng, lat];
 };
 

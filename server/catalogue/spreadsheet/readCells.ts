@@ -42,12 +42,13 @@ const truth = (cell: string): boolean => {
 };
 
 const asTyped = (cell: string): string => cell;
+const oneLine = (cell: string): string => cell.replace(/\s+/g, " ");
 const lowered = (cell: string): string => cell.toLowerCase();
 
 const READERS: Record<Field, (cell: string, decimalMark: DecimalMark) => string | number | boolean> = {
   id: lowered,
-  name: asTyped,
-  town: asTyped,
+  name: oneLine,
+  town: oneLine,
   state: (cell) => ROUTE_STATES.find((code) => lowered(STATE_NAMES[code]) === lowered(cell)) ?? cell.toUpperCase(),
   lat: plainNumber,
   lng: plainNumber,
@@ -66,6 +67,8 @@ export const readCell = (
   cell: string,
   decimalMark: DecimalMark,
 ): string | number | boolean | undefined => {
-  const text = unguarded(cell.trim()).trim().normalize();
+  // Text pasted from a web page brings spaces that look like any other, or like nothing.
+  const spaced = cell.replace(/\p{Zs}/gu, " ").replace(/[\u200b\ufeff]/g, "");
+  const text = unguarded(spaced.trim()).trim().normalize();
   return text === "" ? undefined : READERS[field](text, decimalMark);
 };

@@ -22,10 +22,7 @@ const folded = (heading: string): string => heading.toLowerCase().replace(/[^\p{
 const FIELDS_BY_HEADING = new Map(FIELDS.map((field) => [folded(field), field]));
 const fieldOf = (heading: string): Field | undefined => FIELDS_BY_HEADING.get(folded(heading));
 
-const isHeader = (cells: string[]): boolean => {
-  const fields = cells.map(fieldOf).filter(Boolean);
-  return fields.includes("id") && fields.length > 1;
-};
+const isHeader = (cells: string[]): boolean => cells.length > 1 && cells.some((cell) => fieldOf(cell) === "id");
 
 const isBlank = (cell: string): boolean => cell.trim() === "";
 

@@ -1,0 +1,87 @@
+import { readFileSync } from "node:fs";
+import CheapRuler from "cheap-ruler";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { lacksOutsideData, outsideData } from "../../testing/needs";
+import { asGeoJson, gpxFile, gpxPoints, gpxTrack, inPieces, madeUpLine } from "../testing/madeUpLines";
+import { detailedLineFrom } from "./detailedLine";
+import { lengthOf, type Point } from "./linePoints";
+
+const LINE = madeUpLine(4);
+const pointsFrom = (text: string) => detailedLineFrom(text).line.geometry.coordinates;
+const jumbled = (pieces: Point[][], seed: number) => {
+  const [order] = fc.sample(fc.shuffledSubarray(pieces, { minLength: pieces.length }), { seed, numRuns: 1 });
+  return order!.map((piece, index) => (index % 2 ? piece.toReversed() : piece));
+};
+const pin = { type: "Feature", geometry: { type: "Point", coordinates: LINE[9] } };
+
+test.each(
+  Object.entries({
+    "a bare LineString with heights": JSON.stringify({ type: "LineString", coordinates: LINE.map((p) => [...p, 180]) }),
+    "a line from Santa Monica": asGeoJson([LINE.toReversed()]),
+    "a MultiLineString among pins": JSON.stringify({
+      type: "FeatureCollection",
+      features: [
+        pin,
+        { geometry: null },
+        { type: "Feature", geometry: { type: "MultiLineString", coordinates: inPieces(LINE, 50) } },
+      ],
+    }),
+    "pieces in any order and direction": asGeoJson(jumbled(inPieces(LINE, 7), 1)),
+    "both carriageways": asGeoJson([LINE, LINE.toReversed()]),
+    "days that overlap": asGeoJson(inPieces(LINE, 201, 1)),
+    "a GPX track in segments": gpxFile(gpxTrack(jumbled(inPieces(LINE, 90), 2))),
+    "a GPX route": gpxFile(`<wpt lat="35" lon="-100"/><rte>${gpxPoints("rtept", LINE.toReversed())}</rte>`),
+    "a GPX track beside a rough route": gpxFile(
+      `<rte>${gpxPoints("rtept", [LINE[0]!, LINE.at(-1)!])}</rte>${gpxTrack([LINE])}`,
+    ),
+  }),
+)("%s gives the one line from Chicago", (_, text) => {
+  expect(pointsFrom(text)).toEqual(LINE);
+});
+
+test("a spur is left out and a small gap is bridged, and both are reported", () => {
+  const spur = [LINE[100]!, [LINE[100]![0], LINE[100]![1] + 0.1]];
+  const { line, notes } = detailedLineFrom(
+    asGeoJson([spur, LINE.slice(0, 101), LINE.slice(100, 301), LINE.slice(301)]),
+  );
+  expect(line.geometry.coordinates).toEqual(LINE);
+  expect(notes.join("\n")).toMatch(/^A gap of [\d.]+ km at latitude .*\nLeft out .*: 1 of 4 pieces \(11 km\)\.$/);
+});
+
+test("a recording too dense for a phone is thinned, and stays within metres of itself", () => {
+  const dense = madeUpLine(200, 80);
+  const thin = pointsFrom(asGeoJson([dense]));
+  expect([dense.length > 30_000, thin.length <= 20_000]).toEqual([true, true]);
+  for (const point of dense.filter((_, index) => index % 997 === 0)) {
+    const ruler = new CheapRuler(point[1], "meters");
+    expect(ruler.distance(point, ruler.pointOnLine(thin, point).point)).toBeLessThan(6);
+  }
+});
+
+test.each(
+  [
+    ["", /not valid GeoJSON/],
+    ["null", /holds no line/],
+    [JSON.stringify(pin), /holds no line/],
+    ["<kml><Placemark/></kml>", /holds no line.*GPX/],
+    [asGeoJson([LINE]).slice(0, -9), /not valid GeoJSON/],
+    [gpxFile(gpxTrack([LINE])).slice(0, -30), /not valid GPX/],
+    [asGeoJson([LINE.map(([lng, lat]) => [lat, lng])]), /Point 1 of line 1 .* swapped/],
+    [asGeoJson([LINE.map(([lng, lat]) => [-lng, lat])]), /negative/],
+    [asGeoJson([LINE.map(([lng, lat]) => [lng * 111_319, lat * 111_319])]), /WGS 84/],
+    [asGeoJson([[...LINE, [null, 3]]]), /must be two numbers/],
+    [asGeoJson([LINE.slice(0, 200)]), /km from Santa Monica/],
+    [asGeoJson([LINE.slice(200)]), /km from Chicago/],
+    [asGeoJson([LINE.slice(0, 200), LINE.slice(300)]), /gap of \d+ km at latitude/],
+    [asGeoJson([[...LINE.slice(0, 200), [-10, 0], ...LINE.slice(200)]]), /Point 201 of line 1 .* far from the route/],
+  ].map(([text, cause]) => ({ text, cause })),
+)("a file is refused with its cause: $cause", ({ text, cause }) => {
+  expect(() => detailedLineFrom(text)).toThrow(cause);
+});
+
+test.skipIf(lacksOutsideData())("the real line comes out whole from 976 jumbled pieces", () => {
+  const real = JSON.parse(readFileSync(outsideData("route66-line.geojson"), "utf8")).geometry.coordinates;
+  const joined = pointsFrom(asGeoJson(jumbled(inPieces(real, 10), 3)));
+  expect(lengthOf(joined) / lengthOf(real)).toBeCloseTo(1, 3);
+});
