@@ -4,8 +4,9 @@ const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
 const UNCOMPILED =
   "expo|@expo|react-native|@react-native|@react-navigation|standard-navigation|@shopify|@reduxjs|react-redux|immer|supercluster|kdbush|d3-|internmap|cheap-ruler|exifreader";
 
-const project = ({ watchPlugins: _watchPlugins, ...preset }) => ({
+const project = (preset) => ({
   ...preset,
+  watchPlugins: undefined,
   rootDir: __dirname,
   testMatch: ["<rootDir>/**/*.test.tsx"],
   modulePathIgnorePatterns: ["<rootDir>/dist"],

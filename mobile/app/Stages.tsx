@@ -28,9 +28,8 @@ const SignedIn = (): ReactNode => {
 
 /** Sign-in, the permission pages and the first pull each come before the pages, and cannot be gone back to. */
 export const Stages = (): ReactNode => {
-  const { t } = useTranslation("onboarding");
   const userId = useAppSelector(selectUserId);
-  const openingLink = useSignInLink();
-  const signedOut = openingLink ? <Loading label={t("openingLink")} /> : <SignIn />;
-  return <View className="flex-1 bg-page">{userId ? <SignedIn key={userId} /> : signedOut}</View>;
+  const link = useSignInLink();
+  if (userId && link.failure) link.dismissFailure();
+  return <View className="flex-1 bg-page">{userId ? <SignedIn key={userId} /> : <SignIn link={link} />}</View>;
 };

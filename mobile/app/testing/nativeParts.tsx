@@ -12,6 +12,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("lottie-react-native", () => "LottieView");
 jest.mock("react-native-maps", () => ({
   __esModule: true,

@@ -19,7 +19,9 @@ export const Avatar = ({ source, size = 44, edit }: AvatarProps): ReactNode => {
       style={{ width: size, height: size }}
     >
       <Icon name="account" size={Math.round(size * 0.6)} color="label" />
-      {source && <Image source={source} contentFit="cover" style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image source={source} alt="" cachePolicy="memory" contentFit="cover" style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
   if (!edit) return picture;

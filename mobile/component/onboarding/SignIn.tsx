@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DemoSignIn } from "@/app/demoParts";
 import { SignInHero } from "@/component/art/SignInHero";
+import { ErrorLine } from "@/component/common/ErrorLine";
 import { Text } from "@/component/common/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectLastEnd } from "@/store/session/sessionSlice";
@@ -14,18 +15,27 @@ import { CodeForm } from "./CodeForm";
 import { LinkForm } from "./LinkForm";
 import { PasswordForm } from "./PasswordForm";
 import type { SignInStep } from "./signInStep";
+import type { OpenedLink } from "./useSignInLink";
 
 const FORMS = { link: LinkForm, code: CodeForm, password: PasswordForm };
 /** Keeps the submit pill in view under the focused field. */
 const ABOVE_KEYBOARD = 96;
 
-export const SignIn = (): ReactNode => {
+interface SignInProps {
+  link: OpenedLink;
+}
+
+export const SignIn = ({ link }: SignInProps): ReactNode => {
   const { t } = useTranslation(["onboarding", "common"]);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const lastEnd = useAppSelector(selectLastEnd);
   const [{ way, email }, setStep] = useState<SignInStep>({ way: "link", email: "" });
   const Form = FORMS[way];
+  const goTo = (step: SignInStep): void => {
+    link.dismissFailure();
+    setStep(step);
+  };
   const welcome = lastEnd && lastEnd !== "signedOut" ? t(`ended.${lastEnd}`) : t("tagline");
   return (
     <View className="flex-1 bg-primary" style={{ paddingTop: insets.top }}>
@@ -47,13 +57,14 @@ export const SignIn = (): ReactNode => {
         >
           <View className="w-full max-w-md gap-3 self-center p-6">
             <Text role="heading" variant="headline" color="page" className="text-center">
-              {t(way === "code" ? "checkMail" : "signIn")}
+              {t(link.signingIn ? "openingLink" : way === "code" ? "checkMail" : "signIn")}
             </Text>
             <Text color="sheetMuted" className="text-center">
               {way === "code" ? t("sentTo", { email }) : welcome}
             </Text>
+            <ErrorLine onSheet message={link.failure} />
             <DemoSignIn />
-            <Form email={email} onStep={setStep} />
+            <Form email={email} onStep={goTo} />
           </View>
         </LinearGradient>
       </KeyboardAwareScrollView>

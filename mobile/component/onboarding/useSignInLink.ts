@@ -8,13 +8,20 @@ import { selectUserId } from "@/store/session/sessionSlice";
 import type { RootState } from "@/store/store";
 import { watchSignInLinks } from "./signInLinks";
 
-/** Signs in with each emailed link that opens the app. True while it does. */
-export const useSignInLink = (): boolean => {
+export interface OpenedLink {
+  signingIn: boolean;
+  failure: string | null;
+  dismissFailure: () => void;
+}
+
+/** Signs in with each emailed link that opens the app. */
+export const useSignInLink = (): OpenedLink => {
   const { t } = useTranslation("onboarding");
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
   const showSnack = useSnackbar();
   const [signingIn, setSigningIn] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
 
   useEffect(() => {
     const open = async (token: string): Promise<void> => {
@@ -23,10 +30,10 @@ export const useSignInLink = (): boolean => {
       setSigningIn(true);
       const outcome = await dispatch(confirmLink({ token }));
       setSigningIn(false);
-      if (!outcome.ok) showSnack({ message: outcome.message, error: true });
+      setFailure(outcome.ok ? null : outcome.message);
     };
     return watchSignInLinks((token) => void open(token));
   }, [dispatch, showSnack, store, t]);
 
-  return signingIn;
+  return { signingIn, failure, dismissFailure: () => setFailure(null) };
 };

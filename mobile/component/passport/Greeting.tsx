@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { Avatar } from "@/component/common/Avatar";
 import { IconButton } from "@/component/common/IconButton";
 import { IconDisc } from "@/component/common/IconDisc";
 import { Text } from "@/component/common/Text";
+import { TravelerAvatar } from "@/component/social/TravelerAvatar";
 import { useAppSelector } from "@/store/hooks";
 import { selectProfile } from "@/store/profile/profile";
 
@@ -21,7 +21,7 @@ export const Greeting = (): ReactNode => {
         onPress={() => navigation.navigate("Settings")}
         className="active:opacity-60"
       >
-        <Avatar size={48} />
+        <TravelerAvatar avatarUrl={profile?.avatarUrl ?? null} size={48} />
         <View className="absolute -bottom-0.5 -right-0.5">
           <IconDisc icon="cog" size={20} fill="title" color="page" />
         </View>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ScreenProps } from "@/app/routes";
 import { ArrivalAlertsToggle } from "@/component/checkin/ArrivalAlertsToggle";
-import { Avatar } from "@/component/common/Avatar";
 import { LinkRow } from "@/component/common/LinkRow";
 import { RadioCards } from "@/component/common/RadioCards";
 import { Screen } from "@/component/common/Screen";
@@ -12,6 +11,7 @@ import { Text } from "@/component/common/Text";
 import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { DeleteAccountRow } from "@/component/privacy/DeleteAccountRow";
 import { ReadingsToggle } from "@/component/privacy/ReadingsToggle";
+import { TravelerAvatar } from "@/component/social/TravelerAvatar";
 import { useAppSelector } from "@/store/hooks";
 import { selectEmail, selectProfile, selectUnits, updateProfile } from "@/store/profile/profile";
 import { SignOutRow } from "./SignOutRow";
@@ -25,7 +25,7 @@ export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactNode => 
   return (
     <Screen title={t("title")}>
       <View className="flex-row items-center gap-3">
-        <Avatar size={64} />
+        <TravelerAvatar avatarUrl={profile?.avatarUrl ?? null} size={64} />
         <View className="flex-1">
           <Text variant="heading">{profile?.displayName}</Text>
           <Text variant="detail" numberOfLines={1}>
