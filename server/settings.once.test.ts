@@ -41,5 +41,7 @@ test("settings that are wrong together are named", () => {
     "must differ",
   );
   expect(() => createMailer(readSettings({ NODE_ENV: "production" }))).toThrow("SMTP_URL must be set");
-  expect(() => readSettings({ NODE_ENV: "production", SMTP_URL: "smtp://mail.example.com" })).not.toThrow();
+  const production = { NODE_ENV: "production", SMTP_URL: "smtp://mail.example.com" };
+  expect(() => createMailer(readSettings(production))).toThrow("PUBLIC_URL must be an https address");
+  expect(() => createMailer(readSettings({ ...production, PUBLIC_URL: "https://example.com" }))).not.toThrow();
 });

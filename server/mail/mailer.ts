@@ -30,7 +30,10 @@ export const printingMailer: Mailer = ({ link, code }) => {
   return Promise.resolve();
 };
 
-export const createMailer = ({ smtpUrl, mailFrom, production }: Settings): Mailer => {
+export const createMailer = ({ smtpUrl, mailFrom, publicUrl, production }: Settings): Mailer => {
+  if (production && smtpUrl && !publicUrl.startsWith("https://")) {
+    throw new StartError("PUBLIC_URL must be an https address in production, since sign-in links lead there.");
+  }
   if (smtpUrl) return smtpMailer(smtpUrl, mailFrom);
   if (production) throw new StartError("SMTP_URL must be set in production, or sign-in links would go to the log.");
   return printingMailer;

@@ -1,5 +1,6 @@
 import { ACCOUNT_DELETED } from "@passport/core/wire/account";
 import type { Database } from "../../database/accountDatabase";
+import { precompiled } from "../../database/precompiled";
 import { ApiError } from "../../http/errors";
 import type { Services } from "../../services";
 import { DAY_MS } from "../durations";
@@ -25,15 +26,15 @@ export const startSession = async (db: Database, userId: string, now: number): P
   return token;
 };
 
+const sessionQuery = precompiled((db: Database, { tokenHash }: Pick<Session, "tokenHash">) =>
+  db.selectFrom("sessions").select(["userId", "expiresAt"]).where("tokenHash", "=", tokenHash),
+);
+
 export const sessionOf = async ({ db, now }: Services, authorization: string | undefined): Promise<Session> => {
   const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
   if (!token) throw signedOut();
   const tokenHash = hashOfToken(token);
-  const session = await db
-    .selectFrom("sessions")
-    .select(["userId", "expiresAt"])
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+  const [session] = (await db.executeQuery(sessionQuery(db, { tokenHash }))).rows;
   if (!session) {
     const ended = await db
       .selectFrom("endedSessions")

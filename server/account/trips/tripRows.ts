@@ -1,4 +1,5 @@
 import type { Trip } from "@passport/core/wire/trips";
+import type { CompiledQuery } from "kysely";
 import { notFound } from "../../http/errors";
 import type { UserWrite } from "../sync/userWrite";
 
@@ -9,11 +10,11 @@ export const ownTrip = ({ db, userId }: Pick<UserWrite, "db" | "userId">, id: st
     .where((eb) => eb.and({ id, userId }))
     .executeTakeFirstOrThrow(() => notFound("trip"));
 
-export const saveTrip = async ({ db, seq }: UserWrite, trip: Trip): Promise<void> => {
+export const tripUpdate = ({ db, seq }: Pick<UserWrite, "db" | "seq">, trip: Trip): CompiledQuery => {
   const { title, status, startDate, startedAt, activatedAt, endedAt, currentTargetStopId } = trip;
-  await db
+  return db
     .updateTable("trips")
     .set({ title, status, startDate, startedAt, activatedAt, endedAt, currentTargetStopId, seq })
     .where("id", "=", trip.id)
-    .execute();
+    .compile();
 };

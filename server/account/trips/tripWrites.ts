@@ -3,7 +3,7 @@ import type { NewTrip, StopMark, StopState, Trip, TripPatch } from "@passport/co
 import { knownStop } from "../../catalogue/catalogue";
 import { notFound } from "../../http/errors";
 import { clampedTime, type Created, type UserWrite } from "../sync/userWrite";
-import { ownTrip, saveTrip } from "./tripRows";
+import { ownTrip, tripUpdate } from "./tripRows";
 
 type StopOnTrip = Pick<StopState, "tripId" | "stopId">;
 
@@ -27,7 +27,9 @@ export const patchTrip = async (write: UserWrite, id: string, patch: TripPatch):
     .where((eb) => eb.and({ userId: write.userId, status: "active" }))
     .executeTakeFirst();
   const times = { startedAt: clampedTime(write, patch.startedAt), endedAt: clampedTime(write, patch.endedAt) };
-  for (const changed of patchedTrips(trip, { ...patch, ...times }, active, write.now)) await saveTrip(write, changed);
+  for (const changed of patchedTrips(trip, { ...patch, ...times }, active, write.now)) {
+    await write.db.executeQuery(tripUpdate(write, changed));
+  }
 };
 
 export const markStop = async (write: UserWrite, place: StopOnTrip, mark: StopMark): Promise<void> => {
@@ -50,7 +52,7 @@ export const markStop = async (write: UserWrite, place: StopOnTrip, mark: StopMa
     .onConflict((conflict) => conflict.columns(["tripId", "stopId"]).doUpdateSet(fields))
     .execute();
   const moved = mark.state === "skipped" ? tripLeavingStop(trip, place.stopId) : trip;
-  if (moved !== trip) await saveTrip(write, moved);
+  if (moved !== trip) await db.executeQuery(tripUpdate(write, moved));
 };
 
 export const ownStopState = ({ db, userId }: UserWrite, place: StopOnTrip): Promise<StopState> =>

@@ -1,11 +1,25 @@
+import { badgesToAward } from "@passport/core/badges/earning";
 import { ACCURACY_WORST_M, failureOf, type FigureFailure } from "@passport/core/checkin/verification";
 import { tripAfterStamp } from "@passport/core/trips/lifecycle";
+import type { Stop } from "@passport/core/wire/stops";
 import type { NewVisit, Visit } from "@passport/core/wire/visits";
+import { type CompiledQuery, sql } from "kysely";
 import { knownStop } from "../../catalogue/catalogue";
-import { ApiError, notFound } from "../../http/errors";
-import { awardBadges } from "../badges/awardBadges";
-import { clampedTime, type Created, type UserWrite } from "../sync/userWrite";
-import { ownTrip, saveTrip } from "../trips/tripRows";
+import type { Database } from "../../database/accountDatabase";
+import { precompiled } from "../../database/precompiled";
+import { runAtomically } from "../../database/runAtomically";
+import { ApiError, notFound, Outage } from "../../http/errors";
+import type { Services } from "../../services";
+import { badgeUpsert } from "../badges/awardBadges";
+import { clampedTime, type Created } from "../sync/userWrite";
+import type { AccountTables } from "../tables";
+import { tripUpdate } from "../trips/tripRows";
+import { readStampHistory, type StampHistory, type VisitKeys } from "./stampHistory";
+
+type VisitRow = AccountTables["visits"];
+
+/** A try fails only because another write of the same user succeeded. */
+const TRIES_MOST = 100;
 
 const REFUSALS: Record<FigureFailure, [code: string, message: string]> = {
   oldFix: ["old_fix", "The location was too old to verify this stamp. Check in again at the stop."],
@@ -14,57 +28,76 @@ const REFUSALS: Record<FigureFailure, [code: string, message: string]> = {
 };
 
 /** Only a visit that passed the re-check is ever stored. */
-export const visitOf = (row: Omit<Visit, "verified">): Visit => ({ ...row, verified: true });
+export const visitOf = (row: VisitRow): Visit => ({ ...row, verified: true });
 
-const storedVisit = async ({ db, userId }: UserWrite, { id, tripId, stopId }: NewVisit): Promise<Created<Visit>> => {
-  const rows = await db
+const storedVisit = async (db: Database, userId: string, keys: Partial<VisitKeys>): Promise<Created<Visit>> => {
+  const row = await db
     .selectFrom("visits")
     .selectAll()
-    .where("userId", "=", userId)
-    .where((eb) => eb.or([eb.and({ tripId, stopId }), eb("id", "=", id)]))
-    .execute();
-  const row = rows.find((found) => found.tripId === tripId && found.stopId === stopId) ?? rows[0];
-  if (!row) throw notFound("visit");
+    .where((eb) => eb.and({ ...keys, userId }))
+    .executeTakeFirstOrThrow(() => notFound("visit"));
   return { status: 200, record: visitOf(row) };
 };
 
-export const recordVisit = async (write: UserWrite, body: NewVisit): Promise<Created<Visit>> => {
-  const { db, userId, seq, now, catalogue } = write;
-  const { tripId, stopId } = body;
-  const trip = await ownTrip(write, tripId);
-  const failure = failureOf(body, knownStop(catalogue, stopId).widestRadiusM);
-  const earlier = await db
-    .selectFrom("visits")
-    .select(["tripId", "stopId", "checkedInAt"])
-    .where("userId", "=", userId)
-    .execute();
-  const atThisStop = earlier.filter((visit) => visit.stopId === stopId);
-  if (atThisStop.some((visit) => visit.tripId === tripId)) return storedVisit(write, body);
-  if (failure) throw new ApiError(422, ...REFUSALS[failure]);
-
-  const row = { ...body, userId, checkedInAt: clampedTime(write, body.checkedInAt) };
-  const inserted = await db
-    .insertInto("visits")
-    .values({ ...row, seq })
-    .onConflict((conflict) => conflict.column("id").doNothing())
-    .returning("id")
-    .executeTakeFirst();
-  if (!inserted) return storedVisit(write, body);
-
-  await db
-    .updateTable("stopStates")
-    .set({ state: "visited", updatedAt: row.checkedInAt, seq })
-    .where((eb) => eb.and({ tripId, stopId }))
-    .execute();
-  if (atThisStop.length === 0) {
-    await db
+// When another write has raised the counter since it was read, this sets it to null, which the column refuses.
+const counterUpdate = precompiled(
+  (db: Database, values: { userId: string; seq: number; added: number; at: string | null }) =>
+    db
       .updateTable("users")
-      .set((eb) => ({ stampCount: eb("stampCount", "+", 1), stampCountAt: now }))
-      .where("id", "=", userId)
-      .execute();
+      .set({
+        seq: sql`case when seq + 1 = ${values.seq} then seq + 1 end`,
+        stampCount: sql`"stampCount" + ${values.added}`,
+        stampCountAt: sql`coalesce(${values.at}, "stampCountAt")`,
+      })
+      .where("id", "=", values.userId),
+);
+
+const visitInsert = precompiled((db: Database, row: VisitRow) => db.insertInto("visits").values(row));
+
+const writesFor = (
+  db: Database,
+  row: VisitRow,
+  history: StampHistory,
+  stops: readonly Stop[],
+  now: string,
+): CompiledQuery[] => {
+  const { userId, tripId, stopId, checkedInAt, seq } = row;
+  const { trip, stamps, badges, wasMarked } = history;
+  const isNewStop = stamps.every((stamp) => stamp.stopId !== stopId);
+  const writes: CompiledQuery[] = [
+    counterUpdate(db, { userId, seq, added: isNewStop ? 1 : 0, at: isNewStop ? now : null }),
+    visitInsert(db, row),
+  ];
+  if (wasMarked) {
+    const marks = db.updateTable("stopStates").set({ state: "visited", updatedAt: checkedInAt, seq });
+    writes.push(marks.where((eb) => eb.and({ tripId, stopId })).compile());
   }
-  const stamped = tripAfterStamp(trip, catalogue.stops, stopId, row.checkedInAt);
-  if (stamped !== trip) await saveTrip(write, stamped);
-  await awardBadges(write, { visits: [...earlier, row] });
-  return { status: 201, record: visitOf(row) };
+  const stamped = tripAfterStamp(trip, stops, stopId, checkedInAt);
+  if (stamped !== trip) writes.push(tripUpdate({ db, seq }, stamped));
+  const earned = badgesToAward({ visits: [...stamps, row] }, stops, badges);
+  return [...writes, ...earned.map((badge) => badgeUpsert({ db, userId, seq }, badge))];
+};
+
+/**
+ * The busiest write, so it takes two round trips where `userWrite` would take nine, with the same guarantee: it reads
+ * once, commits all that follows only if the user's counter has not moved meanwhile, and otherwise starts again.
+ */
+export const recordVisit = async (services: Services, userId: string, body: NewVisit): Promise<Created<Visit>> => {
+  const { db, readCatalogue } = services;
+  const { id, tripId, stopId } = body;
+  for (let tries = 0; tries < TRIES_MOST; tries++) {
+    const history = await readStampHistory(db, { id, userId, tripId, stopId });
+    const isStamped = history.stamps.some((stamp) => stamp.stopId === stopId && stamp.tripId === tripId);
+    if (isStamped || history.isIdTaken) return storedVisit(db, userId, isStamped ? { tripId, stopId } : { id });
+
+    const catalogue = await readCatalogue(db, history.catalogueRevision);
+    const failure = failureOf(body, knownStop(catalogue, stopId).widestRadiusM);
+    if (failure) throw new ApiError(422, ...REFUSALS[failure]);
+
+    const now = new Date(services.now()).toISOString();
+    const row = { ...body, userId, checkedInAt: clampedTime({ now }, body.checkedInAt), seq: history.seq + 1 };
+    if (await runAtomically(db, writesFor(db, row, history, catalogue.stops, now)))
+      return { status: 201, record: visitOf(row) };
+  }
+  throw new Outage("database", new Error("Too many writes of one user raced."));
 };

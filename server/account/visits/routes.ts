@@ -3,7 +3,6 @@ import { newVisit, visit } from "@passport/core/wire/visits";
 import type { App } from "../../http/createApp";
 import type { Services } from "../../services";
 import { newestFirst } from "../paging";
-import { userWrite } from "../sync/userWrite";
 import { recordVisit, visitOf } from "./recordVisit";
 
 export const visitRoutes = (app: App, services: Services): void => {
@@ -27,7 +26,7 @@ export const visitRoutes = (app: App, services: Services): void => {
       },
     },
     async ({ session, body }, reply) => {
-      const { status, record } = await userWrite(services, session.userId, (write) => recordVisit(write, body));
+      const { status, record } = await recordVisit(services, session.userId, body);
       return reply.code(status).send(record);
     },
   );
