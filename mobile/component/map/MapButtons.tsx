@@ -6,7 +6,7 @@ import type { MapPadding } from "./mapProps";
 import type { Steering } from "./useSteering";
 
 const EDGE = 8;
-const STACKED_HEIGHT = 170;
+const STACKED_HEIGHT = 300;
 
 const MapButton = (button: IconButtonProps): ReactElement => (
   <View className="rounded-full border border-outline">
@@ -20,14 +20,16 @@ export const MapButtons = ({ steering, padding }: { steering: Steering; padding:
   const stacked = steering.view.height - top - bottom >= STACKED_HEIGHT;
   return (
     <View
-      className={`absolute gap-1 ${stacked ? "flex-col" : "flex-row"}`}
+      className="absolute items-end gap-1"
       style={{ right: right + EDGE, bottom: bottom + EDGE, pointerEvents: "box-none" }}
     >
       {steering.byHand && (
         <MapButton icon="crosshairs-gps" fill="primary" label={t("recentre")} onPress={steering.recentre} />
       )}
-      <MapButton icon="plus" label={t("zoomIn")} onPress={() => steering.zoomBy(1)} />
-      <MapButton icon="minus" label={t("zoomOut")} onPress={() => steering.zoomBy(-1)} />
+      <View className={`gap-1 ${stacked ? "flex-col" : "flex-row-reverse"}`}>
+        <MapButton icon="plus" label={t("zoomIn")} onPress={() => steering.zoomBy(1)} />
+        <MapButton icon="minus" label={t("zoomOut")} onPress={() => steering.zoomBy(-1)} />
+      </View>
     </View>
   );
 };

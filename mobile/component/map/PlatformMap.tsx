@@ -53,13 +53,17 @@ const TileMap = ({
   const still = useReducedMotion();
 
   useEffect(() => {
-    if (!ready || touched.current || dequal(shown.current, view)) return;
+    if (!ready || dequal(shown.current, view)) return;
     shown.current = view;
+    touched.current = false;
     map.current?.animateToRegion(regionOf(view), still ? 0 : GLIDE_MS);
   }, [ready, still, view]);
 
   // Only Google's map says whether a hand moved it, so for Apple's the touches are noted as they happen.
-  const noteTouch = (): void => void (touched.current = true);
+  const noteTouch = (): void => {
+    if (!touched.current) steer(() => shown.current);
+    touched.current = true;
+  };
   const settle = (region: Region, details?: Details): void => {
     if (!touched.current && !details?.isGesture) return;
     touched.current = false;

@@ -98,6 +98,12 @@ describe("the atlas", () => {
     expect(names(9)).toEqual(expect.arrayContaining(["Claremore", "Blue Whale of Catoosa"]));
   });
 
+  it("names both ends of the whole route", () => {
+    const view = viewportFor({ kind: "fit", around: BUNDLED_STOPS }, PHONE, {});
+    const labels = labelsOn(sheetFor(view, null, false), groupsAt(groupingLevel(view.zoom)), highway);
+    expect(labels.map(({ text }) => text)).toEqual(expect.arrayContaining(["Chicago", "Los Angeles"]));
+  });
+
   it("lets no two labels touch, even over Chicago and Los Angeles", () => {
     for (const at of [BUNDLED_STOPS[0]!, TULSA, BUNDLED_STOPS[104]!]) {
       for (const zoom of [3.6, 5, 6.5, 8, 9.5, 11]) {

@@ -2,7 +2,7 @@ import type { Point } from "../viewport";
 import atlas from "./geography.generated.json";
 import { outlineOf, type Outline } from "./outlines";
 
-export interface Place {
+interface Place {
   name: string;
   point: Point;
 }

@@ -1,7 +1,7 @@
 import { textWidth } from "../../art/textWidth";
 import type { PinGroup } from "../clusters";
 import { isInside, onScreen, pointsPerUnit, type Point, type Viewport } from "../viewport";
-import { GEOGRAPHY } from "./geography";
+import { GEOGRAPHY, type Town } from "./geography";
 import type { Outline } from "./outlines";
 import { OVERHANG } from "./sheetFor";
 
@@ -21,6 +21,8 @@ const PIN_REACH = 15;
 const STOP_NAMES_ZOOM = 9;
 const STATE_NAMES_UNTIL_ZOOM = 9;
 const CITY_POPULATION = 150_000;
+/** Chicago and Los Angeles. */
+const CITIES_BEFORE_STATES = 2;
 const SQUARE_POINTS_PER_TOWN = 7000;
 
 const overlap = (a: Box, b: Box, gap = 0): boolean =>
@@ -70,15 +72,17 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
   const pinBoxes = pins.map(({ spot }) => boxAt(spot, 2 * PIN_REACH, 2 * PIN_REACH));
   const taken = [...pinBoxes, ...roadBoxes(sheet, roads)];
   const labels: Label[] = [];
-  const inFirstView = ([left, top, right, bottom]: Box): boolean =>
-    isInside(sheet, [left, top], -OVERHANG) && isInside(sheet, [right, bottom], -OVERHANG);
+  const firstView: Box = [OVERHANG, OVERHANG, sheet.width - OVERHANG, sheet.height - OVERHANG];
+  const crossesFirstView = (box: Box): boolean =>
+    overlap(box, firstView) &&
+    !(isInside(sheet, [box[0], box[1]], -OVERHANG) && isInside(sheet, [box[2], box[3]], -OVERHANG));
 
   const place = (label: Omit<Label, "box">, middles: (width: number, height: number) => Point[]): boolean => {
     const width = textWidth(label.text) * label.size + label.text.length * label.spacing;
     const free = middles(width, label.size)
       .map((middle) => boxAt(middle, width, label.size))
       .filter((each) => !taken.some((other) => overlap(each, other, 3)));
-    const box = free.find(inFirstView) ?? free[0];
+    const box = free.find((each) => !crossesFirstView(each)) ?? (label.kind === "stop" ? free[0] : undefined);
     if (!box) return false;
     labels.push({ ...label, box });
     taken.push(box, ...(label.dot ? [boxAt(label.dot, 4, 4)] : []));
@@ -89,6 +93,20 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
     if (name)
       place({ kind: "stop", text: name, size: 13, spacing: 0 }, (...size) => beside(spot, PIN_REACH + 4, ...size));
   }
+
+  const placeTown = ({ name, point, population }: Town): boolean => {
+    const spot = onScreen(sheet, point);
+    if (!isInside(sheet, spot)) return false;
+    const mark = boxAt(spot, 4, 4);
+    if (labels.some(({ box, dot }) => overlap(mark, box, 3) || (dot && overlap(mark, boxAt(dot, 4, 4), 16))))
+      return false;
+    const dot = pinBoxes.some((box) => overlap(mark, box)) ? undefined : spot;
+    const big = population >= CITY_POPULATION;
+    return place({ kind: big ? "city" : "town", text: name, size: big ? 12 : 11, spacing: 0, dot }, (...size) =>
+      (dot ? [6, 11] : [12, 20]).flatMap((reach) => beside(spot, reach, ...size)),
+    );
+  };
+  GEOGRAPHY.towns.slice(0, CITIES_BEFORE_STATES).forEach(placeTown);
 
   for (const { name, code, point, width } of sheet.zoom < STATE_NAMES_UNTIL_ZOOM ? GEOGRAPHY.states : []) {
     const [x, y] = onScreen(sheet, point);
@@ -103,23 +121,9 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
 
   const leastRank = 600_000 / 3.4 ** (sheet.zoom - 4);
   let room = (sheet.width * sheet.height) / SQUARE_POINTS_PER_TOWN;
-  for (const { name, point, population, rank } of GEOGRAPHY.towns) {
-    if (rank < leastRank || room < 1) break;
-    const spot = onScreen(sheet, point);
-    if (!isInside(sheet, spot)) continue;
-    const mark = boxAt(spot, 4, 4);
-    const underPin = pinBoxes.some((box) => overlap(mark, box));
-    if (labels.some(({ box, dot }) => overlap(mark, box, 3) || (dot && overlap(mark, boxAt(dot, 4, 4), 16)))) continue;
-    const big = population >= CITY_POPULATION;
-    const label = {
-      kind: big ? "city" : "town",
-      text: name,
-      size: big ? 12 : 11,
-      spacing: 0,
-      dot: underPin ? undefined : spot,
-    } as const;
-    const reaches = underPin ? [12, 20, 28] : [6, 11];
-    if (place(label, (...size) => reaches.flatMap((reach) => beside(spot, reach, ...size)))) room -= 1;
+  for (const town of GEOGRAPHY.towns.slice(CITIES_BEFORE_STATES)) {
+    if (town.rank < leastRank || room < 1) break;
+    if (placeTown(town)) room -= 1;
   }
   return labels;
 };
