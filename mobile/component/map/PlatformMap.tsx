@@ -34,16 +34,8 @@ const Road = memo(function Road({ coordinates, color, edge, zIndex }: RoadProps)
   );
 });
 
-const TileMap = ({
-  view,
-  steer,
-  line,
-  groups,
-  here,
-  guidedRoute,
-  padding,
-  onPressGroup,
-}: CanvasProps): ReactElement => {
+const TileMap = (canvas: CanvasProps): ReactElement => {
+  const { view, steer, line, groups, here, guidedRoute, padding, onPressGroup } = canvas;
   const { t } = useTranslation("map");
   const map = useRef<MapView>(null);
   const shown = useRef(view);

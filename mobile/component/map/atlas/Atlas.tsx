@@ -21,16 +21,8 @@ const at = (x: number, y: number, scale = 1): ViewStyle => ({
 });
 
 /** The map that needs no signal and no key. */
-export const Atlas = ({
-  view,
-  steer,
-  line,
-  groups,
-  here,
-  guidedRoute,
-  padding,
-  onPressGroup,
-}: CanvasProps): ReactElement => {
+export const Atlas = (canvas: CanvasProps): ReactElement => {
+  const { view, steer, line, groups, here, guidedRoute, padding, onPressGroup } = canvas;
   const { t } = useTranslation("map");
   const surface = useRef<View>(null);
   const draggedAt = useRef(-Infinity);
