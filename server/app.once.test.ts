@@ -15,12 +15,16 @@ test("the web app is served with /sign-in, a policy that forbids eval, and lasti
   const webRoot = mkdtempSync(join(tmpdir(), "passport-web-"));
   onTestFinished(() => rmSync(webRoot, { recursive: true }));
   mkdirSync(join(webRoot, "_expo/static"), { recursive: true });
-  for (const file of ["index.html", "_expo/static/app-1.js", "sqlite.wasm"]) writeFileSync(join(webRoot, file), file);
-  const server = await ownServer({ webRoot, env: { ANONYMOUS_URL: "https://roads.example.com" } });
+  for (const file of ["index.html", "_expo/static/app-1.js", "sqlite.wasm"])
+    writeFileSync(join(webRoot, file), "<head></head>");
+  const server = await ownServer({ webRoot, env: { ANONYMOUS_URL: 'https://roads.example.com/"$&' } });
 
-  for (const path of ["/", "/sign-in"]) {
+  for (const path of ["/", "/index.html", "/sign-in"]) {
     const { bytes, headers } = await server.get(path);
-    expect([bytes.toString(), headers["cache-control"]]).toEqual(["index.html", "no-cache"]);
+    expect([bytes.toString(), headers["cache-control"]]).toEqual([
+      '<head><meta name="anonymous-url" content="https://roads.example.com/&#34;$&#38;"></head>',
+      "no-cache",
+    ]);
     expect(headers["content-security-policy"]).toMatch(
       /script-src 'self' 'wasm-unsafe-eval';.*connect-src [^;]*https:\/\/roads\.example\.com/,
     );

@@ -30,7 +30,7 @@ export const buildApp = async (
     const catalogue = sharedCatalogue(() => readCatalogue(db));
     addAnonymousHalf(app, { settings, log, now, catalogue, inMemory: readingsInMemory });
   }
-  if (webRoot) serveWebApp(app, webRoot);
+  if (webRoot) serveWebApp(app, webRoot, settings.anonymousUrl);
   await app.ready();
   return app;
 };

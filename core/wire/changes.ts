@@ -26,6 +26,8 @@ export const changePage = z.object({
   cursor: z.string(),
   /** The cursor came from another history, as after a restore, so this page starts from the beginning. */
   restarted: z.boolean(),
+  /** Names the database's history. A restore replaces it. */
+  historyId: z.string(),
   /** The ETags of /stops and /route-line, so that a sync with nothing new is this one request. */
   stopsTag: z.string(),
   routeLineTag: z.string(),

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { EntryPatch, EntryText, JournalEntry, NewEntry } from "@passport/core/wire/journal";
 import { knownStop } from "../../catalogue/catalogue";
 import { notFound } from "../../http/errors";
+import { refuseIfOverfull } from "../recordLimits";
 import { markDeleted, refuseIfDeleted, wasDeleted } from "../sync/tombstones";
 import { clampedTime, type Created, type UserWrite } from "../sync/userWrite";
 import { ownTrip } from "../trips/tripRows";
@@ -56,6 +57,7 @@ export const createEntry = async (write: UserWrite, body: NewEntry): Promise<Cre
     .onConflict((conflict) => conflict.column("id").doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound("entry"));
+  await refuseIfOverfull(write, "entries");
   return { status: 201, record };
 };
 

@@ -62,6 +62,7 @@ export const changesSince = async (
     next: upTo < user.seq ? reached : null,
     cursor: reached,
     restarted: place === null,
+    historyId: user.historyId,
     stopsTag: stopsReply.tag,
     routeLineTag: routeLineReply.tag,
   };

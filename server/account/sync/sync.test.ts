@@ -82,8 +82,9 @@ test("a cursor from another history, or ahead of this one, restarts from the beg
   const restarted = { restarted: true, items: [{ kind: "profile" }] };
   expect((await traveler.get(`/changes?cursor=${cursor}99`)).body).toMatchObject(restarted);
   expect((await traveler.get("/changes?cursor=nonsense")).body).toMatchObject(restarted);
-  await server.db.updateTable("installation").set({ historyId: randomUUID() }).execute();
-  expect((await traveler.get(`/changes?cursor=${cursor}`)).body).toMatchObject(restarted);
+  const historyId = randomUUID();
+  await server.db.updateTable("installation").set({ historyId }).execute();
+  expect((await traveler.get(`/changes?cursor=${cursor}`)).body).toMatchObject({ ...restarted, historyId });
 });
 
 test("a late copy of an edit does not undo a newer one, and answers with the current record", async () => {

@@ -2,6 +2,7 @@ import { patchedTrips, plannedTrip, tripLeavingStop } from "@passport/core/trips
 import type { NewTrip, StopMark, StopState, Trip, TripPatch } from "@passport/core/wire/trips";
 import { knownStop } from "../../catalogue/catalogue";
 import { notFound } from "../../http/errors";
+import { refuseIfOverfull } from "../recordLimits";
 import { clampedTime, type Created, type UserWrite } from "../sync/userWrite";
 import { ownTrip, tripUpdate } from "./tripRows";
 
@@ -15,7 +16,9 @@ export const createTrip = async (write: UserWrite, body: NewTrip): Promise<Creat
     .onConflict((conflict) => conflict.column("id").doNothing())
     .returning("id")
     .executeTakeFirst();
-  return inserted ? { status: 201, record: trip } : { status: 200, record: await ownTrip(write, body.id) };
+  if (!inserted) return { status: 200, record: await ownTrip(write, body.id) };
+  await refuseIfOverfull(write, "trips");
+  return { status: 201, record: trip };
 };
 
 export const patchTrip = async (write: UserWrite, id: string, patch: TripPatch): Promise<void> => {

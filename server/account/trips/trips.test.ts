@@ -4,6 +4,7 @@ import { shareServer } from "../../testing/suiteServer";
 import type { TestServer, Traveler } from "../../testing/testServer";
 import { allPages, stamp, startTrip, stopAt } from "../../testing/travel";
 import { PAGE_SIZE } from "../paging";
+import { RECORDS_MOST } from "../recordLimits";
 
 let server: TestServer;
 shareServer((started) => (server = started));
@@ -94,10 +95,23 @@ test("ruling 2: a detour ends on its own stamp or skip, and on no other", async 
   expect((await detour("nowhere")).status).toBe(422);
 });
 
-test("a list pages through records that share one time, and refuses a made-up cursor", async () => {
+test("a full account pages through trips that share one time, and refuses one more", async () => {
   const traveler = await server.signIn();
-  for (let count = 0; count <= PAGE_SIZE; count++) await plan(traveler, { createdAt: "2020-01-01T00:00:00Z" });
+  const first = (await plan(traveler)).body;
+  const copies = Array.from({ length: RECORDS_MOST.trips - 2 }, () => ({ ...first, id: randomUUID(), seq: 1 }));
+  await server.db.insertInto("trips").values(copies).execute();
+  const statuses = [
+    (await plan(traveler)).status,
+    (await plan(traveler)).status,
+    (await plan(traveler, { id: first.id })).status,
+  ];
+  expect(statuses).toEqual([201, 413, 200]);
+
   const { pages, items } = await allPages(traveler, "/trips");
-  expect([pages.length, new Set(items.map(({ id }) => id)).size]).toEqual([2, PAGE_SIZE + 1]);
+  expect([pages[0].items.length, items.length, new Set(items.map(({ id }) => id)).size]).toEqual([
+    PAGE_SIZE,
+    RECORDS_MOST.trips,
+    RECORDS_MOST.trips,
+  ]);
   expect((await traveler.get("/trips?cursor=nonsense")).status).toBe(400);
 });
