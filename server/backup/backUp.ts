@@ -22,7 +22,7 @@ export interface BackupReport {
   lostPhotos: number;
 }
 
-const ROUNDS_MOST = 5;
+const ROUNDS_MOST = 20;
 
 // Not through openDatabase, which would migrate the very data that is being saved ahead of an upgrade.
 const withSqlite = <Result>(file: string, work: (sqlite: Sqlite.Database) => Result): Result => {
@@ -57,7 +57,7 @@ const snapshotAccounts = (from: string, to: string): { userIds: Set<string>; pho
 const fillBackup = async (settings: Settings, folder: string, live: FileStore): Promise<BackupReport> => {
   const backup = createDiskStore(folder);
   const checksums: Checksums = new Map();
-  let [userIds, lost] = [new Set<string>(), [] as string[]];
+  let [userIds, missing, lost] = [new Set<string>(), new Set<string>(), [] as string[]];
 
   // A file is stored before its row and never changes, so files copied after a snapshot cover it, unless a photo is
   // deleted meanwhile. Another round then takes a newer snapshot, and has only the newest files left to copy.
@@ -69,9 +69,11 @@ const fillBackup = async (settings: Settings, folder: string, live: FileStore): 
       const checksum = await copyFile({ store: live, key }, { store: backup, key: PHOTOS + key });
       if (checksum) checksums.set(PHOTOS + key, checksum);
     });
-    const lostBefore = new Set(lost);
-    lost = saved.photoKeys.filter((key) => !checksums.has(PHOTOS + key));
-    if (lost.every((key) => lostBefore.has(key))) break;
+    const uncovered = saved.photoKeys.filter((key) => !checksums.has(PHOTOS + key));
+    // Missing for two snapshots in a row, so it was not deleted.
+    lost = uncovered.filter((key) => missing.has(key));
+    if (lost.length === uncovered.length) break;
+    missing = new Set(uncovered);
   }
 
   // Nothing would ever erase the files of an account that was deleted between two rounds.

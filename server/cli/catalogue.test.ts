@@ -115,13 +115,15 @@ test("slips in plain SQL take neither the catalogue nor a phone down, and check 
   );
 });
 
-test.skipIf(ON_POSTGRES)("ruling 12 holds through SQLite's insert or replace", async () => {
-  const { server, typeSql } = await maintainer();
-  await typeSql(`insert or replace into stops select id, name, town, state, lat, lng, 30, category, description,
+if (!ON_POSTGRES) {
+  test("ruling 12 holds through SQLite's insert or replace", async () => {
+    const { server, typeSql } = await maintainer();
+    await typeSql(`insert or replace into stops select id, name, town, state, lat, lng, 30, category, description,
     "routeMile", "stampArtKey", "timeZone", retired from stops where id = 'willis-tower'`);
-  const { byId } = await server.services.readCatalogue(server.db);
-  expect(byId.get(TOWER.id)).toMatchObject({ radiusM: 30, widestRadiusM: TOWER.radiusM });
-});
+    const { byId } = await server.services.readCatalogue(server.db);
+    expect(byId.get(TOWER.id)).toMatchObject({ radiusM: 30, widestRadiusM: TOWER.radiusM });
+  });
+}
 
 test.skipIf(lacksOutsideData())("a detailed line reaches a phone's cache, and stays there offline", async () => {
   const { phone, tool } = await maintainer();

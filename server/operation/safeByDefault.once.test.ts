@@ -1,0 +1,58 @@
+import { once } from "node:events";
+import { request } from "node:http";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { LIMITS } from "../account/signin/attempts";
+import type { Environment } from "../settings";
+import { spawnServer } from "../testing/serverProcess";
+import { ownServer } from "../testing/suiteServer";
+import { scratchFolder } from "./testing/tools";
+
+const PRODUCTION = {
+  NODE_ENV: "production",
+  SMTP_URL: "smtp://127.0.0.1:1",
+  PUBLIC_URL: "https://passport.example.com",
+};
+
+const start = (env: Environment) => {
+  const server = spawnServer({ DATA_DIR: scratchFolder(), ...env });
+  onTestFinished(() => server.stop("SIGKILL").then());
+  return server;
+};
+
+test("in production it refuses to start without SMTP, or without an https address", async () => {
+  await Promise.all([
+    expect(start({ ...PRODUCTION, SMTP_URL: "" }).listening).rejects.toThrow(/^Exit 1: SMTP_URL/),
+    expect(start({ ...PRODUCTION, PUBLIC_URL: "http://example.com" }).listening).rejects.toThrow(/^Exit 1: PUBLIC_URL/),
+  ]);
+});
+
+test("it listens on loopback with security headers, and on SIGTERM finishes a request under way", async () => {
+  const server = start(PRODUCTION);
+  const url = await server.listening;
+  expect(new URL(url).hostname).toBe("127.0.0.1");
+  expect(Object.fromEntries((await fetch(`${url}/health`)).headers)).toMatchObject({
+    "strict-transport-security": expect.stringContaining("max-age="),
+    "content-security-policy": expect.stringContaining("frame-ancestors 'none'"),
+    "x-content-type-options": "nosniff",
+    "referrer-policy": "no-referrer",
+  });
+
+  const headers = { "content-type": "application/json", expect: "100-continue" };
+  const slow = request(`${url}/auth/password`, { method: "POST", headers });
+  await once(slow, "continue");
+  const exited = server.stop("SIGTERM");
+  await vi.waitFor(() => expect(fetch(`${url}/health`)).rejects.toThrow(), { timeout: 8000 });
+  const [reply] = await once(slow.end(JSON.stringify({ email: "a@example.com", password: "not it" })), "response");
+  expect([reply.resume().statusCode, await exited]).toEqual([401, 0]);
+});
+
+test.each([
+  [undefined, 429],
+  ["loopback", 401],
+])("with TRUST_PROXY %s, a new X-Forwarded-For after too many wrong passwords gets %i", async (TRUST_PROXY, status) => {
+  const server = await ownServer({ env: { TRUST_PROXY } });
+  const guessFrom = (address: string) =>
+    server.post("/auth/password", { email: "a@example.com", password: "not it" }, { "x-forwarded-for": address });
+  for (let tries = 0; tries < LIMITS.passwordsFromNetworkAtAddress.most; tries++) await guessFrom("192.0.2.1");
+  expect([(await guessFrom("192.0.2.1")).status, (await guessFrom("192.0.2.2")).status]).toEqual([429, status]);
+});
