@@ -35,6 +35,17 @@ const takeJsonOnly = (app: App): void => {
   );
 };
 
+/** A connection that was busy when closing began would be kept alive after its reply, and hold up the exit. */
+const hangUpWhenClosing = (app: App): void => {
+  app.addHook("preClose", (done) => {
+    if (app.server.listening) {
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+      app.server.once("close", () => clearInterval(sweep));
+    }
+    done();
+  });
+};
+
 /** What both halves of the server share: zod schemas, the error shape, safe headers and GET /health. It logs only faults. */
 export const createApp = (
   settings: Pick<Settings, "trustProxy" | "anonymousUrl">,
@@ -53,6 +64,7 @@ export const createApp = (
   app.setErrorHandler<FastifyError>((error, request, reply) => replyWithError(log, error, request, reply));
   app.setNotFoundHandler(refuseUnknownAddress);
   takeJsonOnly(app);
+  hangUpWhenClosing(app);
 
   // No cookie is ever used, so a page on another origin gains nothing that its own token does not give it.
   app.register(cors, {
