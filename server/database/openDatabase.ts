@@ -62,3 +62,12 @@ export const emptyWriteLog = async <Tables>(db: Kysely<Tables>): Promise<boolean
   const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
   return rows[0]?.busy === 0;
 };
+
+/**
+ * Even with secure_delete, SQLite leaves a rare stale copy of a row in a page that it once rebalanced. Only rewriting
+ * the file removes those, and other queries wait meanwhile. False when another process held it up.
+ */
+export const rewriteFile = async <Tables>(db: Kysely<Tables>): Promise<boolean> => {
+  if (engineOf(db) === "sqlite") await sql`vacuum`.execute(db);
+  return emptyWriteLog(db);
+};

@@ -1,11 +1,13 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { saveFile } from "../../files/fileStore";
 import { userFolder } from "../../files/userFiles";
 import { databaseRows } from "../../testing/databaseRows";
 import { furnishedTraveler } from "../../testing/sampleRequests";
 import { ownServer } from "../../testing/suiteServer";
+import { ON_POSTGRES } from "../../testing/testDatabase";
 import type { TestServer } from "../../testing/testServer";
 import { befriend, stamp, stopAt, writeEntry } from "../../testing/travel";
 import { startChores } from "../chores";
@@ -88,3 +90,16 @@ test("files that a failing store kept, or that a late upload landed, are removed
   await runChores(server);
   expect([await filesLeft(), await server.db.selectFrom("erasures").selectAll().execute()]).toEqual([[], []]);
 });
+
+if (!ON_POSTGRES) {
+  test("a copy that SQLite did not overwrite is gone once the erasure has finished", async () => {
+    const server = await ownServer({ onDisk: true });
+    const traveler = await server.signIn();
+    await sql`pragma secure_delete = off`.execute(server.db);
+    await traveler.delete("/me");
+    expect((await everythingStored(server)).includes(traveler.user.email)).toBe(true);
+    server.advance(30 * MINUTE_MS);
+    await runChores(server);
+    expect((await everythingStored(server)).includes(traveler.user.email)).toBe(false);
+  });
+}

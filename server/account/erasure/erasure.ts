@@ -1,4 +1,4 @@
-import { emptyWriteLog } from "../../database/openDatabase";
+import { emptyWriteLog, rewriteFile } from "../../database/openDatabase";
 import { removeUserFiles } from "../../files/userFiles";
 import type { Services } from "../../services";
 import { MINUTE_MS } from "../durations";
@@ -33,10 +33,10 @@ export const finishErasures = async ({ db, files, now }: Services, onlyUserId?: 
   const all = db.selectFrom("erasures").selectAll();
   const pending = await (onlyUserId ? all.where("userId", "=", onlyUserId) : all).execute();
   if (pending.length === 0) return;
-  const logEmptied = await emptyWriteLog(db);
-  for (const { userId, requestedAt } of pending) {
-    const isLastSweep = logEmptied && now() - requestedAt >= UPLOADS_END_WITHIN_MS;
-    await removeUserFiles(files, userId);
-    if (isLastSweep) await db.deleteFrom("erasures").where("userId", "=", userId).execute();
-  }
+  const settledBy = now() - UPLOADS_END_WITHIN_MS;
+  await emptyWriteLog(db);
+  for (const { userId } of pending) await removeUserFiles(files, userId);
+  const settled = pending.filter(({ requestedAt }) => requestedAt <= settledBy);
+  if (settled.length === 0 || !(await rewriteFile(db))) return;
+  for (const { userId } of settled) await db.deleteFrom("erasures").where("userId", "=", userId).execute();
 };
