@@ -23,6 +23,8 @@ export const PhotoTile = memo(function PhotoTile({ photo, number }: PhotoTilePro
   const status = useAppSelector((state) => selectPhotoStatus(state, photo.id));
   const share = useAppSelector((state) => (status === "uploading" ? selectSentShare(state, photo.id) : null));
   const statusText = t(`status.${status}`);
+  // A photo that is still on another phone has no picture to leave uncovered.
+  const look = isStuck(status) ? "bg-danger" : status === "elsewhere" ? "top-0 bg-label" : "bg-sheetTop";
   const spoken = [t("tile", { number }), photo.caption, photo.isPublic && t("public"), statusText];
   return (
     <Pressable
@@ -46,7 +48,7 @@ export const PhotoTile = memo(function PhotoTile({ photo, number }: PhotoTilePro
       ) : (
         status !== "done" && (
           <View
-            className={`absolute inset-x-0 bottom-0 px-1 pb-0.5 pt-1 ${isStuck(status) ? "bg-danger" : "bg-sheetTop"}`}
+            className={`absolute inset-x-0 bottom-0 justify-center px-1 pb-0.5 pt-1 ${look}`}
           >
             <Text variant="tag" color="page" maxFontSizeMultiplier={1.3} className="text-center">
               {statusText}

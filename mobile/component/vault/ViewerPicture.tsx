@@ -32,7 +32,8 @@ export const ViewerPicture = ({ photo, number, stage, inView }: ViewerPicturePro
       {uri ? (
         <Image
           source={{ uri }}
-          alt={photo.caption || t("tile", { number })}
+          accessible
+          accessibilityLabel={photo.caption || t("tile", { number })}
           cachePolicy="memory"
           // Otherwise it is decoded at the view's size, and zooming shows no more.
           allowDownscaling={false}
