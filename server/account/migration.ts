@@ -3,13 +3,10 @@ import type { Migration } from "../database/openDatabase";
 /** Deleting a user's row deletes every row that has this column. */
 export const OWNER_COLUMN = `"userId" text not null references users (id) on delete cascade`;
 
-export const accountMigration: Migration = (engine) => {
-  // Ids and search keys are compared byte by byte, whatever the database's language.
-  const bytewise = engine === "postgres" ? `text collate "C"` : "text";
-  return [
-    `create table installation (id integer not null primary key check (id = 1), "historyId" text not null, secret text not null)`,
-    `create table users (
-      id ${bytewise} not null primary key,
+export const accountMigration: Migration = () => [
+  `create table installation (id integer not null primary key check (id = 1), "historyId" text not null, secret text not null)`,
+  `create table users (
+      id text not null primary key,
       email text not null unique,
       "passwordHash" text,
       "displayName" text not null,
@@ -26,23 +23,23 @@ export const accountMigration: Migration = (engine) => {
       "profileSeq" bigint not null,
       "createdAt" text not null
     )`,
-    `create index users_leaderboard on users ("stampCount", id) where "onLeaderboard" = 1`,
+  `create index users_leaderboard on users ("stampCount", id) where "onLeaderboard" = 1`,
 
-    `create table sessions ("tokenHash" text not null primary key, ${OWNER_COLUMN}, "expiresAt" bigint not null)`,
-    `create index sessions_user on sessions ("userId")`,
-    `create table "endedSessions" ("tokenHash" text not null primary key, "expiresAt" bigint not null)`,
-    `create table "signInLinks" (
+  `create table sessions ("tokenHash" text not null primary key, ${OWNER_COLUMN}, "expiresAt" bigint not null)`,
+  `create index sessions_user on sessions ("userId")`,
+  `create table "endedSessions" ("tokenHash" text not null primary key, "expiresAt" bigint not null)`,
+  `create table "signInLinks" (
       "tokenHash" text not null primary key, email text not null, "codeHash" text not null, "expiresAt" bigint not null
     )`,
-    `create index links_email on "signInLinks" (email)`,
-    `create table attempts (key text not null primary key, count integer not null, "expiresAt" bigint not null)`,
-    `create table "writeKeys" (${OWNER_COLUMN}, key text not null, "expiresAt" bigint not null, primary key ("userId", key))`,
-    ...["sessions", "endedSessions", "writeKeys"].map(
-      (table) => `create index "${table}_expiry" on "${table}" ("expiresAt")`,
-    ),
+  `create index links_email on "signInLinks" (email)`,
+  `create table attempts (key text not null primary key, count integer not null, "expiresAt" bigint not null)`,
+  `create table "writeKeys" (${OWNER_COLUMN}, key text not null, "expiresAt" bigint not null, primary key ("userId", key))`,
+  ...["sessions", "endedSessions", "writeKeys"].map(
+    (table) => `create index "${table}_expiry" on "${table}" ("expiresAt")`,
+  ),
 
-    `create table trips (
-      id ${bytewise} not null primary key,
+  `create table trips (
+      id text not null primary key,
       ${OWNER_COLUMN},
       title text not null,
       direction text not null,
@@ -55,8 +52,8 @@ export const accountMigration: Migration = (engine) => {
       "createdAt" text not null,
       seq bigint not null
     )`,
-    `create unique index trips_one_active on trips ("userId") where status = 'active'`,
-    `create table "stopStates" (
+  `create unique index trips_one_active on trips ("userId") where status = 'active'`,
+  `create table "stopStates" (
       ${OWNER_COLUMN},
       "tripId" text not null,
       "stopId" text not null,
@@ -65,8 +62,8 @@ export const accountMigration: Migration = (engine) => {
       seq bigint not null,
       primary key ("tripId", "stopId")
     )`,
-    `create table visits (
-      id ${bytewise} not null primary key,
+  `create table visits (
+      id text not null primary key,
       ${OWNER_COLUMN},
       "tripId" text not null,
       "stopId" text not null,
@@ -77,11 +74,11 @@ export const accountMigration: Migration = (engine) => {
       seq bigint not null,
       unique ("tripId", "stopId")
     )`,
-    `create table badges (
+  `create table badges (
       ${OWNER_COLUMN}, "badgeId" text not null, "earnedAt" text not null, seq bigint not null, primary key ("userId", "badgeId")
     )`,
-    `create table entries (
-      id ${bytewise} not null primary key,
+  `create table entries (
+      id text not null primary key,
       ${OWNER_COLUMN},
       "tripId" text not null,
       "stopId" text,
@@ -93,15 +90,15 @@ export const accountMigration: Migration = (engine) => {
       "updatedAt" text not null,
       seq bigint not null
     )`,
-    `create index entries_newest on entries ("userId", "createdAt", id)`,
-    `create table tombstones (
+  `create index entries_newest on entries ("userId", "createdAt", id)`,
+  `create table tombstones (
       ${OWNER_COLUMN}, id text not null, kind text not null, seq bigint not null, primary key ("userId", id, kind)
     )`,
-    ...["trips", "stopStates", "visits", "entries", "tombstones"].map(
-      (table) => `create index "${table}_changes" on "${table}" ("userId", seq)`,
-    ),
+  ...["trips", "stopStates", "visits", "entries", "tombstones"].map(
+    (table) => `create index "${table}_changes" on "${table}" ("userId", seq)`,
+  ),
 
-    `create table friendships (
+  `create table friendships (
       id text not null primary key,
       pair text not null unique,
       "fromUserId" text not null references users (id) on delete cascade,
@@ -110,14 +107,13 @@ export const accountMigration: Migration = (engine) => {
       "createdAt" text not null,
       "answeredAt" text
     )`,
-    `create index friendships_from on friendships ("fromUserId")`,
-    `create index friendships_to on friendships ("toUserId")`,
-    `create table "nameKeys" (
-      key ${bytewise} not null,
-      "userId" ${bytewise} not null references users (id) on delete cascade,
+  `create index friendships_from on friendships ("fromUserId")`,
+  `create index friendships_to on friendships ("toUserId")`,
+  `create table "nameKeys" (
+      key text not null,
+      "userId" text not null references users (id) on delete cascade,
       primary key (key, "userId")
     )`,
-    `create index names_user on "nameKeys" ("userId")`,
-    `create table erasures ("userId" text not null primary key, "requestedAt" bigint not null)`,
-  ];
-};
+  `create index names_user on "nameKeys" ("userId")`,
+  `create table erasures ("userId" text not null primary key, "requestedAt" bigint not null)`,
+];

@@ -68,7 +68,14 @@ test("a database that is down or full gives 503 and loses nothing, and the serve
   ]).toEqual([1, 1]);
 });
 
-if (!ON_POSTGRES) {
+if (ON_POSTGRES) {
+  test("every text column has the same bytewise collation, so that joins can use indexes", async () => {
+    const { rows } = await sql`
+      select distinct collation_name from information_schema.columns where table_schema = 'public' and data_type = 'text'
+    `.execute((await ownServer()).db);
+    expect(rows).toEqual([{ collation_name: "C" }]);
+  });
+} else {
   test("SQLite syncs each commit, overwrites what is deleted, and keeps its file from other users", async () => {
     const place = await newPlace();
     const db = await openDatabase({ ...place, migrations: {} });

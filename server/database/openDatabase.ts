@@ -21,12 +21,22 @@ export interface DatabasePlan {
 export const engineOf = <Tables>(db: Kysely<Tables>): Engine =>
   db.getExecutor().adapter instanceof SqliteAdapter ? "sqlite" : "postgres";
 
+/**
+ * Makes PostgreSQL compare all text byte by byte, as SQLite does, whatever the database's language. It has to be every
+ * column: a join of two that differ cannot use an index.
+ */
+const bytewise = (statement: string): string =>
+  /^(create|alter) table/.test(statement) ? statement.replace(/ text\b/g, ' text collate "C"') : statement;
+
 const migrate = async <Tables>(db: Kysely<Tables>, migrations: DatabasePlan["migrations"]): Promise<void> => {
   const steps = Object.entries(migrations).map(([name, statementsFor]): [string, KyselyMigration] => [
     name,
     {
       up: async (transaction) => {
-        for (const statement of statementsFor(engineOf(db))) await sql.raw(statement).execute(transaction);
+        const engine = engineOf(db);
+        for (const statement of statementsFor(engine)) {
+          await sql.raw(engine === "postgres" ? bytewise(statement) : statement).execute(transaction);
+        }
       },
     },
   ]);
