@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { mkdir, mkdtemp, rm } from "node:fs/promises";
+import { rm } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { openReadingsDatabase, readingsDatabaseFile } from "../anonymous/readings/readingsDatabase";
 import { accountDatabaseFile, openAccountDatabase } from "../database/accountDatabase";
@@ -33,8 +33,9 @@ export const restore = async (settings: Settings, folder: string): Promise<Resto
   }
   refuseIfInUse(settings);
   const checksums = await readChecksums(folder);
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const workFolder = await mkdtemp(join(settings.dataDir, "restoring-"));
+  // Always the same name, so that running again clears the copy that a killed restore left.
+  const workFolder = join(settings.dataDir, "restoring");
+  await rm(workFolder, { recursive: true, force: true });
   const [backup, work] = [createDiskStore(folder), createDiskStore(workFolder)];
 
   const stage = (key: string): Promise<string | null> =>

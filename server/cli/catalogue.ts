@@ -11,6 +11,7 @@ import { readTable } from "../catalogue/spreadsheet/readTable";
 import { sheetOf } from "../catalogue/spreadsheet/stopSheet";
 import { storedStops } from "../catalogue/storedStops";
 import { accountDatabaseFile, type Database, openAccountDatabase } from "../database/accountDatabase";
+import { Outage } from "../http/errors";
 import { codeOf } from "../log";
 import { readSettings } from "../settings";
 import { StartError } from "../startError";
@@ -25,7 +26,13 @@ const inDatabase = async (work: (db: Database) => Promise<string[]>): Promise<vo
   const settings = readSettings(process.env);
   console.error(`Database: ${settings.databaseUrl ? "DATABASE_URL" : accountDatabaseFile(settings)}`);
   const db = await openAccountDatabase(settings);
-  console.log((await work(db).finally(() => db.destroy())).join("\n"));
+  try {
+    console.log((await work(db)).join("\n"));
+  } catch (error) {
+    throw error instanceof Outage ? new StartError(`${error.message}. Try again.`) : error;
+  } finally {
+    await db.destroy();
+  }
 };
 
 const exportSheet = (file: string, { force }: { force?: true }): Promise<void> =>

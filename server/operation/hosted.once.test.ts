@@ -6,6 +6,7 @@ import { sql } from "kysely";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { selectUserId } from "@/store/session/sessionSlice";
 import { selectOnlyHereCount, selectWaitingCount } from "@/store/sync/outboxSelectors";
+import { retryPhotos } from "@/store/vault/photoCommands";
 import { letPass } from "@/store/vault/testing/photoSteps";
 import { photoTrip } from "@/store/vault/testing/photoTrip";
 import { stopNamed } from "@/testing/testPhone";
@@ -146,6 +147,16 @@ describe.skipIf(lacksS3() || lacks("PostgreSQL", postgresPrograms()))("on Postgr
     await letPass(phone, 10 * MINUTE);
     expect([phone.select(selectOnlyHereCount), phone.statusOf(photoId!)]).toEqual([0, "done"]);
     expect(await onServer(photoId!)).toEqual(await phone.fileOf(photoId!));
+
+    // A store that stays down uses up a photo's six tries, and it then waits for Retry.
+    store.setUp(false);
+    const [lateId] = await phone.add(await noiseJpeg(5));
+    await letPass(phone, 30 * MINUTE);
+    expect([phone.select(selectOnlyHereCount), phone.statusOf(lateId!)]).toEqual([1, "failed"]);
+    store.setUp(true);
+    await phone.dispatch(retryPhotos([lateId!]));
+    await letPass(phone, MINUTE);
+    expect(await onServer(lateId!)).toEqual(await phone.fileOf(lateId!));
   });
 
   test("a move takes every row and file, a table that it has never heard of too, and phones notice nothing", async () => {

@@ -23,7 +23,7 @@ test.each(
       type: "FeatureCollection",
       features: [
         pin,
-        { geometry: null },
+        { type: "Feature", geometry: null },
         { type: "Feature", geometry: { type: "MultiLineString", coordinates: inPieces(LINE, 50) } },
       ],
     }),
@@ -63,6 +63,7 @@ test.each(
   [
     ["", /not valid GeoJSON/],
     ["null", /holds no line/],
+    [asGeoJson([LINE]).replace("LineString", "linestring"), /"linestring" is not one of its types/],
     [JSON.stringify(pin), /holds no line/],
     ["<kml><Placemark/></kml>", /holds no line.*GPX/],
     [asGeoJson([LINE]).slice(0, -9), /not valid GeoJSON/],

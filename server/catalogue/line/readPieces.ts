@@ -16,7 +16,8 @@ const parseGpx = (text: string): GeoJSON => {
 };
 
 const linesIn = (shape: GeoJSON | null | undefined): unknown[] => {
-  switch (shape?.type) {
+  if (!shape) return [];
+  switch (shape.type) {
     case "FeatureCollection":
       return shape.features.flatMap(linesIn);
     case "Feature":
@@ -27,8 +28,13 @@ const linesIn = (shape: GeoJSON | null | undefined): unknown[] => {
       return shape.coordinates;
     case "LineString":
       return [shape.coordinates];
-    default:
+    case "Point":
+    case "MultiPoint":
+    case "Polygon":
+    case "MultiPolygon":
       return [];
+    default:
+      throw new Error(`${JSON.stringify((shape as { type: unknown }).type ?? null)} is not one of its types.`);
   }
 };
 
