@@ -18,10 +18,10 @@ export const decimalMarkOf = (rows: SheetRow[]): DecimalMark => {
 
 const PLAIN_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 /** 1,204.5, 1.204,5, 1 204,5 and 1'204.5 */
-const GROUPED_NUMBER = /^([1-9]\d{0,2})([.,\s'’])(\d{3})(?:(?!\2)[.,](\d+))?$/;
+const GROUPED_NUMBER = /^([1-9]\d{0,2})([.,\s'\u2019])(\d{3})(?:(?!\2)[.,](\d+))?$/;
 
 const plainNumber = (cell: string): number => {
-  const text = cell.replace(/^[−–]/, "-");
+  const text = cell.replace(/^[\u2212\u2013]/, "-");
   if (!PLAIN_NUMBER.test(text)) throw new UnclearCell("Write a plain decimal number, with no unit or other sign.");
   return Number(text.replace(",", "."));
 };
