@@ -2,7 +2,7 @@ import type { Profile } from "../wire/account";
 
 export type Sharing = Pick<Profile, "isPublic" | "shareStamps" | "sharePhotos" | "shareProgress">;
 
-export type SharedSections = Record<"avatar" | "stamps" | "photos" | "progress", boolean>;
+type SharedSections = Record<"avatar" | "stamps" | "photos" | "progress", boolean>;
 
 /** What anyone but the owner may see. Friends see no more than strangers, and the journal is never shared. */
 export const sharedSections = ({ isPublic, shareStamps, sharePhotos, shareProgress }: Sharing): SharedSections => ({

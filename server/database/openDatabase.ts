@@ -3,12 +3,12 @@ import { StartError } from "../startError";
 import { postgresDialect } from "./postgresDialect";
 import { sqliteDialect } from "./sqliteDialect";
 
-export type Engine = "sqlite" | "postgres";
+type Engine = "sqlite" | "postgres";
 
 /** The statements of one step, run in one transaction. */
 export type Migration = (engine: Engine) => string[];
 
-export interface DatabasePlan {
+interface DatabasePlan {
   /** A PostgreSQL address. Without one, the database is the SQLite file. */
   url?: string;
   file: string;

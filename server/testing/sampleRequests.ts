@@ -64,7 +64,7 @@ export const sampleRequest = ({ name, method, path, query, body }: Operation, id
   };
 };
 
-export type SampleRequest = ReturnType<typeof sampleRequest>;
+type SampleRequest = ReturnType<typeof sampleRequest>;
 
 export const sendSample = (
   client: Pick<TestServer, "send">,

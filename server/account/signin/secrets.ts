@@ -5,7 +5,7 @@ export const newToken = (): string => randomBytes(32).toString("base64url");
 
 export const hashOfToken = (token: string): string => createHash("sha256").update(token).digest("base64url");
 
-export type Disguise = (...parts: string[]) => string;
+type Disguise = (...parts: string[]) => string;
 
 /** A keyed hash for values that are too guessable for a plain one: addresses, IP addresses and codes. */
 export const readDisguise = async (db: Database): Promise<Disguise> => {

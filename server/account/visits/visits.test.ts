@@ -127,3 +127,13 @@ test("stamping every stop earns every badge but those for photos", async () => {
   const locked = (await traveler.get("/badges")).body.items.filter(({ earnedAt }) => !earnedAt);
   expect(new Set(locked.map(({ criteria }) => criteria))).toEqual(new Set(["photosN"]));
 });
+
+test("racing check-ins on two trips count each stop once, and earn the badge that they reach together", async () => {
+  const { traveler, tripId } = await onTheRoad();
+  const tripIds = [tripId, await startTrip(traveler)];
+  const racing = STOPS.slice(0, 10).flatMap(({ id }) => tripIds.map((onTrip) => stamp(traveler, onTrip, id)));
+  expect((await Promise.all(racing)).map(({ status }) => status)).toEqual(Array(20).fill(201));
+  await traveler.put("/me", { onLeaderboard: true });
+  expect((await traveler.get("/leaderboard?scope=friends")).body.items[0].stampCount).toBe(10);
+  expect(await earned(traveler)).toHaveProperty("stamps-10");
+});
