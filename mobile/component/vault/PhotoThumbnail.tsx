@@ -21,7 +21,13 @@ export const PhotoThumbnail = ({ photoId, size }: PhotoThumbnailProps): ReactNod
     >
       {uri === null && <Icon name="image-outline" size={28} color="outline" />}
       {uri ? (
-        <Image source={{ uri }} recyclingKey={photoId} cachePolicy="memory" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          recyclingKey={photoId}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

@@ -47,9 +47,7 @@ export const PhotoTile = memo(function PhotoTile({ photo, number }: PhotoTilePro
         </View>
       ) : (
         status !== "done" && (
-          <View
-            className={`absolute inset-x-0 bottom-0 justify-center px-1 pb-0.5 pt-1 ${look}`}
-          >
+          <View className={`absolute inset-x-0 bottom-0 justify-center px-1 pb-0.5 pt-1 ${look}`}>
             <Text variant="tag" color="page" maxFontSizeMultiplier={1.3} className="text-center">
               {statusText}
             </Text>
