@@ -4,7 +4,10 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
-import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { noiseJpeg } from "../account/photos/testing/pictures";
+import { keysNaming, photographerOn } from "../account/photos/testing/uploading";
+import { startTestServer } from "../testing/testServer";
 import { createDiskStore } from "./diskStore";
 import { saveFile, type FileStore } from "./fileStore";
 import { createMemoryStore } from "./memoryStore";
@@ -136,6 +139,22 @@ describe.skipIf(lacksS3())("the S3 store, on SeaweedFS", () => {
   beforeAll(async () => void (s3 = await startS3Server()));
   afterAll(() => s3?.stop());
   keepsTheContract(() => createS3Store(s3.settings));
+
+  test("holds a photo's parts across a restart of the server, then the photo, and nothing once it is deleted", async () => {
+    const server = await startTestServer({ env: s3.env, onDisk: true });
+    onTestFinished(() => server.close());
+    const [me, file] = [await photographerOn(server), await noiseJpeg(1, 800, 600)];
+    const id = await me.create();
+    await me.uploadPart(id, file, 0, 100_000);
+    await me.uploadPart(id, file, 90_000, 200_000);
+    await server.restart();
+    await me.uploadPart(id, file, 150_000);
+    expect((await me.download(id)).equals(file)).toBe(true);
+    expect((await me.get(`/photos/${id}/file?size=thumb`)).status).toBe(200);
+    expect(await keysNaming(createS3Store(s3.settings), id)).toHaveLength(2);
+    await me.delete(`/photos/${id}`);
+    expect(await keysNaming(createS3Store(s3.settings), id)).toEqual([]);
+  });
 
   test("lists past the first page of 1,000", async () => {
     const store = createS3Store(s3.settings);

@@ -4,6 +4,7 @@ import type { FileBytes, PhotoFiles } from "./photoDevice";
 let opened: UseStore | undefined;
 const store = (): UseStore => (opened ??= createStore("photos", "files"));
 
+let persisting: Promise<boolean> | undefined;
 const objectUrls = new Map<string, string>();
 
 const forget = (key: string): void => {
@@ -17,8 +18,12 @@ export const platformFiles = (userId: string): PhotoFiles => {
   const read: PhotoFiles["read"] = async (name) => (await get<FileBytes>(folder + name, store())) ?? null;
   return {
     names: async () => (await ownKeys()).map((key) => key.slice(folder.length)),
-    // Bytes, because Safari's private windows cannot store a Blob.
-    save: (name, bytes) => set(folder + name, bytes, store()),
+    save: (name, bytes) => {
+      // Unless it agrees to this, a browser that is short of space may clear the site's storage.
+      void (persisting ??= navigator.storage.persist().catch(() => false));
+      // Bytes, because Safari's private windows cannot store a Blob.
+      return set(folder + name, bytes, store());
+    },
     read,
     uriOf: async (name) => {
       const bytes = objectUrls.has(folder + name) ? null : await read(name);

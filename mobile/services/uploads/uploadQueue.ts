@@ -102,6 +102,8 @@ export const uploadQueue = (parts: QueueParts): UploadQueue => {
     if (closed.aborted) return null;
     await ledger.edit((view) => editAfter(view, photoId, end, held));
     if (end.kind === "done") parts.onSent();
+    // The cause may be in the records: another phone deleted the photo, or a restore lost it.
+    else if (end.kind !== "wait") void account.sync.wake();
     if (end.kind === "done" || held > note.furthest) failuresInARow = 0;
     return end.kind === "done" || end.kind === "hopeless" || cut.signal.aborted ? null : end;
   };
