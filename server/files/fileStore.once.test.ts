@@ -99,7 +99,8 @@ describe("the memory store", () => {
   test("fails as often as it is told to", async () => {
     const store = createMemoryStore();
     store.failNext(2);
-    for (const _ of [1, 2]) await expect(saveFile(store, "a", text("x"))).rejects.toThrow("told to fail");
+    for (let count = 0; count < 2; count++)
+      await expect(saveFile(store, "a", text("x"))).rejects.toThrow("told to fail");
     await saveFile(store, "a", text("x"));
     expect(await store.has("a")).toBe(true);
   });

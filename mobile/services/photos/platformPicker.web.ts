@@ -2,8 +2,8 @@ import type { PixelSize } from "@passport/core/photos/fitting";
 import { colors } from "@/theme/tokens";
 import type { PhotoPicker, PickedFile, Picture } from "./photoDevice";
 
-const drawn = (image: ImageBitmap, { width, height }: PixelSize): OffscreenCanvas => {
-  const canvas = new OffscreenCanvas(width, height);
+const drawn = (image: ImageBitmap, { width, height }: PixelSize): HTMLCanvasElement => {
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
   const pen = canvas.getContext("2d");
   if (!pen) throw new Error("The browser has no memory left for a picture.");
   // JPEG has no transparency, which would otherwise come out black.
@@ -19,7 +19,8 @@ const pictureOf = (image: ImageBitmap): Picture => ({
   height: image.height,
   resized: async (size) => pictureOf(await createImageBitmap(drawn(image, size))),
   toJpeg: async (quality) => {
-    const jpeg = await drawn(image, image).convertToBlob({ type: "image/jpeg", quality });
+    // Chromium's toBlob waits for idle time, which during an upload can cost seconds a photo.
+    const jpeg = await fetch(drawn(image, image).toDataURL("image/jpeg", quality));
     return new Uint8Array(await jpeg.arrayBuffer());
   },
   release: () => image.close(),

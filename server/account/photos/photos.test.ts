@@ -73,7 +73,7 @@ describe("deleting a photo", () => {
     await me.post("/journal", { id: randomUUID(), tripId: me.tripId, title: "Cadillacs", body: "", photoId: id });
     expect(await keysNaming(server.memoryFiles, id)).toHaveLength(2);
 
-    for (const _ of [1, 2]) expect((await me.delete(`/photos/${id}`)).status).toBe(204);
+    for (let count = 0; count < 2; count++) expect((await me.delete(`/photos/${id}`)).status).toBe(204);
     expect([(await me.post("/photos", body)).status, (await me.upload(id, file)).status]).toEqual([410, 410]);
     expect(await keysNaming(server.memoryFiles, id)).toEqual([]);
     expect((await me.get("/journal")).body.items).toMatchObject([{ title: "Cadillacs", photoId: null }]);
