@@ -36,6 +36,14 @@ describe("the viewport", () => {
     expect(spots[0]![0] - spots.at(-1)![0]).toBeGreaterThan(280);
   });
 
+  it("leaves room on a short map for the target's pin above and the scale bar below", () => {
+    const around = [BUNDLED_STOPS[7]!, TULSA];
+    const view = viewportFor({ kind: "fit", around }, { width: 390, height: 240 }, {});
+    const [north, south] = around.map((place) => onScreen(view, toWorld(place))[1]);
+    expect(north).toBeGreaterThan(44);
+    expect(south).toBeLessThan(240 - 50);
+  });
+
   it.each([[[]], [[TULSA]], [[TULSA, { lat: -90, lng: 180 }]]])(
     "stays finite for %j, under overlays that leave no room",
     (around) => {

@@ -21,7 +21,9 @@ export const WORLD = 2 ** 18;
 export const ZOOM = { least: 3, most: 18, closestFit: 16.5, streets: 12.5 } as const;
 
 const EQUATOR_M = 40_075_017;
-const FIT_MARGIN = 32;
+/** Deeper above and below, for the height of the target's pin and of the scale bar. */
+const FIT_MARGIN = { across: 32, down: 54 };
+const LEAST_ROOM = 24;
 
 export const mercator = geoMercator()
   .scale(WORLD / (2 * Math.PI))
@@ -101,12 +103,12 @@ export const viewportFor = (camera: MapCamera, size: Size, padding: MapPadding):
   if (camera.kind === "follow") return holding(size, camera.zoom, toWorld(camera.at), middle);
   if (camera.around.length === 0) return viewportFor(MIDDLE_OF_THE_ROUTE, size, padding);
   const [[left, top], [right, bottom]] = boundsOf(camera.around.map(toWorld));
-  const room = (side: number, before = 0, after = 0): number =>
-    Math.max(FIT_MARGIN, side - before - after - 2 * FIT_MARGIN);
+  const room = (side: number, margin: number, before = 0, after = 0): number =>
+    Math.max(LEAST_ROOM, side - before - after - 2 * margin);
   const zoom = Math.min(
     ZOOM.closestFit,
-    zoomShowing(right - left, room(size.width, padding.left, padding.right)),
-    zoomShowing(bottom - top, room(size.height, padding.top, padding.bottom)),
+    zoomShowing(right - left, room(size.width, FIT_MARGIN.across, padding.left, padding.right)),
+    zoomShowing(bottom - top, room(size.height, FIT_MARGIN.down, padding.top, padding.bottom)),
   );
   // In steps, so that fitting a moving traveller does not change the scale at every fix.
   return holding(size, Math.floor(zoom * 8) / 8, [(left + right) / 2, (top + bottom) / 2], middle);
