@@ -32,8 +32,9 @@ describe("the viewport", () => {
   it("fits every stop clear of the overlays", () => {
     const view = viewportFor({ kind: "fit", around: BUNDLED_STOPS }, PHONE, { top: 120, bottom: 400 });
     const spots = BUNDLED_STOPS.map((stop) => onScreen(view, toWorld(stop)));
-    expect(spots.filter(([x, y]) => x < 22 || x > 368 || y < 142 || y > 278)).toEqual([]);
-    expect(spots[0]![0] - spots.at(-1)![0]).toBeGreaterThan(280);
+    expect(spots.filter(([x, y]) => x < 22 || x > 368 || y < 174 || y > 246)).toEqual([]);
+    // Height is the limit here, and the route fills most of the 72 points that are left.
+    expect(spots.at(-1)![1] - spots[0]![1]).toBeGreaterThan(64);
   });
 
   it("leaves room on a short map for the target's pin above and the scale bar below", () => {
