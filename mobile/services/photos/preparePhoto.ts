@@ -5,7 +5,7 @@ import type { FileBytes, PhotoDevice, PickedFile, Picture } from "./photoDevice"
 const PHOTO_QUALITY = 0.85;
 const THUMBNAIL_QUALITY = 0.7;
 
-export interface PreparedPhoto extends PixelSize {
+interface PreparedPhoto extends PixelSize {
   full: FileBytes;
   thumb: FileBytes;
 }

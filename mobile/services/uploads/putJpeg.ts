@@ -7,7 +7,7 @@ import type { FileBytes } from "@/services/photos/photoDevice";
 /** An upload may take as long as it needs, provided that it keeps moving. */
 const STALL_MS = 45_000;
 
-export interface JpegUpload {
+interface JpegUpload {
   url: string;
   file: FileBytes;
   /** Of the whole file. */

@@ -16,7 +16,7 @@ export type TryEnd =
   | { kind: "error"; failure: UploadFailure; retryAfterMs?: number }
   | { kind: "hopeless"; failure: UploadFailure };
 
-export interface Sending {
+interface Sending {
   client: AccountClient;
   clock: Clock;
   partSize: PartSize;

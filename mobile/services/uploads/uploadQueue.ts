@@ -27,7 +27,7 @@ interface QueueParts {
   onRest(backoff: Backoff | null): void;
 }
 
-export interface UploadQueue {
+interface UploadQueue {
   /** Looks at the records and the conditions again. A backoff runs on. */
   review(): void;
   /** The same, ending a backoff too, unless the server asked for it. */

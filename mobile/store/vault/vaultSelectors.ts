@@ -18,7 +18,7 @@ const inOrderTaken = (a: Photo, b: Photo): number => {
 };
 
 /** Each stop's photos, in the order that they were taken. */
-export const selectPhotosByStop = createSelector([(state: RootState) => selectRecords(state).photo], (photos) => {
+const selectPhotosByStop = createSelector([(state: RootState) => selectRecords(state).photo], (photos) => {
   const byStop = new Map<string, Photo[]>();
   for (const photo of listOf(photos)) {
     const atStop = byStop.get(photo.stopId) ?? [];

@@ -4,7 +4,7 @@ import type { Backoff } from "@/services/uploads/uploadQueue";
 export type AddProblem = "duplicate" | "unreadable" | "tooLarge" | "storageFull";
 
 /** What came of the pictures that were chosen. It stays until the traveller has seen it. */
-export interface AddReport {
+interface AddReport {
   added: number;
   problems: { name: string; problem: AddProblem }[];
   newBadgeIds: string[];

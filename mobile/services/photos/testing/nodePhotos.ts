@@ -40,7 +40,7 @@ const pickedFile = ({ name, bytes }: LibraryFile): PickedFile => {
   };
 };
 
-export interface NodePhotos extends PhotoDevice {
+interface NodePhotos extends PhotoDevice {
   /** What the traveller will choose the next time that the picker opens. */
   willPick(files: LibraryFile[] | "denied"): void;
   /** The picker will never answer, and the next launch finds the files, as when Android kills the app behind it. */
