@@ -5,8 +5,8 @@ const UNCOMPILED =
   "expo|@expo|react-native|@react-native|@react-navigation|standard-navigation|@shopify|@reduxjs|react-redux|immer|supercluster|kdbush|d3-|internmap|cheap-ruler|exifreader";
 
 const project = (preset) => ({
-  ...preset,
-  watchPlugins: undefined,
+  // Jest takes watch plugins only outside `projects`.
+  ...Object.fromEntries(Object.entries(preset).filter(([option]) => option !== "watchPlugins")),
   rootDir: __dirname,
   testMatch: ["<rootDir>/**/*.test.tsx"],
   modulePathIgnorePatterns: ["<rootDir>/dist"],
