@@ -1,4 +1,11 @@
 import type { Feature } from "@/store/feature";
 import { collectReadings, forgetReadingsMade } from "./readings";
 
-export const privacyFeature: Feature = { openAccount: collectReadings, leaveAccount: forgetReadingsMade };
+export const privacyFeature: Feature = {
+  openAccount: collectReadings,
+  leaveAccount: forgetReadingsMade,
+  closeAccount:
+    () =>
+    (_dispatch, _getState, { device }) =>
+      Promise.resolve().then(() => device.archive.forget()),
+};
