@@ -34,8 +34,6 @@ const onTheRoad = async (seed = 66) => {
   await phone.signIn(traveler);
   const trip = await phone.startTrip();
   await phone.sync();
-  // In the background the app stops polling, which keeps a simulated day short.
-  phone.setForeground(false);
 
   const settle = async () => {
     do await nextTurn();
@@ -47,7 +45,13 @@ const onTheRoad = async (seed = 66) => {
     trip,
     traffic,
     network,
-    pass: (ms: number) => phone.clock.advance(ms, settle),
+    // In the background the app stops polling, which keeps a simulated day short.
+    pass: async (ms: number) => {
+      phone.setForeground(false);
+      await phone.clock.advance(ms, settle);
+      phone.setForeground(true);
+      await settle();
+    },
     sent: () => traffic.filter(({ url }) => url.endsWith("/readings")),
     refusedAt: async (metresAway: number) => {
       phone.standAt(TOWER, { metresAway });
