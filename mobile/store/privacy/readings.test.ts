@@ -91,7 +91,11 @@ test("a stop gives one reading for each outcome on a trip, across restarts, and 
   await refusedAt(700);
   await phone.stamp(TOWER);
   await pass(13 * HOUR);
-  expect(sent().map(({ body }) => JSON.parse(body).outcome).sort()).toEqual(["stamped", "tooFar"]);
+  expect(
+    sent()
+      .map(({ body }) => JSON.parse(body).outcome)
+      .sort(),
+  ).toEqual(["stamped", "tooFar"]);
 });
 
 test("a day's readings go shuffled, minutes apart, and never near an account write", async () => {
@@ -148,7 +152,10 @@ test("waiting readings are stored with no time, order or identity, and the accou
   const stored = await storedAfter(stops);
   expect(stored).toEqual(await storedAfter(stops.toReversed()));
   expect(stored).toHaveLength(3);
-  expect(stored).toContainEqual({ turnsLeft: 2, reading: { stopId: stops[0].id, ...centreOf(cellAt(stops[0])), outcome: "stamped" } });
+  expect(stored).toContainEqual({
+    turnsLeft: 2,
+    reading: { stopId: stops[0].id, ...centreOf(cellAt(stops[0])), outcome: "stamped" },
+  });
 });
 
 test.each([
