@@ -11,6 +11,9 @@ export interface Deeds {
   photoTimes?: readonly string[];
 }
 
+const byTime = (a: Stamp, b: Stamp): number =>
+  a.checkedInAt < b.checkedInAt ? -1 : Number(a.checkedInAt > b.checkedInAt);
+
 const firstStampTimes = (inTimeOrder: readonly Stamp[]): string[] => {
   const firstAt = new Map<string, string>();
   for (const { stopId, checkedInAt } of inTimeOrder) if (!firstAt.has(stopId)) firstAt.set(stopId, checkedInAt);
@@ -18,6 +21,7 @@ const firstStampTimes = (inTimeOrder: readonly Stamp[]): string[] => {
 };
 
 const whenOneTripHadAll = (inTimeOrder: readonly Stamp[], wanted: readonly Stop[]): string | undefined => {
+  if (inTimeOrder.length < wanted.length) return undefined;
   const wantedIds = new Set(wanted.map(({ id }) => id));
   const countByTrip = new Map<string, number>();
   return inTimeOrder.find(({ tripId, stopId }) => {
@@ -33,7 +37,7 @@ const whenOneTripHadAll = (inTimeOrder: readonly Stamp[], wanted: readonly Stop[
  * A held badge is never taken back, but an earlier act that syncs late moves its date back.
  */
 export const badgesToAward = (deeds: Deeds, stops: readonly Stop[], held: readonly UserBadge[]): UserBadge[] => {
-  const stamps = [...(deeds.visits ?? [])].sort((a, b) => Date.parse(a.checkedInAt) - Date.parse(b.checkedInAt));
+  const stamps = [...(deeds.visits ?? [])].sort(byTime);
   const stampTimes = firstStampTimes(stamps);
   const photoTimes = [...(deeds.photoTimes ?? [])].sort();
   const openStops = stops.filter(({ retired }) => !retired);
