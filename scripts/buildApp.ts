@@ -9,9 +9,9 @@ import { EXPO_CLI, EXPO_ENV, MOBILE, ROOT } from "./expo";
 const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
 
 const BUILDS = {
-  web: { flags: ["-p", "web"], env: {}, settings: ["ANONYMOUS_URL"] },
-  demo: { flags: ["-p", "web"], env: { PASSPORT_DEMO: "1" }, settings: [] },
-  native: { flags: ["-p", "ios", "-p", "android", ...bytecode], env: {}, settings: [] },
+  web: { flags: ["-p", "web"], env: {} },
+  demo: { flags: ["-p", "web"], env: { PASSPORT_DEMO: "1" } },
+  native: { flags: ["-p", "ios", "-p", "android", ...bytecode], env: {} },
 };
 
 const NOT_SOURCE = /^(node_modules|dist|testing|ios|android|\..*|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
@@ -21,8 +21,8 @@ const sourcesIn = (folder: string): string[] =>
     .filter(({ name }) => !NOT_SOURCE.test(name))
     .flatMap((entry) => (entry.isDirectory() ? sourcesIn(join(folder, entry.name)) : join(folder, entry.name)));
 
-const fingerprintOf = (settings: readonly string[]): string => {
-  const hash = createHash("sha256").update(JSON.stringify(settings.map((name) => process.env[name])));
+const sourceFingerprint = (): string => {
+  const hash = createHash("sha256");
   for (const file of [join(ROOT, "package-lock.json"), ...sourcesIn(join(ROOT, "core")), ...sourcesIn(MOBILE)]) {
     hash.update(file).update(readFileSync(file));
   }
@@ -30,9 +30,9 @@ const fingerprintOf = (settings: readonly string[]): string => {
 };
 
 const buildIfStale = (name: keyof typeof BUILDS): void => {
-  const { flags, env, settings } = BUILDS[name];
+  const { flags, env } = BUILDS[name];
   const [output, record] = [join(MOBILE, "dist", name), join(MOBILE, "dist", `${name}.fingerprint`)];
-  const fingerprint = fingerprintOf(settings);
+  const fingerprint = sourceFingerprint();
   if (existsSync(output) && existsSync(record) && readFileSync(record, "utf8") === fingerprint) return;
 
   console.error(`Building the app (${name}). The first build takes a minute or two.`);

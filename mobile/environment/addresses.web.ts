@@ -1,7 +1,5 @@
-import Constants from "expo-constants";
-
-const built = (Constants.expoConfig?.extra ?? {}) as { anonymousUrl?: string };
-
 /** The server that serves the web build is also its API. */
 export const apiUrl = window.location.origin;
-export const anonymousUrl = built.anonymousUrl ?? apiUrl;
+
+/** The server writes this tag into the page when ANONYMOUS_URL is set. */
+export const anonymousUrl = document.querySelector<HTMLMetaElement>('meta[name="anonymous-url"]')?.content ?? apiUrl;
