@@ -7,7 +7,7 @@ import type { AccountClient } from "@/services/backend/accountClient";
 import type { Answer } from "@/services/backend/answer";
 import type { Ledger, LedgerEdit, LedgerView } from "@/services/cache/ledger";
 import { type Device, nowText } from "@/services/device/device";
-import { cursorIn, cursorNote } from "./accountNotes";
+import { cursorIn, cursorNote, historyNote } from "./accountNotes";
 
 /** The server's history was replaced, as by a restore: what it lacks goes first, and earlier verdicts no longer count. */
 const rejoin = (view: LedgerView, restored: RecordEdit[], device: Device): LedgerEdit => {
@@ -37,7 +37,7 @@ export const pull = async (client: AccountClient, ledger: Ledger, device: Device
     if (answer.kind !== "ok") return answer;
     const page = answer.data;
     const edits = page.items.map(editFor);
-    const notes = page.cursor === cursor ? [] : [cursorNote(page.cursor)];
+    const notes = page.cursor === cursor ? [] : [cursorNote(page.cursor), historyNote(page.historyId)];
     if (page.restarted) restored = [];
     restored?.push(...edits);
 

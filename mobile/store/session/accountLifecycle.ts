@@ -1,11 +1,11 @@
 import { editsOf, PROFILE_KEY } from "@passport/core/sync/records";
 import { ACCOUNT_DELETED, type SignedIn } from "@passport/core/wire/account";
 import { accountClient } from "@/services/backend/accountClient";
-import { type LedgerEdit, type LedgerView, openLedger } from "@/services/cache/ledger";
-import { ACCOUNT_MIGRATIONS, type AccountTable } from "@/services/cache/schemas";
+import { openAccountFile, removeAccountFile } from "@/services/cache/accountFile";
+import type { LedgerEdit, LedgerView } from "@/services/cache/ledger";
 import type { OpenAccount } from "@/services/services";
 import { keepToken, tokenReader } from "@/services/session/sessionToken";
-import { cursorIn, cursorNote, emailNote } from "@/services/sync/accountNotes";
+import { cursorIn, cursorNote, emailNote, historyNote } from "@/services/sync/accountNotes";
 import { syncLoop } from "@/services/sync/syncLoop";
 import { refreshCatalogue, selectStops } from "@/store/catalogue/catalogue";
 import { FEATURES } from "@/store/features";
@@ -13,17 +13,16 @@ import { ledgerChanged } from "@/store/records/ledgerSlice";
 import type { AppThunk } from "@/store/store";
 import { selectInForeground, selectOnline } from "@/store/sync/phoneSlice";
 import { syncSettled, syncStarted } from "@/store/sync/syncSlice";
+import { noteLapsed, settleLapsedAccounts } from "./lapsedAccounts";
 import { accountClosed, accountOpened, type SessionEnd } from "./sessionSlice";
 
 // This, not the keychain, says who is signed in: a keychain can be locked, and on iOS it outlives the app.
 const SIGNED_IN = "signedInUser";
 
-const databaseName = (userId: string): string => `account-${userId}.db`;
-
 const withoutSynced = ({ confirmed, outbox }: LedgerView): LedgerEdit => ({
   confirmed: editsOf(confirmed).map((edit) => ({ ...edit, record: undefined })),
   outbox: outbox.filter(({ state }) => state !== "accepted"),
-  notes: [cursorNote(undefined), emailNote(undefined)],
+  notes: [cursorNote(undefined), historyNote(undefined), emailNote(undefined)],
 });
 
 const isEmpty = ({ outbox, notes }: LedgerView): boolean =>
@@ -48,7 +47,8 @@ const close =
       }),
       async () => end === "signedOut" && ledger.edit(withoutSynced),
       () => ledger.close(),
-      async () => (end === "deleted" || isEmpty(ledger.view())) && databases.remove(databaseName(userId)),
+      async () => (end === "deleted" || isEmpty(ledger.view())) && removeAccountFile(databases, userId),
+      () => dispatch(noteLapsed(userId, end === "expired")),
       ...FEATURES.flatMap(({ closeAccount }) => (closeAccount ? [() => dispatch(closeAccount())] : [])),
       () => places.clear(),
       () => device.keychain.clear(),
@@ -69,15 +69,16 @@ const assemble =
     const { device, databases, askPublic } = services;
     const closing = new AbortController();
 
-    const database = await databases.open<AccountTable>(databaseName(userId), ACCOUNT_MIGRATIONS);
-    const ledger = await openLedger(
-      database,
-      () => ({ userId, stops: selectStops(getState()) }),
+    const ledger = await openAccountFile(
+      databases,
+      userId,
+      () => selectStops(getState()),
       (view) => services.account === account && dispatch(ledgerChanged(view)),
     );
     const client = accountClient(askPublic, tokenReader(device.keychain, userId), (code) => {
       void dispatch(closeAccount(account, code === ACCOUNT_DELETED ? "deleted" : "expired"));
     });
+    let hasPulled = false;
     const sync = syncLoop({
       client,
       ledger,
@@ -85,7 +86,11 @@ const assemble =
       isOnline: () => selectOnline(getState()),
       inForeground: () => selectInForeground(getState()),
       onStart: () => dispatch(syncStarted()),
-      onPulled: (lastPage) => dispatch(refreshCatalogue(lastPage)),
+      onPulled: async (lastPage) => {
+        if (!hasPulled) await dispatch(settleLapsedAccounts(account));
+        hasPulled = true;
+        await dispatch(refreshCatalogue(lastPage));
+      },
       onSettled: (report) => dispatch(syncSettled(report)),
     });
     const stop = (): void => {

@@ -3,6 +3,8 @@ import { selectEmail } from "@/store/profile/profile";
 import { selectVisits } from "@/store/records/ledgerSlice";
 import { selectOnlyHereCount } from "@/store/sync/outboxSelectors";
 import { onTheRoad, ourError } from "@/testing/onTheRoad";
+import { addFromLibrary, uploadsAtRest } from "@/store/vault/testing/photoSteps";
+import { jpegNumbered } from "@/testing/simulation/memoryPhotos";
 import { launchPhone, stopNamed, type TestPhone } from "@/testing/testPhone";
 import { confirmLink, deleteAccount, requestLink, setPassword, signInWithPassword, signOut } from "./sessionCommands";
 import { selectLastEnd, selectUserId } from "./sessionSlice";
@@ -141,4 +143,33 @@ test("data from a newer version of the app is refused, untouched", async () => {
   const before = bytesOn(phone);
   await expect(phone.relaunch()).rejects.toThrow("newer version");
   expect(bytesOn(phone)).toBe(before);
+});
+
+/** The server no longer knows the account, and the same address signs in again under a new id. */
+const signedInAnew = async (restored: boolean) => {
+  const road = await withAnUnsentStamp();
+  const { phone, server, traveler } = road;
+  const [photoId] = await addFromLibrary(phone, CAFE.id, await jpegNumbered(1));
+  await server.db.deleteFrom("users").execute();
+  if (restored) await server.db.updateTable("installation").set({ historyId: "restored" }).execute();
+  phone.setConnection({ online: true });
+  await closed(phone);
+  const again = await server.signIn(traveler.user.email);
+  await phone.signIn(again);
+  await phone.sync();
+  await uploadsAtRest(phone);
+  expect(accountFiles(phone)).toEqual([`account-${again.user.id}.db`]);
+  expect(await phone.photos.filesOf(traveler.user.id).names()).toEqual([]);
+  return { ...road, again, photoId };
+};
+
+test("an account that a restore lost hands its stamps and photos to the same address's new one", async () => {
+  const { phone, again, photoId, stampsOnServer } = await signedInAnew(true);
+  expect([phone.select(selectVisits).length, (await stampsOnServer()).length]).toEqual([2, 2]);
+  expect((await again.get(`/photos/${photoId}/file`)).status).toBe(200);
+});
+
+test("ruling 29: a deleted account's queue never reaches a new account of the same address", async () => {
+  const { phone, stampsOnServer } = await signedInAnew(false);
+  expect([phone.select(selectVisits), await stampsOnServer()]).toEqual([[], []]);
 });

@@ -1,0 +1,68 @@
+import { missingWrites } from "@passport/core/sync/missingWrites";
+import { openAccountFile, removeAccountFile } from "@/services/cache/accountFile";
+import type { LedgerView } from "@/services/cache/ledger";
+import type { OpenAccount } from "@/services/services";
+import { emailIn, featureNotesIn, historyIn } from "@/services/sync/accountNotes";
+import { selectStops } from "@/store/catalogue/catalogue";
+import { preference } from "@/store/preferences/preferencesSlice";
+import { commit } from "@/store/records/commit";
+import type { AppThunk } from "@/store/store";
+
+/** Accounts that a 401 signed out, whose records wait here, hidden. */
+const lapsedUsers = preference<readonly string[]>("lapsedUsers", []);
+
+export const noteLapsed =
+  (userId: string, isLapsed: boolean): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const lapsed = lapsedUsers.select(getState());
+    if (lapsed.includes(userId) === isLapsed) return;
+    await dispatch(lapsedUsers.set(isLapsed ? [...lapsed, userId] : lapsed.filter((id) => id !== userId)));
+  };
+
+const adopt =
+  (account: OpenAccount, oldUserId: string, old: LedgerView): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { device: { photos } }) => {
+    const [from, to] = [photos.filesOf(oldUserId), photos.filesOf(account.userId)];
+    for (const name of await from.names()) {
+      const bytes = await from.read(name);
+      if (bytes) await to.save(name, bytes);
+    }
+    const outcome = await dispatch(
+      commit(
+        ({ confirmed }) => ({
+          writes: [...missingWrites(old.confirmed, confirmed), ...old.outbox.map(({ write }) => write)],
+          notes: featureNotesIn(old),
+        }),
+        account,
+      ),
+    );
+    if (!outcome.ok) throw new Error(outcome.message);
+  };
+
+/**
+ * An address gets a new user id in two ways. If the server's history is another, a restore lost the account,
+ * and the new one takes over its records. If it is the same, the account was deleted, and its records go.
+ */
+export const settleLapsedAccounts =
+  (account: OpenAccount): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { databases, device, sessionTurn }) => {
+    for (const userId of lapsedUsers.select(getState())) {
+      await sessionTurn.runExclusive(async () => {
+        if (account.closed.aborted) return;
+        if (userId === account.userId) return dispatch(noteLapsed(userId, false));
+        const ledger = await openAccountFile(
+          databases,
+          userId,
+          () => selectStops(getState()),
+          () => undefined,
+        );
+        await ledger.close();
+        const [old, current] = [ledger.view(), account.ledger.view()];
+        if (emailIn(old) !== emailIn(current)) return;
+        if (historyIn(old) !== historyIn(current)) await dispatch(adopt(account, userId, old));
+        await device.photos.filesOf(userId).clear();
+        await removeAccountFile(databases, userId);
+        await dispatch(noteLapsed(userId, false));
+      });
+    }
+  };
