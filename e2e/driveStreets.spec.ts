@@ -101,7 +101,7 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
   await page.getByRole("button", { name: "Check in", exact: true }).last().click();
   await expect(phone.text("Stamp earned")).toBeVisible();
   await phone.tap("Done");
-  await expect(phone.text("Old road • saved route")).toBeVisible();
+  await expect(phone.text("Old road, saved")).toBeVisible();
   await phone.screenshot("drive-saved");
   await phone.goOnline();
   await expect.poll(async () => (await account.get("/visits")).items.map(({ stopId }) => stopId)).toContain(TOWER!.id);

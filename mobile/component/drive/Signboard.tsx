@@ -9,6 +9,8 @@ interface SignboardProps {
   /** Beside them, smaller. */
   aside?: string;
   words: string;
+  /** In the top right corner. */
+  button?: ReactNode;
   footnote?: string | null;
   /** Pale, while there is nothing to follow. */
   idle?: boolean;
@@ -17,7 +19,7 @@ interface SignboardProps {
 /** The type is large already, and the board must leave room for the rest of the screen. */
 const SCALE_MOST = 1.3;
 
-export const Signboard = ({ picture, glance, aside, words, footnote, idle }: SignboardProps): ReactNode => (
+export const Signboard = ({ picture, glance, aside, words, button, footnote, idle }: SignboardProps): ReactNode => (
   <View
     testID="signboard"
     className={`mx-4 my-2 overflow-hidden rounded-banner border border-primary ${idle ? "bg-faint" : "bg-primary"}`}
@@ -26,10 +28,13 @@ export const Signboard = ({ picture, glance, aside, words, footnote, idle }: Sig
       {picture}
       <View className="flex-1 pt-1">
         {glance ? (
-          <Text variant="display" maxFontSizeMultiplier={SCALE_MOST}>
-            {glance}
-            {aside ? <Text variant="heading">{` ${aside}`}</Text> : null}
-          </Text>
+          <View className="flex-row items-center">
+            <Text className="flex-1" variant="display" maxFontSizeMultiplier={SCALE_MOST}>
+              {glance}
+              {aside ? <Text variant="heading">{` ${aside}`}</Text> : null}
+            </Text>
+            <View className="-my-1 -mr-1">{button}</View>
+          </View>
         ) : null}
         <Text aria-live="polite" variant="heading" maxFontSizeMultiplier={SCALE_MOST} numberOfLines={3}>
           {words}
@@ -41,7 +46,7 @@ export const Signboard = ({ picture, glance, aside, words, footnote, idle }: Sig
         variant="label"
         color="title"
         maxFontSizeMultiplier={SCALE_MOST}
-        numberOfLines={2}
+        numberOfLines={1}
         className="bg-soft px-3 py-1"
       >
         {footnote}

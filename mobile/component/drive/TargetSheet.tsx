@@ -43,7 +43,7 @@ export const TargetSheet = ({ trip, target }: TargetSheetProps): ReactNode => {
 
   const place = t("common:place", { town: target.town, state: target.state });
   return (
-    <View className="-mt-4 max-h-[49%] overflow-hidden rounded-t-sheet border border-b-0 border-quiet bg-page">
+    <View className="-mt-4 max-h-[49%] shrink overflow-hidden rounded-t-sheet border border-b-0 border-quiet bg-page">
       <ScrollView ref={scroller} contentContainerStyle={{ gap: 12, paddingHorizontal: GUTTER, paddingVertical: 12 }}>
         <LocationOffer />
         {reached && <ArrivalBanner stop={reached} />}

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { distanceText } from "@passport/core/geo/distanceText";
 import { StatTile } from "@/component/common/StatTile";
-import { selectWay } from "@/store/drive/driveSlice";
+import { selectRoute, selectWay } from "@/store/drive/driveSlice";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnits } from "@/store/profile/profile";
-import { durationText } from "./routeText";
+import { durationText, routeKindText } from "./routeText";
 
 /** 45 mph, on a road a quarter longer than the straight line. */
 const STRAIGHT_LINE_MPS = 16;
@@ -20,6 +20,7 @@ const etaText = (seconds: number): string => {
 export const TripTiles = (): ReactNode => {
   const { t } = useTranslation("drive");
   const way = useAppSelector(selectWay);
+  const route = useAppSelector(selectRoute);
   const units = useAppSelector(selectUnits);
   const tiles: [label: string, value: string][] = !way
     ? [
@@ -32,7 +33,7 @@ export const TripTiles = (): ReactNode => {
           [t("tiles.roughEta"), etaText(way.distanceM / STRAIGHT_LINE_MPS)],
         ]
       : [
-          [t("tiles.byRoad"), distanceText(way.outlook.remainingM, units)],
+          [route ? routeKindText(route) : t("tiles.distance"), distanceText(way.outlook.remainingM, units)],
           [t("tiles.etaIn", { duration: durationText(way.outlook.remainingS) }), etaText(way.outlook.remainingS)],
         ];
   return (

@@ -11,6 +11,7 @@ import { selectLocationAccess } from "@/store/location/locationSlice";
 import { selectUnits } from "@/store/profile/profile";
 import { CompassArrow } from "./CompassArrow";
 import { MANEUVER_ICONS } from "./maneuverIcons";
+import { MuteButton } from "./MuteButton";
 import { stepText } from "./routeText";
 import { Signboard } from "./Signboard";
 
@@ -45,19 +46,22 @@ export const WayBanner = ({ target }: WayBannerProps): ReactNode => {
         idle={warning !== null}
         picture={<Icon name={MANEUVER_ICONS[next.maneuver]} size={52} />}
         glance={distanceText(toNextM, units)}
+        button={<MuteButton />}
         words={stepText(next, target.name)}
         footnote={warning ?? (after && t("way.then", { instruction: stepText(after, target.name) }))}
       />
     );
   }
   const isToStart = way.kind === "toStart";
+  const hasArrived = !isToStart && way.reason === "routeEnded" && way.distanceM <= target.radiusM;
   return (
     <Signboard
       idle={warning !== null}
       picture={<CompassArrow bearing={way.bearing} />}
       glance={distanceText(way.distanceM, units)}
       aside={t(`compass.${compassPoint(way.bearing)}`)}
-      words={t(`way.${isToStart ? "toStart" : way.reason}`)}
+      words={t(`way.${isToStart ? "toStart" : hasArrived ? "arrived" : way.reason}`)}
+      button={isToStart && <MuteButton />}
       footnote={warning ?? (isToStart ? t("way.then", { instruction: stepText(way.departure, target.name) }) : null)}
     />
   );
