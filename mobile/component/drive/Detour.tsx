@@ -3,8 +3,6 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { STATE_NAMES } from "@passport/core/catalogue/stateNames";
-import type { Stop } from "@passport/core/wire/stops";
 import { Notice } from "@/component/common/Notice";
 import { NumberedRow } from "@/component/common/NumberedRow";
 import { PillInput } from "@/component/common/PillInput";
@@ -14,22 +12,9 @@ import { useDriving } from "@/store/drive/useDriving";
 import { useAppSelector } from "@/store/hooks";
 import { selectActiveItinerary, selectActiveTrip, selectTarget } from "@/store/trips/tripSelectors";
 import { GUTTER } from "@/theme/tokens";
+import { stopMatches } from "@/utils/stopMatches";
 import { LeftBehindOffer } from "./LeftBehindOffer";
 import { useTripActions } from "./useTripActions";
-
-// Phone keyboards type curly apostrophes, and few people type the accent of "Café".
-const folded = (text: string): string =>
-  text
-    .normalize("NFD")
-    .toLowerCase()
-    .replace(/[^a-z0-9\s]/g, "");
-
-const matches = ({ name, town, state }: Stop, search: string): boolean => {
-  const words = folded(`${name} ${town} ${state} ${STATE_NAMES[state]}`);
-  return folded(search)
-    .split(/\s+/)
-    .every((typed) => words.includes(typed));
-};
 
 export const Detour = (): ReactNode => {
   const { t } = useTranslation(["drive", "common"]);
@@ -43,7 +28,7 @@ export const Detour = (): ReactNode => {
 
   const rows = itinerary
     .map((entry, index) => ({ ...entry, ordinal: index + 1 }))
-    .filter(({ stop }) => !stop.retired && matches(stop, search));
+    .filter(({ stop }) => !stop.retired && stopMatches(stop, search));
   const isSearching = search.trim() !== "";
   const goBack = (): void => navigation.goBack();
   return (

@@ -1,4 +1,6 @@
-import { addSeconds, format, isToday } from "date-fns";
+import { addSeconds } from "date-fns/addSeconds";
+import { format } from "date-fns/format";
+import { isToday } from "date-fns/isToday";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
