@@ -104,23 +104,26 @@ test("after a restore a phone sends again what the server lacks, and repeats wha
   expect((await traveler.get(`/photos/${newPhoto}/file`)).bytes).toEqual(sentFile);
 });
 
-test.each(["session"])("a phone whose %s is newer than the backup signs in again and loses nothing", async (newer) => {
-  const host = await hosting();
-  if (newer === "session") await host.server.signIn(EMAIL);
-  await host.backUp();
-  const phone = await host.signedInPhone();
-  await phone.startTrip();
-  await phone.stamp(STOPS[0]!);
-  const photoId = await addPhoto(phone, 4);
-  await settle(phone);
+test.each(["session", "account"])(
+  "a phone whose %s is newer than the backup signs in again and loses nothing",
+  async (newer) => {
+    const host = await hosting();
+    if (newer === "session") await host.server.signIn(EMAIL);
+    await host.backUp();
+    const phone = await host.signedInPhone();
+    await phone.startTrip();
+    await phone.stamp(STOPS[0]!);
+    const photoId = await addPhoto(phone, 4);
+    await settle(phone);
 
-  await host.loseAndRestore();
-  await settle(phone);
-  expect(phone.select(selectUserId)).toBeNull();
-  const traveler = await host.server.signIn(EMAIL);
-  await phone.signIn(traveler);
-  await settle(phone);
-  expect(phone.select(selectVisits)).toMatchObject([{ stopId: stopAt(0) }]);
-  expect((await traveler.get("/visits")).body.items).toMatchObject([{ stopId: stopAt(0) }]);
-  expect((await traveler.get(`/photos/${photoId}/file`)).status).toBe(200);
-});
+    await host.loseAndRestore();
+    await settle(phone);
+    expect(phone.select(selectUserId)).toBeNull();
+    const traveler = await host.server.signIn(EMAIL);
+    await phone.signIn(traveler);
+    await settle(phone);
+    expect(phone.select(selectVisits)).toMatchObject([{ stopId: stopAt(0) }]);
+    expect((await traveler.get("/visits")).body.items).toMatchObject([{ stopId: stopAt(0) }]);
+    expect((await traveler.get(`/photos/${photoId}/file`)).status).toBe(200);
+  },
+);
