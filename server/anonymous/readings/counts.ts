@@ -2,7 +2,7 @@ import { cellAt } from "@passport/core/privacy/readingCell";
 import type { CellCount } from "@passport/core/privacy/readingPins";
 import type { Reading } from "@passport/core/wire/readings";
 import { sql } from "kysely";
-import { emptyWriteLog, engineOf } from "../../database/openDatabase";
+import { engineOf, rewriteFile } from "../../database/openDatabase";
 import type { ReadingsDatabase } from "./readingsDatabase";
 
 const MONTHS_KEPT = 24;
@@ -47,6 +47,5 @@ const rewriteOnPostgres = async (db: ReadingsDatabase): Promise<void> => {
 export const tidyCounts = async (db: ReadingsDatabase, nowMs: number): Promise<void> => {
   await db.deleteFrom("readingCounts").where("month", "<", oldestMonthKept(nowMs)).execute();
   if (engineOf(db) === "postgres") return rewriteOnPostgres(db);
-  await sql`vacuum`.execute(db);
-  await emptyWriteLog(db);
+  await rewriteFile(db);
 };
