@@ -56,7 +56,7 @@ export const Journal = (): ReactNode => {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: FLOATING_PLUS_CLEARANCE }}
           ListHeaderComponent={
-            <View className="gap-2 pb-2">
+            <View className={drafts.length > 0 ? "gap-2 py-2" : "pt-2"}>
               <DraftRows drafts={drafts} />
             </View>
           }

@@ -15,7 +15,7 @@ interface TripFilterProps {
 export const TripFilter = ({ trips, tripId, onChange }: TripFilterProps): ReactNode => {
   const { t } = useTranslation("journal");
   return (
-    <View role="radiogroup" aria-label={t("filter")} className="pb-3">
+    <View role="radiogroup" aria-label={t("filter")} className="pb-1 pt-2">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -53,7 +53,7 @@ export const ProfilePrivacy = ({ navigation }: ScreenProps<"ProfilePrivacy">): R
             {toggle("onLeaderboard")}
           </Section>
           <Section title={t("profile.sharing")}>
-            {!profile.isPublic && <Text variant="detail">{t("profile.whilePrivate")}</Text>}
+            {!profile.isPublic && !("isPublic" in waiting) && <Text variant="detail">{t("profile.whilePrivate")}</Text>}
             {toggle("shareStamps")}
             {toggle("sharePhotos")}
             {toggle("shareProgress")}
