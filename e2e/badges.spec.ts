@@ -16,6 +16,8 @@ test("acceptance check 11: a first check-in earns the First stamp badge with tod
 
   await phone.goOffline();
   await phone.openStop("willis-tower");
+  await phone.tap("Check in");
+  await expect(phone.heading("Check-in")).toBeVisible();
   await phone.standAt("willis-tower");
   await phone.tap("Check in");
   await expect(phone.text("First stamp")).toBeVisible();

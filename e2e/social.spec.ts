@@ -1,3 +1,6 @@
+import { randomUUID } from "node:crypto";
+import { quadrants } from "../server/account/photos/testing/pictures";
+import { jpegHeaders } from "../server/account/photos/testing/uploading";
 import type { Phone } from "./support/phone";
 import type { Server } from "./support/server";
 import { expect, test } from "./support/test";
@@ -142,4 +145,57 @@ test("a privacy change made offline says that it has not applied, and a name ful
   await expect(phone.text(/not applied yet/i)).toHaveCount(0);
   await phone.tap(/See your profile/);
   await expect(phone.heading(name)).toBeVisible();
+});
+
+test("a traveler links a photo to an entry and sets an avatar, and a stranger sees the pictures but not the entry", async ({
+  phone,
+  newPhone,
+  server,
+}) => {
+  const picture = await quadrants(800, 600).jpeg().toBuffer();
+  const drawn = (viewer: Phone) =>
+    viewer.page
+      .locator("img")
+      .filter({ visible: true })
+      .evaluateAll((images) => images.filter((image) => (image as HTMLImageElement).naturalWidth > 0).length);
+  const { account, trip } = await phone.beginTrip({ stamps: ["willis-tower"] });
+  await account.put("/me", { displayName: "Shutter Bug", isPublic: true, sharePhotos: true });
+  const photo = { id: randomUUID(), tripId: trip.id, stopId: "willis-tower", width: 800, height: 600 };
+  const { storagePath } = await account.post("/photos", { ...photo, caption: "From the ledge", isPublic: true });
+  const headers = { ...jpegHeaders(picture), authorization: `Bearer ${account.token}` };
+  await fetch(server.url + storagePath, { method: "PUT", headers, body: new Uint8Array(picture) });
+
+  await open(phone, "Profile & Privacy");
+  await phone.tap("Change your picture");
+  await phone.screenshot("profile-picture");
+  const chooser = phone.page.waitForEvent("filechooser");
+  await phone.tap("Choose a photo");
+  await (await chooser).setFiles({ name: "me.jpg", mimeType: "image/jpeg", buffer: picture });
+  await expect(phone.button("Change your picture").locator("img")).toHaveJSProperty("naturalWidth", 480);
+
+  await phone.page.reload();
+  await phone.openTab("Journal");
+  await phone.tap("Write an entry");
+  await phone.page.getByRole("textbox", { name: "Title" }).fill("Vertigo");
+  await phone.tap("Link a photo");
+  await phone.screenshot("journal-photos");
+  await phone.tap("From the ledge");
+  await phone.screenshot("journal-editor-photo");
+  await phone.tap("Save entry");
+  await expect(phone.page.getByTestId("entry").locator("img")).toHaveJSProperty("naturalWidth", 480);
+  await expect.poll(async () => (await account.get("/journal")).items).toMatchObject([{ photoId: photo.id }]);
+
+  const stranger = await newPhone();
+  await stranger.beginTrip();
+  await open(stranger, "Friends");
+  await search(stranger, "shutter");
+  await stranger.tap("Shutter Bug");
+  await expect(stranger.button("From the ledge")).toBeVisible();
+  await expect.poll(() => drawn(stranger)).toBe(2);
+  await stranger.screenshot("traveler-photos");
+  await stranger.tap("From the ledge");
+  await expect.poll(() => drawn(stranger)).toBe(3);
+  await expect(stranger.page.getByRole("dialog")).not.toContainText("Willis Tower");
+  await expect(stranger.text("Vertigo")).toHaveCount(0);
+  await stranger.screenshot("traveler-photo");
 });

@@ -1,0 +1,93 @@
+import { afterAll, beforeAll, expect, test } from "vitest";
+import type { JournalEntry } from "@passport/core/wire/journal";
+import { startTestServer, type TestServer } from "@passport/server/testing/testServer";
+import { selectUnsent } from "@/store/sync/outboxSelectors";
+import { injectAdapter } from "@/testing/injectAdapter";
+import { launchPhone, type TestPhone } from "@/testing/testPhone";
+import { deleteEntry, editorStart, keepDraft, saveEntry } from "./journalCommands";
+import { selectDrafts, selectEntries, selectEntryRefusal } from "./journalSelectors";
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+/** The editor, opened now and with these changes typed into it. */
+const typed = (phone: TestPhone, opening: object, changes: Partial<JournalEntry>) => {
+  const { draft } = phone.dispatch(editorStart(opening))!;
+  return { ...draft, values: { ...draft.values, ...changes } };
+};
+
+const twoPhonesWithAnEntry = async () => {
+  const traveler = await server.signIn();
+  const launch = () => launchPhone({ httpAdapter: injectAdapter(server) });
+  const [phone, other] = [await launch(), await launch()];
+  const settle = async () => {
+    for (const each of [other, phone, other]) await each.sync();
+  };
+  for (const each of [phone, other]) await each.signIn(traveler);
+  await phone.startTrip();
+  await phone.dispatch(saveEntry(typed(phone, {}, { title: "Day one", body: "As first written" })));
+  await settle();
+  const entryId = other.select(selectEntries)[0]!.id;
+  const stored = async (): Promise<JournalEntry[]> => (await traveler.get("/journal")).body.items;
+  return { phone, other, entryId, settle, stored };
+};
+
+test("ruling 18: both texts survive when another phone's edit arrives while a draft waits out a restart", async () => {
+  const { phone, other, entryId, settle, stored } = await twoPhonesWithAnEntry();
+  await phone.dispatch(keepDraft(typed(phone, { entryId }, { body: "Mine" })));
+  await other.dispatch(saveEntry(typed(other, { entryId }, { body: "Theirs" })));
+  await settle();
+  await phone.relaunch();
+
+  await phone.dispatch(saveEntry(typed(phone, { entryId }, {})));
+  await settle();
+  expect((await stored()).map(({ body }) => body).sort()).toEqual(["Mine", "Theirs"]);
+  expect(phone.select(selectDrafts)).toEqual([]);
+});
+
+test("one phone's edits in a row, made offline, leave one entry", async () => {
+  const { phone, entryId, settle, stored } = await twoPhonesWithAnEntry();
+  phone.setConnection({ online: false });
+  for (const body of ["Second", "Third"]) await phone.dispatch(saveEntry(typed(phone, { entryId }, { body })));
+  phone.setConnection({ online: true });
+  await settle();
+  expect(await stored()).toMatchObject([{ id: entryId, body: "Third" }]);
+});
+
+test("an entry deleted elsewhere while the editor is open is saved under a fresh id", async () => {
+  const { phone, other, entryId, settle, stored } = await twoPhonesWithAnEntry();
+  const draft = typed(phone, { entryId }, { body: "Still mine" });
+  await other.dispatch(deleteEntry(entryId));
+  await settle();
+  await phone.dispatch(saveEntry(draft));
+  await settle();
+  expect(await stored()).toMatchObject([{ id: expect.not.stringMatching(entryId), body: "Still mine" }]);
+});
+
+test("ruling 15: an edit refused because the entry was deleted stays with its reason until it is saved anew", async () => {
+  const { phone, other, entryId, settle, stored } = await twoPhonesWithAnEntry();
+  phone.setConnection({ online: false });
+  await phone.dispatch(saveEntry(typed(phone, { entryId }, { body: "Written in the desert" })));
+  await other.dispatch(deleteEntry(entryId));
+  await other.sync();
+  phone.setConnection({ online: true });
+  await settle();
+  expect(phone.select(selectEntries)).toMatchObject([{ body: "Written in the desert" }]);
+  expect(phone.select((state) => selectEntryRefusal(state, entryId))).toMatch(/deleted/);
+
+  await phone.dispatch(saveEntry(typed(phone, { entryId }, {})));
+  expect(phone.select(selectEntries)).toHaveLength(1);
+  await settle();
+  expect(await stored()).toMatchObject([{ id: expect.not.stringMatching(entryId), body: "Written in the desert" }]);
+  expect(phone.select(selectUnsent)).toEqual([]);
+});
+
+test("a draft about one stop is not replaced by a draft about another", async () => {
+  const { phone } = await twoPhonesWithAnEntry();
+  const stopIds = ["willis-tower", "lou-mitchells"];
+  for (const stopId of stopIds) await phone.dispatch(keepDraft(typed(phone, { stopId }, { body: `At ${stopId}` })));
+  await phone.relaunch();
+  for (const stopId of stopIds)
+    expect(typed(phone, { stopId }, {}).values).toMatchObject({ stopId, body: `At ${stopId}` });
+});
