@@ -83,7 +83,8 @@ describe("the journal", () => {
   test("ruling 15: a refused entry stays, with the reason, until it is fixed", async () => {
     const { phone } = await renderApp({ arrange: (phone) => write(phone, { stopId: "no-such-stop" }) });
     await openTab("Journal");
-    await tap(/Day one.*Not saved to your account\. .*stop/s);
+    await screen.findByText(/^Not saved to your account\. .*stop/);
+    await tap("Day one");
     await tap("Unlink the stop");
     await tap("Save entry");
     await waitFor(() => expect(screen.getByTestId("entry")).toHaveTextContent(/As first written$/));

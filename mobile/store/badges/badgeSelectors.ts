@@ -8,6 +8,3 @@ export const selectBadgeStandings = createSelector(
   [(state: RootState) => selectRecords(state).badge],
   (held): BadgeStanding[] => BADGES.map((badge) => ({ ...badge, earnedAt: held[badge.id]?.earnedAt ?? null })),
 );
-
-export const selectEarnedCount = (state: RootState): number =>
-  selectBadgeStandings(state).filter(({ earnedAt }) => earnedAt).length;
