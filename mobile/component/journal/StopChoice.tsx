@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { LinkRow } from "@/component/common/LinkRow";
-import { PillInput } from "@/component/common/PillInput";
+import { SearchBox } from "@/component/common/SearchBox";
 import { Text } from "@/component/common/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectShownItinerary } from "@/store/trips/tripSelectors";
@@ -22,17 +22,7 @@ export const StopChoice = ({ onChoose, onClose }: ChoiceProps): ReactNode => {
   const itinerary = useAppSelector(selectShownItinerary);
   const [search, setSearch] = useState("");
   const stops = [...new Set([...stamped, ...itinerary.map(({ stop }) => stop)])];
-  const searchBox = (
-    <PillInput
-      hideLabel
-      icon="magnify"
-      label={t("stop.search")}
-      placeholder={t("stop.search")}
-      value={search}
-      onChangeText={setSearch}
-      autoCorrect={false}
-    />
-  );
+  const searchBox = <SearchBox label={t("stop.search")} value={search} onChangeText={setSearch} />;
   return (
     <ChoiceDialog title={t("stop.link")} onClose={onClose} lead={searchBox}>
       <FlashList

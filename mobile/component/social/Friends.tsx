@@ -2,7 +2,7 @@ import { travelerSearch } from "@passport/core/wire/social";
 import debounce from "lodash.debounce";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { PillInput } from "@/component/common/PillInput";
+import { SearchBox } from "@/component/common/SearchBox";
 import { Screen } from "@/component/common/Screen";
 import { FriendLists } from "./FriendLists";
 import { SearchResults } from "./SearchResults";
@@ -24,17 +24,12 @@ export const Friends = (): ReactNode => {
 
   return (
     <Screen title={t("friends.title")}>
-      <PillInput
-        hideLabel
-        icon="magnify"
+      <SearchBox
         label={t("friends.search")}
-        placeholder={t("friends.search")}
         value={typed}
         error={problem}
         onChangeText={type}
         onSubmitEditing={() => seekAfterPause.flush()}
-        autoCorrect={false}
-        returnKeyType="search"
         clearButtonMode="always"
       />
       {!sought ? <FriendLists /> : !problem && <SearchResults name={sought} />}
