@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+import { positionAway } from "@passport/core/geo/position";
+import { expect } from "@playwright/test";
+import { geotagged, noiseJpeg } from "../../server/account/photos/testing/pictures";
+import { type Phone, stopNamed } from "../support/phone";
+import type { Server } from "../support/server";
+import type { Secrets } from "./audit";
+
+const STOP = "willis-tower";
+const NAME = "Zephyrwanderer";
+export const ENTRY = "Xylophones at the skydeck";
+const CAPTION = "Quizzical gargoyle";
+
+/** Readings wait for hours, so the page's clock is run on until both have gone. */
+const awaitReadings = async ({ page }: Phone) => {
+  const sent: { lat: number; lng: number }[] = [];
+  page.on("response", (reply) => reply.url().endsWith("/readings") && sent.push(reply.request().postDataJSON()));
+  const setVisibility = (value: string) =>
+    page.evaluate((shown) => {
+      Object.defineProperty(document, "visibilityState", { value: shown, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }, value);
+  // In the foreground each jump would also set off a sync, and no reading goes during one.
+  await setVisibility("hidden");
+  await expect(async () => {
+    await page.clock.fastForward("06:00:00");
+    expect(sent).toHaveLength(2);
+  }).toPass({ intervals: [300], timeout: 30_000 });
+  await setVisibility("visible");
+  return sent;
+};
+
+/** Sign-in, directions, a refusal, a stamp, a geotagged photo, an entry, a name, a friend and the readings. */
+export const takeFullTrip = async (phone: Phone, server: Server) => {
+  const { page } = phone;
+  const positions: Secrets["positions"] = [];
+  const standAt = (metres: number, bearing: number) => {
+    positions.push(positionAway(stopNamed(STOP), metres, bearing));
+    return phone.standAt(STOP, { metres, bearing });
+  };
+
+  await page.clock.install();
+  const signedIn = page.waitForResponse("**/auth/link/confirm");
+  const { account, trip } = await phone.beginTrip();
+  const { token } = await (await signedIn).json();
+
+  await standAt(640, 97);
+  const directions = page.waitForResponse((reply) => reply.url().endsWith("/directions") && reply.ok());
+  await phone.openTab("Drive");
+  const { steps } = await (await directions).json();
+
+  await phone.openStop(STOP);
+  await standAt(610, 97);
+  await phone.tap("Check in");
+  await expect(phone.heading("Check-in")).toBeVisible();
+  await phone.tap("Check in");
+  await expect(phone.text(/away, to the/)).toBeVisible({ timeout: 30_000 });
+  await standAt(137, 123);
+  await phone.tap(/Try again|Retry/);
+  await expect(phone.text("Stamp earned")).toBeVisible();
+  await phone.tap("Done");
+
+  await page.reload();
+  await phone.openTab("Vault");
+  await phone.tap("Add photos");
+  const chooser = page.waitForEvent("filechooser");
+  await phone.tap("Choose from library");
+  const buffer = await geotagged(await noiseJpeg(66, 320, 240));
+  await (await chooser).setFiles({ name: "IMG_66.jpg", mimeType: "image/jpeg", buffer });
+  await expect.poll(async () => (await account.get("/photos")).items[0]?.uploadState).toBe("done");
+  const [photo] = (await account.get("/photos")).items;
+  const stored = await fetch(server.url + photo.storagePath, { headers: { authorization: `Bearer ${token}` } });
+  const photoSample = Buffer.from(await stored.arrayBuffer()).toString("latin1", 5000, 5032);
+
+  await account.patch(`/photos/${photo.id}`, { caption: CAPTION });
+  await account.put("/me", { displayName: NAME, isPublic: true, shareStamps: true, onLeaderboard: true });
+  await account.post("/journal", { id: randomUUID(), tripId: trip.id, stopId: STOP, title: ENTRY, body: `${ENTRY}!` });
+  const friend = await server.account();
+  const { id: requestId } = await friend.post("/friends/requests", { toUserId: account.user.id });
+  await account.patch(`/friends/requests/${requestId}`, { status: "accepted" });
+
+  await page.reload();
+  await phone.openTab("Journal");
+  await expect(phone.text(ENTRY).first()).toBeVisible();
+  const secrets: Secrets = {
+    positions,
+    encodedPositions: [steps[0].polyline, "Exif\0\0", "SECRET 35", "SECRET +35", "SECRET Amarillo"],
+    address: account.email,
+    keys: [token, account.token, account.user.id, trip.id, photo.id],
+    belongings: [NAME, ENTRY, CAPTION, trip.title, photoSample],
+  };
+  return { secrets, token, sendReadings: async () => void positions.push(...(await awaitReadings(phone))) };
+};
