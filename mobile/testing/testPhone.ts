@@ -28,22 +28,20 @@ export const launchPhone = async (options: FakeDeviceOptions = {}) => {
     clock.dropTimers();
   };
 
-  return {
+  const phone = {
     ...hardware,
     clock,
     dispatch,
     select,
     kill,
-    get store() {
-      return store;
-    },
+    store,
     services: (): Services => dispatch((_dispatch, _getState, services) => services),
     signIn: ({ token, user }: SignedIn) => dispatch(startSession({ token, user })),
     /** Resolves when the outbox and the pull are at rest. */
     sync: () => dispatch(syncNow()),
     relaunch: async () => {
       kill();
-      store = await launchApp(hardware.device);
+      phone.store = store = await launchApp(hardware.device);
     },
     startTrip: async (direction: Direction = "EB", title = "Summer on 66") => {
       await dispatch(createTrip({ title, direction }, { start: true }));
@@ -55,6 +53,7 @@ export const launchPhone = async (options: FakeDeviceOptions = {}) => {
       return dispatch(checkIn(stop));
     },
   };
+  return phone;
 };
 
 export type TestPhone = Awaited<ReturnType<typeof launchPhone>>;

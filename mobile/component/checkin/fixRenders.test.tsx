@@ -1,0 +1,20 @@
+import * as flashList from "@shopify/flash-list";
+import { act, screen } from "@testing-library/react-native";
+import { openTab, renderApp } from "@/app/testing/renderApp";
+import * as numberedRow from "@/component/common/NumberedRow";
+import { stopNamed } from "@/testing/testPhone";
+
+test("a location fix re-renders no list", async () => {
+  const [lists, rows] = [jest.spyOn(flashList, "FlashList" as never), jest.spyOn(numberedRow, "NumberedRow")];
+  const { phone } = await renderApp({ stamps: ["route-66-begin-sign"] });
+  const fixAt = (metresAway: number) => act(async () => phone.standAt(stopNamed("willis-tower"), { metresAway }));
+  await fixAt(700);
+  for (const tab of ["Vault", "Journal", "Map", "Drive"]) await openTab(tab);
+  await screen.findByText(/Directions unavailable here/);
+  for (const spy of [lists, rows]) expect(spy).toHaveBeenCalled();
+
+  jest.clearAllMocks();
+  for (const metresAway of [690, 680, 670]) await fixAt(metresAway);
+  expect(screen.getByText(/0\.4 mi north/)).toBeOnTheScreen();
+  for (const spy of [lists, rows]) expect(spy).not.toHaveBeenCalled();
+});
