@@ -7,7 +7,7 @@ const email = z.string(EMAIL_HINT).trim().toLowerCase().max(254, EMAIL_HINT).reg
 const PASSWORD_MOST = 200;
 export const PASSWORD_LEAST = 10;
 export const CODE_DIGITS = 6;
-export const DISPLAY_NAME_MOST = 30;
+const DISPLAY_NAME_MOST = 30;
 
 const units = z.enum(["mi", "km"]);
 export type Units = z.infer<typeof units>;

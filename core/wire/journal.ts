@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { freeText, instant, recordId, requiredLine, stopId } from "./fields";
 
-export const ENTRY_TITLE_MOST = 80;
+const ENTRY_TITLE_MOST = 80;
 export const ENTRY_BODY_MOST = 5000;
 
 export const entryText = z.strictObject({

@@ -1,14 +1,13 @@
 import { z } from "zod";
 import { calendarDay, instant, recordId, requiredLine, stopId } from "./fields";
 
-export const TRIP_TITLE_MOST = 80;
+const TRIP_TITLE_MOST = 80;
 
 /** EB runs from Chicago and WB from Santa Monica. They are the reverse of road signs, so no screen shows them. */
 const direction = z.enum(["EB", "WB"], "Choose a direction.");
 export type Direction = z.infer<typeof direction>;
 
 const status = z.enum(["planning", "active", "completed", "abandoned"]);
-export type TripStatus = z.infer<typeof status>;
 
 const title = requiredLine("The title", 1, TRIP_TITLE_MOST);
 

@@ -126,5 +126,3 @@ export const fakeDevice = ({ folder, httpAdapter, ...overrides }: FakeDeviceOpti
     },
   };
 };
-
-export type FakeDevice = ReturnType<typeof fakeDevice>;

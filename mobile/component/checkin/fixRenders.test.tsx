@@ -1,11 +1,13 @@
-import * as flashList from "@shopify/flash-list";
+import { FlashList } from "@shopify/flash-list";
 import { act, screen } from "@testing-library/react-native";
 import { openTab, renderApp } from "@/app/testing/renderApp";
 import * as numberedRow from "@/component/common/NumberedRow";
 import { stopNamed } from "@/testing/testPhone";
 
 test("a location fix re-renders no list", async () => {
-  const [lists, rows] = [jest.spyOn(flashList, "FlashList" as never), jest.spyOn(numberedRow, "NumberedRow")];
+  // FlashList is a memo of a forwardRef, and this is the function inside.
+  const lists = jest.spyOn((FlashList as unknown as { type: { render: () => unknown } }).type, "render");
+  const rows = jest.spyOn(numberedRow, "NumberedRow");
   const { phone } = await renderApp({ stamps: ["route-66-begin-sign"] });
   const fixAt = (metresAway: number) => act(async () => phone.standAt(stopNamed("willis-tower"), { metresAway }));
   await fixAt(700);

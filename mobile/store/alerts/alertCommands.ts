@@ -122,8 +122,6 @@ export const turnOnArrivalAlerts = (): AppThunk<Promise<Outcome>> => async (disp
   return dispatch(arrivalAlerts.set(true));
 };
 
-export const askToNotify = (): AppThunk<Promise<boolean>> => (dispatch) => dispatch(notifier()).requestPermission();
-
 export const watchOpenedAlerts =
   (onOpened: (stopId: string) => void): AppThunk<() => void> =>
   (_dispatch, _getState, { device }) =>

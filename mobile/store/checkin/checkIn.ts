@@ -30,7 +30,7 @@ export const checkInAttempted = createAction<{
   failure: FixFailure | null;
 }>("checkIn/attempted");
 
-export const canVerify = (access: LocationAccess): boolean => access === "whileUsing" || access === "always";
+const canVerify = (access: LocationAccess): boolean => access === "whileUsing" || access === "always";
 
 /** The stamp at this stop on the active trip or, when none is active, on the trip in the Passport. */
 export const selectStampAt = (state: RootState, stopId: string): Visit | null => {

@@ -5,7 +5,7 @@ export type Point = [lng: number, lat: number];
 
 export const METRES_PER_MILE = 1609.344;
 
-export const positionOf = ([lng, lat]: Point): Position => ({ lat, lng });
+const positionOf = ([lng, lat]: Point): Position => ({ lat, lng });
 
 export const metresApart = (from: Point, to: Point): number => metresBetween(positionOf(from), positionOf(to));
 

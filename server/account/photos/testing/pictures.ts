@@ -60,7 +60,7 @@ export const segment = (marker: number, body: string | Buffer): Buffer => {
   return Buffer.concat([Buffer.from([0xff, marker, length >> 8, length & 0xff]), Buffer.from(body)]);
 };
 
-export const CAMERA_MAKE = "SECRET camera";
+const CAMERA_MAKE = "SECRET camera";
 
 /** The picture as a phone's camera would save it, with a position and a SECRET wherever one can go. */
 export const geotagged = async (jpeg: Buffer): Promise<Buffer> => {
