@@ -1,35 +1,40 @@
 import { NEARBY_M, nearbyStops } from "@passport/core/catalogue/nearby";
 import { distanceText } from "@passport/core/geo/distanceText";
-import { useState, type ReactNode } from "react";
+import { createSelector } from "@reduxjs/toolkit";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { useAppSelector } from "@/store/hooks";
+import { selectFix } from "@/store/location/locationSlice";
 import { selectUnits } from "@/store/profile/profile";
-import type { IconName } from "../common/Icon";
+import type { RootState } from "@/store/store";
 import { IconDisc } from "../common/IconDisc";
-import { NumberedRow } from "../common/NumberedRow";
 import { Text } from "../common/Text";
-import type { PinState, RouteMapProps } from "./mapProps";
+import type { RouteMapProps } from "./mapProps";
+import { NearbyRow } from "./NearbyRow";
 import { NoPosition } from "./NoPosition";
 
-const ICONS: Record<PinState, IconName> = {
-  stamped: "check-decagram",
-  skipped: "minus",
-  pending: "chevron-right",
-  target: "star",
-};
+type Pins = RouteMapProps["pins"];
 
-export const NearbySheet = ({
-  pins,
-  here,
-  onPressStop,
-}: Pick<RouteMapProps, "pins" | "here" | "onPressStop">): ReactNode => {
+const selectNearby = createSelector([selectFix, (_state: RootState, pins: Pins) => pins], (here, pins) => {
+  if (!here) return { count: null, rows: [] };
+  const { within, nearest } = nearbyStops(pins, here);
+  return { count: within.length, rows: (within.length === 0 && nearest ? [nearest] : within).map(({ item }) => item) };
+});
+
+interface NearbySheetProps {
+  pins: Pins;
+}
+
+/** A fix redraws the list only when it changes the stops or their order. */
+export const NearbySheet = memo(({ pins }: NearbySheetProps): ReactNode => {
   const { t } = useTranslation("map");
   const units = useAppSelector(selectUnits);
   const [open, setOpen] = useState(true);
-  const { within, nearest } = here ? nearbyStops(pins, here) : { within: [], nearest: undefined };
+  const count = useAppSelector((state) => selectNearby(state, pins).count);
+  const rows = useAppSelector((state) => selectNearby(state, pins).rows, shallowEqual);
   const reach = distanceText(NEARBY_M, units);
-  const rows = within.length === 0 && nearest ? [nearest] : within;
 
   return (
     <View testID="nearby" className="max-h-[42%] rounded-t-sheet border border-b-0 border-quiet bg-page">
@@ -41,28 +46,19 @@ export const NearbySheet = ({
       >
         <Text variant="heading">{t("nearby.title")}</Text>
         <Text variant="detail" className="flex-1">
-          {here &&
-            (within.length === 0 ? t("nearby.none", { reach }) : t("nearby.within", { count: within.length, reach }))}
+          {count !== null && (count === 0 ? t("nearby.none", { reach }) : t("nearby.within", { count, reach }))}
         </Text>
         <IconDisc icon={open ? "chevron-down" : "chevron-up"} size={32} />
       </Pressable>
       {open && (
         <ScrollView contentContainerClassName="gap-2 px-4 pb-3">
-          {!here && <NoPosition />}
-          {rows !== within && <Text variant="label">{t("nearby.nearest")}</Text>}
-          {rows.map(({ item: { stop, state }, distanceM }, index) => (
-            <NumberedRow
-              key={stop.id}
-              ordinal={index + 1}
-              title={stop.name}
-              detail={t(`nearby.row.${state}`, { distance: distanceText(distanceM, units), town: stop.town })}
-              active={state === "target"}
-              icon={ICONS[state]}
-              onPress={() => onPressStop(stop.id)}
-            />
+          {count === null && <NoPosition />}
+          {count === 0 && <Text variant="label">{t("nearby.nearest")}</Text>}
+          {rows.map((pin, index) => (
+            <NearbyRow key={pin.stop.id} pin={pin} ordinal={index + 1} />
           ))}
         </ScrollView>
       )}
     </View>
   );
-};
+});

@@ -57,7 +57,7 @@ export const RouteMapScreen = (): ReactNode => {
           onPressStop={openStop}
         />
       </View>
-      <NearbySheet pins={pins} here={here} onPressStop={openStop} />
+      <NearbySheet pins={pins} />
     </Screen>
   );
 };
