@@ -7,7 +7,7 @@ import { valuesOf } from "@/store/journal/drafts";
 import { selectDrafts, selectEntries } from "@/store/journal/journalSelectors";
 import { selectProfile, updateProfile } from "@/store/profile/profile";
 import { selectActiveTrip } from "@/store/trips/tripSelectors";
-import type { TestPhone } from "@/testing/testPhone";
+import { stopNamed, type TestPhone } from "@/testing/testPhone";
 
 const network = axios.getAdapter("http");
 const server = axios.create({ baseURL: process.env.STAND_IN_URL, adapter: "http" });
@@ -165,6 +165,23 @@ describe("other travelers", () => {
     await screen.findByText("The server is busy.");
     await tap("Retry");
     expect(await screen.findByText("No friends yet")).toBeOnTheScreen();
+  });
+
+  test("the leaderboard counts stamps that reach the server after the joining does", async () => {
+    let letThrough: (() => void) | undefined;
+    const device = meddling(
+      ({ data }) => String(data).includes("/visits") && new Promise<void>((resolve) => (letThrough = resolve)),
+    );
+    const { phone } = await renderApp({
+      device,
+      arrange: (phone) => phone.dispatch(updateProfile({ onLeaderboard: true })),
+    });
+    await openSetting("Leaderboard");
+    await screen.findByText("You • 0 stamps");
+    await act(() => phone.stamp(stopNamed("willis-tower")));
+    await waitFor(() => expect(letThrough).toBeDefined());
+    letThrough!();
+    expect(await screen.findByText("You • 1 stamp")).toBeOnTheScreen();
   });
 
   test("joining offline says that it has not happened, and the leaderboard then pages with no row twice", async () => {
