@@ -62,6 +62,11 @@ export const storedOnPhone = (page: Page): Promise<Exhibit[]> =>
       if (value && typeof value === "object") return (await Promise.all(Object.values(value).map(bytesOf))).join("\n");
       return String(value);
     };
+    // A read fails if the app writes to the file meanwhile.
+    const bytesInFile = async (handle: FileSystemFileHandle, triesLeft = 20): Promise<string> =>
+      bytesOf(await handle.getFile()).catch((error) =>
+        triesLeft ? bytesInFile(handle, triesLeft - 1) : Promise.reject(error),
+      );
     const resultOf = <Result>(request: IDBRequest<Result>) =>
       new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
 
@@ -71,7 +76,7 @@ export const storedOnPhone = (page: Page): Promise<Exhibit[]> =>
         if (handle.kind === "directory") await walk(handle);
         else {
           // The SQLite driver names its files at random, and starts each with the database's name.
-          const bytes = await bytesOf(await handle.getFile());
+          const bytes = await bytesInFile(handle);
           exhibits.push({ name: bytes.slice(0, 512).split("\0")[0] || "a released file", bytes });
         }
       }

@@ -5,6 +5,7 @@ import { geotagged, noiseJpeg } from "../../server/account/photos/testing/pictur
 import { type Phone, stopNamed } from "../support/phone";
 import type { Server } from "../support/server";
 import type { Secrets } from "./audit";
+import { storedOnPhone } from "./evidence";
 
 const STOP = "willis-tower";
 const NAME = "Zephyrwanderer";
@@ -59,6 +60,12 @@ export const takeFullTrip = async (phone: Phone, server: Server) => {
   await phone.tap(/Try again|Retry/);
   await expect(phone.text("Stamp earned")).toBeVisible();
   await phone.tap("Done");
+  // Check-in does not wait for its reading to be saved, so a reload at once could drop it.
+  await expect
+    .poll(async () =>
+      (await storedOnPhone(page)).find(({ name }) => name.endsWith("places.db"))?.bytes.includes("stamped"),
+    )
+    .toBe(true);
 
   await page.reload();
   await phone.openTab("Vault");
