@@ -4,7 +4,7 @@ import { openTab, renderApp } from "@/app/testing/renderApp";
 import * as numberedRow from "@/component/common/NumberedRow";
 import { stopNamed } from "@/testing/testPhone";
 
-test("a location fix re-renders no list", async () => {
+test("a location fix re-renders no list, and only the row whose distance reads differently", async () => {
   // FlashList is a memo of a forwardRef, and this is the function inside.
   const lists = jest.spyOn((FlashList as unknown as { type: { render: () => unknown } }).type, "render");
   const rows = jest.spyOn(numberedRow, "NumberedRow");
@@ -18,5 +18,6 @@ test("a location fix re-renders no list", async () => {
   jest.clearAllMocks();
   for (const metresAway of [690, 680, 670]) await fixAt(metresAway);
   expect(screen.getByText(/0\.4 mi north/)).toBeOnTheScreen();
-  for (const spy of [lists, rows]) expect(spy).not.toHaveBeenCalled();
+  expect(lists).not.toHaveBeenCalled();
+  expect(rows.mock.calls.map(([{ detail }]) => detail)).toEqual(["0.7 mi • Chicago • Stamped"]);
 });
