@@ -49,6 +49,14 @@ const migrate = async (file: SqlFile, migrations: Migrations): Promise<void> => 
   await inTransaction(file, () => file.exec(upgrade));
 };
 
+// A table comes back as one JSON text, because the driver's cost for each row is most of a large account's launch.
+const readTable = async <Value>(file: SqlFile, table: string): Promise<[string, Value][]> => {
+  const [row] = await file.all<{ pairs: string | null }>(
+    `SELECT group_concat('[' || json_quote(key) || ',' || value || ']') AS pairs FROM ${table}`,
+  );
+  return JSON.parse(`[${row?.pairs ?? ""}]`) as [string, Value][];
+};
+
 // A table's rows travel as one JSON parameter, because each statement is a round trip to the native side.
 const writeTable = async (file: SqlFile, table: string, edits: readonly RowEdit<string>[]): Promise<void> => {
   const latest = [...new Map(edits.filter((edit) => edit.table === table).map(({ key, value }) => [key, value]))];
@@ -74,12 +82,7 @@ export const databasesOn = (files: SqlFiles): Databases => {
           throw error;
         });
         return {
-          read: async <Value>(table: string) => {
-            const rows = await queue.runExclusive(() =>
-              file.all<{ key: string; value: string }>(`SELECT key, value FROM ${table}`),
-            );
-            return rows.map(({ key, value }): [string, Value] => [key, JSON.parse(value) as Value]);
-          },
+          read: (table) => queue.runExclusive(() => readTable(file, table)),
           write: async (edits) => {
             if (edits.length === 0) return;
             await queue.runExclusive(() =>
