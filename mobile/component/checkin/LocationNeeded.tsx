@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/component/common/Notice";
 import { Text } from "@/component/common/Text";
-import { useAppDispatch } from "@/store/hooks";
-import { askForLocation, locationAbilities, openLocationSettings } from "@/store/location/locationCommands";
+import { useLocationRemedy } from "@/component/common/useLocationRemedy";
 
 const ICONS = {
   denied: "map-marker-off-outline",
@@ -17,19 +16,15 @@ interface LocationNeededProps {
 
 export const LocationNeeded = ({ access }: LocationNeededProps): ReactNode => {
   const { t } = useTranslation("checkin");
-  const dispatch = useAppDispatch();
-  const { settings } = dispatch(locationAbilities());
-  const action = settings
-    ? { label: t("access.openSettings"), onPress: () => void dispatch(openLocationSettings()) }
-    : { label: t("tryAgain"), onPress: () => void dispatch(askForLocation()) };
+  const { remedy, apply } = useLocationRemedy();
   return (
     <Notice
       icon={ICONS[access]}
       title={t(`access.${access}.title`)}
       message={t(`access.${access}.message`)}
-      action={action}
+      action={{ label: t(remedy === "openSettings" ? "access.openSettings" : "tryAgain"), onPress: apply }}
     >
-      {!settings && (
+      {remedy === "browserSettings" && (
         <Text variant="detail" className="text-center">
           {t("access.inBrowser")}
         </Text>

@@ -17,7 +17,7 @@ export interface Viewport extends Size {
 }
 
 /** The side of the Mercator square in world units, of which one is about 125 m on the route. */
-export const WORLD = 2 ** 18;
+const WORLD = 2 ** 18;
 export const ZOOM = { least: 3, most: 18, closestFit: 16.5, streets: 12.5 } as const;
 
 const EQUATOR_M = 40_075_017;
