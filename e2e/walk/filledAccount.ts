@@ -11,10 +11,18 @@ const SHARING = { isPublic: true, shareStamps: true, sharePhotos: true, sharePro
 
 const PHOTOS = { "rock-cafe": 3, "blue-whale-of-catoosa": 5, "chain-of-rocks-bridge": 3, "lou-mitchells": 2 };
 const ENTRIES = [
-  ["lou-mitchells", "Pie for breakfast", "Doughnut holes while we queued, and then cherry pie. Only 2,400 miles to go."],
+  [
+    "lou-mitchells",
+    "Pie for breakfast",
+    "Doughnut holes while we queued, and then cherry pie. Only 2,400 miles to go.",
+  ],
   ["chain-of-rocks-bridge", "A bridge with a bend in it", "We walked to Missouri and back, with the river loud below."],
   ["munger-moss-motel", "Neon, crickets and no signal at all", "Sat outside until the sign came on."],
-  ["blue-whale-of-catoosa", "Lunch inside a whale", "Turtles in the pond, and sandwiches on the tail. We stayed two hours."],
+  [
+    "blue-whale-of-catoosa",
+    "Lunch inside a whale",
+    "Turtles in the pond, and sandwiches on the tail. We stayed two hours.",
+  ],
 ];
 
 /** Six stops a day, from nine days ago. */

@@ -12,7 +12,7 @@ const scaleEachText = (scale: number) => {
     return scale;
   };
   const rescale = () => {
-    const texts = [...document.querySelectorAll<HTMLElement>("#root ~ div [dir], #root [dir], input, textarea")];
+    const texts = [...document.querySelectorAll<HTMLElement>("div[dir], h1, [dir] > span, input, textarea")];
     const fresh = texts.filter((text) => !text.dataset.scaled && !text.querySelector("div") && !text.closest("svg"));
     const sizes = fresh.map((text) => {
       const { fontSize, lineHeight } = getComputedStyle(text);

@@ -33,6 +33,8 @@ export const Tabs = (): ReactNode => {
         title: t(`tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),
         tabBarLabelPosition: "below-icon",
+        // The bar has a fixed height, and five labels share its width.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.body,
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
         tabBarLabelStyle: {

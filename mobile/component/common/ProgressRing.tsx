@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Circle } from "react-native-progress";
-import { colors, type ColorName } from "@/theme/tokens";
+import { colors, TEXT_GROWTH, type ColorName } from "@/theme/tokens";
 import { Text } from "./Text";
 
 interface ProgressRingProps {
@@ -34,7 +34,11 @@ export const ProgressRing = ({ share, label, size = 56, track = "page" }: Progre
         color={colors.title}
         unfilledColor={colors[track]}
       />
-      <Text variant="tag" maxFontSizeMultiplier={1.3} className="absolute pt-0.5">{`${percent}%`}</Text>
+      <Text
+        variant="tag"
+        maxFontSizeMultiplier={TEXT_GROWTH.onPicture}
+        className="absolute pt-0.5"
+      >{`${percent}%`}</Text>
     </View>
   );
 };

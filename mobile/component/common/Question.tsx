@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import type { MessageProps } from "./Message";
 import { Pill } from "./Pill";
 import { ResultCard } from "./ResultCard";
@@ -20,17 +21,19 @@ interface QuestionProps extends MessageProps {
 export const Question = (question: QuestionProps): ReactNode => {
   const { confirmLabel, cancelLabel, danger, busy, onConfirm, onCancel, children, ...card } = question;
   const { t } = useTranslation();
+  const stacked = useWindowDimensions().fontScale > TEXT_GROWTH.inColumn;
+  const share = stacked ? "" : "flex-1";
   return (
     <ResultCard {...card} onDismiss={onCancel}>
       {children}
-      <View className="mt-2 flex-row gap-3">
-        <Pill label={cancelLabel ?? t("cancel")} kind="neutral" onPress={onCancel} className="flex-1" />
+      <View className={`mt-2 gap-3 ${stacked ? "flex-col" : "flex-row"}`}>
+        <Pill label={cancelLabel ?? t("cancel")} kind="neutral" onPress={onCancel} className={share} />
         <Pill
           label={confirmLabel}
           kind={danger ? "danger" : "primary"}
           busy={busy}
           onPress={onConfirm}
-          className="flex-1"
+          className={share}
         />
       </View>
     </ResultCard>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import type { IconName } from "./Icon";
 import { IconDisc } from "./IconDisc";
 import { Text } from "./Text";
@@ -21,7 +22,12 @@ export const RoundAction = ({ icon, label, onPress, disabled }: RoundActionProps
     className="flex-1 items-center gap-1 active:opacity-60"
   >
     <IconDisc icon={icon} size={52} fill={disabled ? "fill" : "primary"} color={disabled ? "outline" : "title"} />
-    <Text variant="label" color={disabled ? "body" : "title"} className="text-center">
+    <Text
+      variant="label"
+      color={disabled ? "body" : "title"}
+      maxFontSizeMultiplier={TEXT_GROWTH.inColumn}
+      className="text-center"
+    >
       {label}
     </Text>
   </Pressable>

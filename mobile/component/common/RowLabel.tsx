@@ -12,7 +12,7 @@ export interface RowLabelProps {
 }
 
 export const RowLabel = ({ icon, label, detail, danger }: RowLabelProps): ReactNode => (
-  <View className="min-h-14 flex-1 flex-row items-center gap-3 py-1">
+  <View className="min-h-14 flex-1 flex-row items-center gap-3 py-1.5">
     <IconDisc icon={icon} size={40} fill={danger ? "dangerFaint" : "fill"} color={danger ? "danger" : "title"} />
     <View className="flex-1">
       <Text variant="strong" color={danger ? "danger" : "title"}>

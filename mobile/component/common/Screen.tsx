@@ -32,6 +32,8 @@ export const Screen = ({ title, action, scroll = true, footer, children }: Scree
       {inPages && <OfflineLine />}
       {scroll ? (
         <KeyboardAwareScrollView
+          // A page with no control in it must still scroll by keyboard.
+          tabIndex={0}
           bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, gap: GUTTER, padding: GUTTER, paddingTop: GUTTER / 2 }}

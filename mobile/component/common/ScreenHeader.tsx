@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import { IconButton, type IconButtonProps } from "./IconButton";
 import { Text } from "./Text";
 
@@ -21,7 +22,13 @@ export const ScreenHeader = ({ title, back, action }: ScreenHeaderProps): ReactN
           <IconButton icon="chevron-left" label={t("back")} onPress={() => navigation.goBack()} />
         )}
       </View>
-      <Text role="heading" variant="title" numberOfLines={2} className="flex-1 pt-1 text-center">
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        maxFontSizeMultiplier={TEXT_GROWTH.inColumn}
+        className="flex-1 pt-1 text-center"
+      >
         {title}
       </Text>
       <View className="w-11">{action && <IconButton {...action} />}</View>

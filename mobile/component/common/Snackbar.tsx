@@ -15,6 +15,8 @@ interface Snack {
   undo?: () => void;
   /** An error stays until it is closed. */
   error?: boolean;
+  /** Past halfway up, to clear a sheet whose buttons it would cover. */
+  raised?: boolean;
 }
 
 const ShowSnack = createContext<(snack: Snack) => void>(() => undefined);
@@ -50,7 +52,7 @@ export const SnackbarProvider = ({ children }: SnackbarProviderProps): ReactNode
         <View
           role={snack.error ? "alert" : "status"}
           className="absolute inset-x-4 flex-row items-center rounded-tile bg-sheetTop py-1 pl-4 pr-1"
-          style={{ bottom: bottom + LIFT }}
+          style={{ bottom: snack.raised ? "55%" : bottom + LIFT }}
         >
           <Text variant="detail" color="page" className="flex-1 py-2">
             {snack.message}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -13,10 +14,10 @@ interface StatTileProps {
 export const StatTile = ({ label, value, icon }: StatTileProps): ReactNode => (
   <View accessible className="flex-1 items-center justify-center rounded-tile bg-fill px-2 py-3">
     {icon && <Icon name={icon} />}
-    <Text variant="heading" className="text-center">
+    <Text variant="heading" maxFontSizeMultiplier={TEXT_GROWTH.inColumn} className="max-w-full text-center">
       {value}
     </Text>
-    <Text variant="detail" className="text-center">
+    <Text variant="detail" maxFontSizeMultiplier={TEXT_GROWTH.inColumn} className="max-w-full text-center">
       {label}
     </Text>
   </View>

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/component/common/Text";
+import { useSmallScreen } from "@/component/common/useSmallScreen";
+import { TEXT_GROWTH } from "@/theme/tokens";
 
 interface SignboardProps {
   picture: ReactNode;
@@ -16,41 +18,52 @@ interface SignboardProps {
   idle?: boolean;
 }
 
-/** The type is large already, and the board must leave room for the rest of the screen. */
-const SCALE_MOST = 1.3;
-
-export const Signboard = ({ picture, glance, aside, words, button, footnote, idle }: SignboardProps): ReactNode => (
-  <View
-    testID="signboard"
-    className={`mx-4 my-2 overflow-hidden rounded-banner border border-primary ${idle ? "bg-faint" : "bg-primary"}`}
-  >
-    <View className="flex-row items-center gap-3 px-3 py-2">
-      {picture}
-      <View className="flex-1 pt-1">
-        {glance ? (
-          <View className="flex-row items-center">
-            <Text className="flex-1" variant="display" maxFontSizeMultiplier={SCALE_MOST}>
-              {glance}
-              {aside ? <Text variant="heading">{` ${aside}`}</Text> : null}
-            </Text>
-            <View className="-my-1 -mr-1">{button}</View>
-          </View>
-        ) : null}
-        <Text aria-live="polite" variant="heading" maxFontSizeMultiplier={SCALE_MOST} numberOfLines={3}>
-          {words}
-        </Text>
+/** Its type is large already and grows little, since the board must leave room for the map. */
+export const Signboard = ({ picture, glance, aside, words, button, footnote, idle }: SignboardProps): ReactNode => {
+  const small = useSmallScreen();
+  const wordsVariant = small ? "strong" : "heading";
+  return (
+    <View
+      testID="signboard"
+      className={`my-2 overflow-hidden rounded-banner border border-primary ${small ? "mx-2" : "mx-4"} ${idle ? "bg-faint" : "bg-primary"}`}
+    >
+      <View className="flex-row items-center gap-3 px-3 py-2">
+        {picture}
+        <View className="flex-1 pt-1">
+          {glance ? (
+            <View className="flex-row items-center">
+              <Text
+                className="flex-1"
+                variant={small ? "headline" : "display"}
+                maxFontSizeMultiplier={TEXT_GROWTH.onPicture}
+              >
+                {glance}
+                {aside ? <Text variant={wordsVariant}>{` ${aside}`}</Text> : null}
+              </Text>
+              <View className="-my-1 -mr-1">{button}</View>
+            </View>
+          ) : null}
+          <Text
+            aria-live="polite"
+            variant={wordsVariant}
+            maxFontSizeMultiplier={TEXT_GROWTH.onPicture}
+            numberOfLines={3}
+          >
+            {words}
+          </Text>
+        </View>
       </View>
+      {footnote ? (
+        <Text
+          variant="label"
+          color="title"
+          maxFontSizeMultiplier={TEXT_GROWTH.onPicture}
+          numberOfLines={1}
+          className="bg-soft px-3 py-1"
+        >
+          {footnote}
+        </Text>
+      ) : null}
     </View>
-    {footnote ? (
-      <Text
-        variant="label"
-        color="title"
-        maxFontSizeMultiplier={SCALE_MOST}
-        numberOfLines={1}
-        className="bg-soft px-3 py-1"
-      >
-        {footnote}
-      </Text>
-    ) : null}
-  </View>
-);
+  );
+};

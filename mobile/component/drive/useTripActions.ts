@@ -1,3 +1,4 @@
+import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Stop } from "@passport/core/wire/stops";
 import type { Trip } from "@passport/core/wire/trips";
@@ -17,11 +18,12 @@ export const useTripActions = (): TripActions => {
   const { t } = useTranslation("drive");
   const report = useReportedCommand();
   const showSnack = useSnackbar();
+  const raised = useRoute().name === "Drive";
   const run: TripActions["run"] = (command, then) => void report(command).then((worked) => worked && then?.());
   const skip: TripActions["skip"] = (trip, stops, then) =>
     run(skipStops(trip, stops), () => {
       const message = t("skipped", { count: stops.length, stopName: stops[0]?.name });
-      showSnack({ message, undo: () => run(undoSkip(trip, stops)) });
+      showSnack({ message, raised, undo: () => run(undoSkip(trip, stops)) });
       then?.();
     });
   return { run, skip };

@@ -24,7 +24,7 @@ export const CodeForm = ({ email, onStep }: SignInFormProps): ReactNode => {
         onSheet
         control={control}
         name="code"
-        icon="numeric"
+        icon="key-outline"
         label={t("code", { digits: CODE_DIGITS })}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -1,16 +1,17 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DemoSignIn } from "@/app/demoParts";
 import { SignInHero } from "@/component/art/SignInHero";
 import { ErrorLine } from "@/component/common/ErrorLine";
 import { Text } from "@/component/common/Text";
+import { useSmallScreen } from "@/component/common/useSmallScreen";
 import { useAppSelector } from "@/store/hooks";
 import { selectLastEnd } from "@/store/session/sessionSlice";
-import { colors, radii } from "@/theme/tokens";
+import { colors, radii, TEXT_GROWTH } from "@/theme/tokens";
 import { CodeForm } from "./CodeForm";
 import { LinkForm } from "./LinkForm";
 import { PasswordForm } from "./PasswordForm";
@@ -28,7 +29,7 @@ interface SignInProps {
 export const SignIn = ({ link }: SignInProps): ReactNode => {
   const { t } = useTranslation(["onboarding", "common"]);
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const small = useSmallScreen();
   const lastEnd = useAppSelector(selectLastEnd);
   const [{ way, email }, setStep] = useState<SignInStep>({ way: "link", email: "" });
   const Form = FORMS[way];
@@ -46,11 +47,16 @@ export const SignIn = ({ link }: SignInProps): ReactNode => {
         contentContainerStyle={{ flexGrow: 1 }}
       >
         <View className="grow justify-center px-6 pb-2 pt-5">
-          <Text role="heading" variant={height < 640 ? "headline" : "display"} className="text-center">
+          <Text
+            role="heading"
+            variant={small ? "headline" : "display"}
+            maxFontSizeMultiplier={TEXT_GROWTH.onPicture}
+            className="text-center"
+          >
             {t("common:appName")}
           </Text>
         </View>
-        <SignInHero height={height < 640 ? 116 : 208} />
+        <SignInHero height={small ? 116 : 208} />
         <LinearGradient
           colors={[colors.sheetTop, colors.sheetBottom]}
           style={{ borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, paddingBottom: insets.bottom }}

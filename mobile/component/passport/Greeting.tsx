@@ -8,6 +8,7 @@ import { Text } from "@/component/common/Text";
 import { TravelerAvatar } from "@/component/social/TravelerAvatar";
 import { useAppSelector } from "@/store/hooks";
 import { selectProfile } from "@/store/profile/profile";
+import { TEXT_GROWTH } from "@/theme/tokens";
 
 export const Greeting = (): ReactNode => {
   const { t } = useTranslation("passport");
@@ -26,9 +27,12 @@ export const Greeting = (): ReactNode => {
           <IconDisc icon="cog" size={20} fill="title" color="page" />
         </View>
       </Pressable>
-      <Text role="heading" variant="title" numberOfLines={2} className="flex-1 pt-1">
-        {t("greeting", { name: profile?.displayName ?? "" })}
-      </Text>
+      <View accessible role="heading" className="flex-1">
+        <Text variant="label">{t("greeting")}</Text>
+        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH.inColumn}>
+          {profile?.displayName}
+        </Text>
+      </View>
       <IconButton icon="medal-outline" label={t("badges")} onPress={() => navigation.navigate("Badges")} />
     </View>
   );

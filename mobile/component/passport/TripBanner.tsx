@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/component/common/Icon";
 import { ProgressRing } from "@/component/common/ProgressRing";
 import { Text } from "@/component/common/Text";
+import { useSmallScreen } from "@/component/common/useSmallScreen";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnits } from "@/store/profile/profile";
 import { selectProgress, selectShownTrip } from "@/store/trips/tripSelectors";
@@ -16,6 +17,7 @@ export const TripBanner = (): ReactNode => {
   const trip = useAppSelector(selectShownTrip);
   const { stamps, total, share, milesCovered } = useAppSelector(selectProgress);
   const units = useAppSelector(selectUnits);
+  const small = useSmallScreen();
   const active = trip?.status === "active";
   const covered = t("covered", { distance: routeMilesText(milesCovered, units) });
   return (
@@ -33,7 +35,7 @@ export const TripBanner = (): ReactNode => {
           </Text>
           <Icon name="chevron-right" size={20} />
         </View>
-        <Text variant="headline">{t("progress", { stamps, total })}</Text>
+        <Text variant={small ? "title" : "headline"}>{t("progress", { stamps, total })}</Text>
         <Text variant="detail" color="title">
           {trip && !active ? `${t(`trips:status.${trip.status}`)} • ${covered}` : covered}
         </Text>

@@ -8,6 +8,7 @@ import { ProgressRing } from "@/component/common/ProgressRing";
 import { Text } from "@/component/common/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectPhotoStatus, selectSentShare } from "@/store/vault/uploadStatus";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 import { isStuck } from "./statusLooks";
 
@@ -48,7 +49,7 @@ export const PhotoTile = memo(function PhotoTile({ photo, number }: PhotoTilePro
       ) : (
         status !== "done" && (
           <View className={`absolute inset-x-0 bottom-0 justify-center px-1 pb-0.5 pt-1 ${look}`}>
-            <Text variant="tag" color="page" maxFontSizeMultiplier={1.3} className="text-center">
+            <Text variant="tag" color="page" maxFontSizeMultiplier={TEXT_GROWTH.onPicture} className="text-center">
               {statusText}
             </Text>
           </View>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnits } from "@/store/profile/profile";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import { Text } from "../../common/Text";
 import type { CanvasProps } from "../canvasProps";
 import { metresPerPoint, ZOOM } from "../viewport";
@@ -17,18 +18,22 @@ export const ScaleBar = ({
   const { text, points } = scaleLength(metresPerPoint(view), units);
   return (
     <View
-      className="absolute rounded-tile bg-page/80 px-2 py-1"
+      className="absolute rounded-tile bg-page px-2 py-1"
       style={{ left: left + 8, bottom: bottom + 8, pointerEvents: "none" }}
     >
       <View className="flex-row items-center gap-2">
         <View className="h-1.5 border border-title bg-page" style={{ width: points }}>
           <View className="h-full w-1/2 bg-title" />
         </View>
-        <Text variant="tag" testID="map-scale" className="pt-0.5">
+        <Text variant="tag" maxFontSizeMultiplier={TEXT_GROWTH.onPicture} testID="map-scale" className="pt-0.5">
           {text}
         </Text>
       </View>
-      {view.zoom >= ZOOM.streets && <Text variant="caption">{t("noStreets")}</Text>}
+      {view.zoom >= ZOOM.streets && (
+        <Text variant="caption" maxFontSizeMultiplier={TEXT_GROWTH.onPicture}>
+          {t("noStreets")}
+        </Text>
+      )}
     </View>
   );
 };
