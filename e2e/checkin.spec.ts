@@ -117,3 +117,20 @@ test("the final stop completes the trip, and a later check-in can continue it", 
   await phone.tap(/^Continue/);
   await expect(phone.heading("Stamp earned")).toBeVisible();
 });
+
+test("a reload that finds the last page's worker still holding the files tries again by itself", async ({ phone }) => {
+  await phone.beginTrip({ stamps: [DINER] });
+  let loads = 0;
+  phone.page.on("load", () => loads++);
+  // The first worker after the reload fails as it does while the files are held.
+  await phone.page.addInitScript(() => {
+    if (sessionStorage.getItem("heldOnce")) return;
+    sessionStorage.setItem("heldOnce", "yes");
+    Worker.prototype.postMessage = () => {
+      throw new DOMException("The files are in use.", "NoModificationAllowedError");
+    };
+  });
+  await phone.page.reload();
+  await expect(phone.text("1 of 107 stamps")).toBeVisible();
+  expect(loads).toBe(2);
+});
