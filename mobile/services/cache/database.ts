@@ -43,7 +43,8 @@ const migrate = async (file: SqlFile, migrations: Migrations): Promise<void> => 
     "PRAGMA user_version",
   );
   if (version > migrations.length) throw new NewerDataError("This data was saved by a newer version of the app.");
-  await file.exec("PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;");
+  // Large pages, because a browser pays for each read of a file, and a launch reads every record.
+  await file.exec("PRAGMA page_size = 32768; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;");
   if (version === migrations.length) return;
   const upgrade = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length};`].join("\n");
   await inTransaction(file, () => file.exec(upgrade));
