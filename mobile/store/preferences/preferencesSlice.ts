@@ -4,9 +4,11 @@ import type { AppThunk, RootState } from "@/store/store";
 
 type Preferences = Record<string, unknown>;
 
+const initialState: Preferences = {};
+
 export const preferencesSlice = createSlice({
   name: "preferences",
-  initialState: {} as Preferences,
+  initialState,
   reducers: { preferencesLoaded: (state, { payload }: PayloadAction<Preferences>) => ({ ...state, ...payload }) },
 });
 

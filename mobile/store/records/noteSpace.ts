@@ -9,7 +9,7 @@ export interface NoteSpace<Value> {
   select: (state: RootState) => Record<string, Value>;
 }
 
-const NONE = {};
+const NONE: Record<string, unknown> = {};
 
 /** Typed notes in the account's database. They never sync, and they outlast a sign-out unless their feature removes them. */
 export const noteSpace = <Value>(space: string): NoteSpace<Value> => {

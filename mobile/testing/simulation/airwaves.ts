@@ -25,7 +25,7 @@ const failure = (code: string) => ({ error: { code, message: "The server is havi
 export const airwaves = (server: TestServer, inspect: (request: Request) => void) => {
   const deliver = injectAdapter(server);
   const inFlight: InFlight[] = [];
-  const late: (() => Promise<unknown> | void)[] = [];
+  const late: (() => unknown)[] = [];
 
   const withOneWriteFailing = async (request: Request, pick: number) => {
     if (request.url !== "/batch") return deliver(request);
