@@ -5,6 +5,7 @@ import type { PhotoSize } from "@passport/core/wire/photos";
 import type { Answer } from "@/services/backend/answer";
 import type { OpenAccount } from "@/services/services";
 import { fileName, type FileNote, fileNote, fileNotesIn, photoIdOf, UNTRIED } from "./fileNotes";
+import { isKeptPicture } from "./keptPictures";
 import type { FileBytes, PhotoDevice } from "./photoDevice";
 import { digestOf } from "./preparePhoto";
 
@@ -56,7 +57,8 @@ export const openPhotoCopies = ({ userId, client, ledger, closed }: OpenAccount,
   };
 
   const listed = (async () => {
-    for (const name of await files.names()) await (isLeftover(name) ? files.remove(name) : held.add(name));
+    const names = (await files.names()).filter((name) => !isKeptPicture(name));
+    for (const name of names) await (isLeftover(name) ? files.remove(name) : held.add(name));
   })().catch(() => undefined);
 
   const save: PhotoCopies["save"] = async (photoId, size, bytes) => {

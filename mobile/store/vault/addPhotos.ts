@@ -1,8 +1,6 @@
-import { listOf } from "@passport/core/sync/records";
 import { type Photo, PHOTO_MOST_BYTES } from "@passport/core/wire/photos";
+import { nowText } from "@/services/device/device";
 import { dateTaken } from "@/services/photos/dateTaken";
-import { fileNote, fileNotesIn } from "@/services/photos/fileNotes";
-import { noteFor } from "@/services/photos/photoCopies";
 import type { PhotoSource, PickedFile } from "@/services/photos/photoDevice";
 import { digestOf, preparePhoto } from "@/services/photos/preparePhoto";
 import type { OpenAccount } from "@/services/services";
@@ -11,6 +9,8 @@ import { commit } from "@/store/records/commit";
 import { noteSpace } from "@/store/records/noteSpace";
 import type { AppThunk } from "@/store/store";
 import { copiesOf } from "./accountCopies";
+import { addKeptPictures, keepForLater } from "./latePictures";
+import { isDuplicate, recordPicture } from "./recordPicture";
 import { selectTripForPhotos } from "./vaultSelectors";
 import { type AddProblem, pictureHandled, picturesChosen } from "./vaultSlice";
 
@@ -20,42 +20,22 @@ type Place = Pick<Photo, "tripId" | "stopId">;
 const picking = noteSpace<Place>("picking");
 export const pickingNote = (place: Place | undefined): ReturnType<typeof picking.edit> => picking.edit("place", place);
 
-/** A photo that no phone is known to be able to send is completed by adding its picture again. */
-const needsItsFile = ({ ledger }: OpenAccount, photo: Photo): boolean => {
-  const note = fileNotesIn(ledger.view())[photo.id];
-  return photo.uploadState !== "done" && (!note || note.failure?.cause === "damaged");
-};
-
 const addOne =
   (account: OpenAccount, place: Place, picked: PickedFile): AppThunk<Promise<AddProblem | null>> =>
-  async (dispatch, getState, services) => {
-    const { device } = services;
+  async (dispatch, getState, { device }) => {
     const original = await picked.read();
     const fingerprint = await digestOf(device.photos, original);
-    const earlier = listOf(account.ledger.view().records.photo).find(
-      (photo) => photo.fingerprint === fingerprint && photo.stopId === place.stopId,
-    );
-    if (earlier && !needsItsFile(account, earlier)) return "duplicate";
+    if (isDuplicate(account, { ...place, fingerprint })) return "duplicate";
 
     const takenAt = await dateTaken(original, selectStopsById(getState())[place.stopId]?.timeZone ?? "UTC");
     const { full, thumb, width, height } = await preparePhoto(picked);
     if (full.length > PHOTO_MOST_BYTES) return "tooLarge";
-    const note = await noteFor(device.photos, full, false);
 
-    const [id, copies] = [earlier?.id ?? device.newId(), copiesOf(account, services)];
-    const record = commit((_view, { now: createdAt }) => {
-      const body = { id, ...place, width, height, fingerprint, takenAt, createdAt };
-      return { writes: earlier ? [] : [{ kind: "createPhoto", body }], notes: [fileNote(id, note)] };
-    }, account);
-    // The files come first, so that no record ever lacks them.
-    const saved = await copies
-      .save(id, "full", full)
-      .then(() => copies.save(id, "thumb", thumb))
-      .then(() => dispatch(record))
-      .catch(() => null);
-    if (saved?.ok) return null;
-    await copies.remove(id).catch(() => undefined);
-    return "storageFull";
+    const facts = { ...place, width, height, fingerprint, takenAt, createdAt: nowText(device.clock) };
+    if (await dispatch(recordPicture(account, { facts, full, thumb }))) return null;
+    if (!account.closed.aborted) return "storageFull";
+    await dispatch(keepForLater(account, { facts, full, thumb }));
+    return null;
   };
 
 const addAll =
@@ -66,7 +46,6 @@ const addAll =
     if (pictures.length > 0 && !account.closed.aborted) dispatch(picturesChosen(pictures.length));
     for (const picked of pictures) {
       await copiesOf(account, services).addingTurn.runExclusive(async () => {
-        if (account.closed.aborted) return;
         const before = new Set(badgeIds());
         const problem = await dispatch(addOne(account, place, picked)).catch((): AddProblem => "unreadable");
         if (account.closed.aborted) return;
@@ -93,10 +72,11 @@ export const addPhotos =
     await dispatch(addAll(account, place, typeof picked === "string" ? [] : picked));
   };
 
-/** Adds what was picked while the app was dead. */
+/** Adds what was picked while the app was dead or the account was closed. */
 export const recoverPicked =
   (account: OpenAccount): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { device }) => {
+    void dispatch(addKeptPictures(account));
     const { place } = picking.in(account.ledger.view());
     const pictures = place ? await device.photos.picker.recover().catch(() => []) : [];
     if (place && pictures.length > 0) await dispatch(addAll(account, place, pictures));

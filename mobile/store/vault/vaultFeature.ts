@@ -1,6 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import type { Write } from "@passport/core/sync/writes";
 import { fileNote, fileNotesIn, noteCorrections, photoIdOf, unsentPhotoIds } from "@/services/photos/fileNotes";
+import { isKeptPicture } from "@/services/photos/keptPictures";
 import type { OpenAccount } from "@/services/services";
 import { uploadQueue } from "@/services/uploads/uploadQueue";
 import type { Feature } from "@/store/feature";
@@ -13,6 +14,7 @@ import { connectionChanged, foregroundChanged, selectInForeground } from "@/stor
 import { syncSettled } from "@/store/sync/syncSlice";
 import { copiesOf } from "./accountCopies";
 import { pickingNote, recoverPicked } from "./addPhotos";
+import { keepNothingFor } from "./latePictures";
 import { avatarNote } from "./serverPicture";
 import { selectTransfersAllowed, selectWaitingPhotoCount } from "./uploadStatus";
 import { queueEmptied, queueRested, queueStarted, retryAsked, uploadFinished, uploadMoved } from "./vaultSlice";
@@ -110,12 +112,16 @@ export const vaultFeature: Feature = {
       }, account);
       await dispatch(forgetSent);
       const [files, unsent] = [device.photos.filesOf(account.userId), new Set(unsentPhotoIds(account.ledger.view()))];
-      if (unsent.size === 0) return files.clear();
-      for (const name of await files.names()) if (!unsent.has(photoIdOf(name))) await files.remove(name);
+      const names = await files.names();
+      const spare = names.filter((name) => !unsent.has(photoIdOf(name)) && !isKeptPicture(name));
+      if (spare.length === names.length) return files.clear();
+      for (const name of spare) await files.remove(name);
     },
 
   forgetAccount:
-    ({ userId }) =>
-    (_dispatch, _getState, { device }) =>
-      device.photos.filesOf(userId).clear(),
+    (account) =>
+    (_dispatch, _getState, { device }) => {
+      keepNothingFor(account);
+      return device.photos.filesOf(account.userId).clear();
+    },
 };

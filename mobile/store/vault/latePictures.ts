@@ -1,0 +1,39 @@
+import { isKeptPicture, keepPicture, readKeptPicture, type ReadyPicture } from "@/services/photos/keptPictures";
+import type { OpenAccount } from "@/services/services";
+import type { AppThunk } from "@/store/store";
+import { copiesOf } from "./accountCopies";
+import { isDuplicate, recordPicture } from "./recordPicture";
+
+const deletedAccounts = new WeakSet<OpenAccount>();
+
+export const keepNothingFor = (account: OpenAccount): void => void deletedAccounts.add(account);
+
+/** A kept file goes only once its photo is recorded, so what fails now is tried again. */
+export const addKeptPictures =
+  (account: OpenAccount): AppThunk<Promise<void>> =>
+  (dispatch, _getState, services) =>
+    copiesOf(account, services).addingTurn.runExclusive(async () => {
+      const files = services.device.photos.filesOf(account.userId);
+      const addOne = async (name: string): Promise<void> => {
+        const picture = await readKeptPicture(files, name);
+        if (!picture) return;
+        const isAdded = isDuplicate(account, picture.facts) || (await dispatch(recordPicture(account, picture)));
+        if (isAdded) await files.remove(name);
+      };
+      for (const name of await files.names().catch(() => [])) {
+        if (isKeptPicture(name)) await addOne(name).catch(() => undefined);
+      }
+    });
+
+/** Keeps a picture whose account has closed, among that account's files, for when it is next open. */
+export const keepForLater =
+  (account: OpenAccount, picture: ReadyPicture): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, services) => {
+    const { device, sessionTurn } = services;
+    // The turn comes once the closing has finished clearing files.
+    await sessionTurn.runExclusive(async () => {
+      if (deletedAccounts.has(account)) return;
+      await keepPicture(device.photos.filesOf(account.userId), device.newId(), picture);
+    });
+    if (services.account?.userId === account.userId) await dispatch(addKeptPictures(services.account));
+  };
