@@ -26,13 +26,17 @@ export const phoneIn = async (context: BrowserContext, server: Server) => {
   const tab = (name: string) => page.getByRole("tab", { name, exact: true });
   const stopCell = (stopId: string) => page.getByTestId(`cell-${stopId}`);
 
-  const signIn = async (email: string) => {
-    await page.goto((await server.letterFor(email)).link);
+  const passPermissions = async () => {
     const firstPage = tab("Passport").or(heading("Plan a trip"));
     const pastPermissions = button("Continue").or(button("Not now"));
     await expect(firstPage.or(pastPermissions)).toBeVisible();
     if (await pastPermissions.isVisible()) await pastPermissions.click();
     await expect(firstPage).toBeVisible();
+  };
+
+  const signIn = async (email: string) => {
+    await page.goto((await server.letterFor(email)).link);
+    await passPermissions();
   };
 
   /** Scrolls the passport, which draws only the rows near the screen, until it holds the stop. */
@@ -59,6 +63,7 @@ export const phoneIn = async (context: BrowserContext, server: Server) => {
     tab,
     findCell,
     signIn,
+    passPermissions,
     tap: (name: string | RegExp) => button(name).click(),
     openTab: (name: string) => tab(name).click(),
     openStop: async (stopId: string) => (await findCell(stopId)).click(),

@@ -1,0 +1,117 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { installRoads, lacksRoads } from "../../server/anonymous/testing/roads";
+import { openAccountDatabase } from "../../server/database/accountDatabase";
+import { newAddress, ROOT, type Server } from "../support/server";
+import { expect, test } from "../support/test";
+import { expectOnPhone, expectOnServer, expectProgress } from "./audit";
+import { type Call, PLAN } from "./plans";
+import { LINE_FILE, readRoad } from "./road";
+import { picturesAt, tallyOf } from "./tally";
+import * as traveller from "./traveller";
+
+test.use({ serverEnv: {} });
+test.skip(lacksRoads(), "Valhalla or the outside data is missing");
+
+const loadLine = ({ dataDir }: Server) =>
+  promisify(execFile)(process.execPath, ["--import", "tsx", "server/cli/main.ts", "catalogue", "line", LINE_FILE], {
+    cwd: ROOT,
+    env: { DATA_DIR: dataDir },
+  });
+
+/** Stands in for 90 days without use. */
+const expireOldestSession = async ({ dataDir }: Server) => {
+  const db = await openAccountDatabase({ dataDir });
+  const { tokenHash } = await db.selectFrom("sessions").selectAll().orderBy("expiresAt").executeTakeFirstOrThrow();
+  await db.updateTable("sessions").set({ expiresAt: Date.now() }).where("tokenHash", "=", tokenHash).execute();
+  await db.destroy();
+};
+
+test("after a drive with skips, a detour, dead zones, reloads and an expired session, two phones and the server hold exactly what was earned", async ({
+  newPhone,
+  server,
+}) => {
+  const { calls, totals, minutesAllowed } = PLAN;
+  test.setTimeout(minutesAllowed * 60_000);
+  const road = await readRoad(server);
+  const atTheEnd = tallyOf(calls, road);
+  const { stamps, badges, photos, entries, milesText } = atTheEnd;
+  expect([stamps.length, badges.length, photos.length, entries.length, milesText]).toEqual(Object.values(totals));
+
+  const email = newAddress();
+  const [phone, second] = [await newPhone({ reducedMotion: "reduce" }), await newPhone({ reducedMotion: "reduce" })];
+  let here = road.stop(calls[0]!.stop);
+  let [hasSignal, isSessionOver] = [true, false];
+
+  const happenings = {
+    signalLost: async () => {
+      await phone.goOffline();
+      hasSignal = false;
+    },
+    signalBack: async () => {
+      await phone.goOnline();
+      hasSignal = true;
+      if (!isSessionOver) return;
+      await expect(phone.text("Your session has ended.")).toBeVisible();
+      await traveller.signInByCode(phone, server, email);
+      isSessionOver = false;
+    },
+    reload: async (soFar: Call[]) => {
+      await phone.page.reload();
+      await expectProgress(phone, tallyOf(soFar, road));
+    },
+    sessionExpires: async () => {
+      await expireOldestSession(server);
+      isSessionOver = true;
+    },
+    serverCrashes: () => server.restart(),
+    secondPhoneJoins: async () => {
+      await second.signIn(email);
+      await expect(second.text("The Mother Road").first()).toBeVisible();
+      await second.goOffline();
+    },
+  };
+
+  const makeCall = async (call: Call) => {
+    const stop = road.stop(call.stop);
+    await phone.openTab("Drive");
+    if (call.act === "detour") await traveller.chooseDetour(phone, stop);
+    await expect(traveller.targetOn(phone)).toHaveText(stop.name);
+    if (call.act === "skip") return phone.tap("Skip");
+
+    const way = road.between(here, stop);
+    await traveller.drivePast(phone, way);
+    here = stop;
+    await traveller.stampOnArrival(phone, stop);
+    const pictures = picturesAt(call);
+    if (call.photos) await traveller.addPhotos(phone, stop, pictures.slice(0, call.photos));
+    if (call.entry) await traveller.writeEntry(phone, stop);
+    if (!call.secondPhonePhotos) return;
+
+    // The first phone's stamp must still be unsent, or there would be nothing for this one to stamp.
+    expect(hasSignal).toBe(false);
+    await second.goOnline();
+    await second.openTab("Drive");
+    await traveller.stampOnArrival(second, stop);
+    await traveller.addPhotos(second, stop, pictures.slice(call.photos));
+    await second.goOffline();
+  };
+
+  await test.step("set out", async () => {
+    await Promise.all([loadLine(server), installRoads(server.dataDir, "wholeLine"), phone.page.goto("/")]);
+    await traveller.moveTo(phone, here);
+    await traveller.signInByCode(phone, server, email);
+    await traveller.startFromChicago(phone);
+    if (here !== road.stop(1)) await phone.tap("Start from here");
+  });
+
+  for (const [index, call] of calls.entries()) {
+    await test.step(`${call.act} ${call.stop}, ${road.stop(call.stop).name}`, () => makeCall(call));
+    for (const name of call.afterwards ?? []) await test.step(name, () => happenings[name](calls.slice(0, index + 1)));
+  }
+
+  await second.goOnline();
+  await test.step("count on both phones", () =>
+    Promise.all([phone, second].map((one) => expectOnPhone(one, atTheEnd))));
+  await test.step("count on the server", async () => expectOnServer(server, await server.account(email), atTheEnd));
+});
