@@ -114,7 +114,7 @@ for (const look of FOLDER ? [USUAL, SMALL, LARGE_TEXT] : [USUAL]) {
       expect(phone.seen.filter((name) => !name.includes(".")).sort()).toEqual(ROUTES.sort());
     });
 
-    // Other tests run axe on these screens, so they are walked only for their pictures.
+    // These are no routes of their own, so they are walked only for their pictures.
     if (!FOLDER) return;
 
     test("a new account's screens, and the page of a failed launch", async ({ newPhone, server }) => {

@@ -11,12 +11,12 @@ interface BadgeTileProps {
   badge: BadgeStanding;
 }
 
-/** Two share the width of a wrapping row. Each takes focus, or a keyboard could not scroll the page. */
+/** Two share the width of a wrapping row. */
 export const BadgeTile = ({ badge }: BadgeTileProps): ReactNode => {
   const { t } = useTranslation("badges");
   const { id, name, criteria, threshold, state, earnedAt } = badge;
   return (
-    <View accessible tabIndex={0} testID={`badge-${id}`} className="w-1/2 p-1.5">
+    <View accessible testID={`badge-${id}`} className="w-1/2 p-1.5">
       <View
         className={`grow items-center gap-1 rounded-tile border px-2 py-3 ${earnedAt ? "border-primary bg-faint" : "border-quiet bg-page"}`}
       >

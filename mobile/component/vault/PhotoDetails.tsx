@@ -56,6 +56,7 @@ export const PhotoDetails = ({ photo }: PhotoDetailsProps): ReactNode => {
         icon="pencil-outline"
         label={photo.caption || t("viewer.addCaption")}
         detail={day}
+        spokenLabel={photo.caption ? `${t("viewer.changeCaption")}: ${photo.caption}, ${day}` : undefined}
         onPress={() => setEditing(true)}
       />
       <ToggleRow
