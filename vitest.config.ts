@@ -6,6 +6,7 @@ const ON_BOTH_DATABASES = ["server/**/*.test.ts"];
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("mobile", import.meta.url)) } },
   test: {
+    maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [
