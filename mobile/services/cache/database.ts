@@ -83,7 +83,7 @@ export const databasesOn = (files: SqlFiles): Databases => {
           throw error;
         });
         return {
-          read: (table) => queue.runExclusive(() => readTable(file, table)),
+          read: <Value>(table: string) => queue.runExclusive(() => readTable<Value>(file, table)),
           write: async (edits) => {
             if (edits.length === 0) return;
             await queue.runExclusive(() =>
