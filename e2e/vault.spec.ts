@@ -17,8 +17,11 @@ const download = async (server: Server, { token }: Account, { storagePath }: { s
   return Buffer.from(await reply.arrayBuffer());
 };
 
+/** A thumbnail stays in the page for a moment while the full picture takes its place. */
 const expectDrawn = (picture: ReturnType<Phone["button"]>, width: number) =>
-  expect(picture).toHaveJSProperty("naturalWidth", width);
+  expect
+    .poll(() => picture.evaluateAll((images: HTMLImageElement[]) => images.map(({ naturalWidth }) => naturalWidth)))
+    .toEqual([width]);
 
 test("acceptance check 7: a photo added offline waits for a connection, outlasts a reload, and then uploads", async ({
   phone,
