@@ -1,6 +1,7 @@
+import type { ItineraryStop } from "@passport/core/trips/itinerary";
 import { STATE_NAMES } from "@passport/core/catalogue/stateNames";
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Screen } from "@/component/common/Screen";
@@ -25,9 +26,12 @@ const HEADER = (
   </View>
 );
 
-export const Passport = (): ReactNode => {
+interface StampGridProps {
+  itinerary: ItineraryStop[];
+}
+
+const StampGrid = memo(({ itinerary }: StampGridProps): ReactNode => {
   const { t } = useTranslation("passport");
-  const itinerary = useAppSelector(selectShownItinerary);
   const items = useMemo(() => passportPages(itinerary), [itinerary]);
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(2, Math.floor((width - 2 * GUTTER) / (CELL_LEAST * Math.max(1, fontScale))));
@@ -64,4 +68,9 @@ export const Passport = (): ReactNode => {
       />
     </Screen>
   );
-};
+});
+
+// Deferred, so that a new stamp's card is drawn before the grid that lies hidden behind it.
+export const Passport = (): ReactNode => (
+  <StampGrid itinerary={useDeferredValue(useAppSelector(selectShownItinerary))} />
+);

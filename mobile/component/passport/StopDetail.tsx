@@ -1,5 +1,5 @@
 import { STATE_NAMES } from "@passport/core/catalogue/stateNames";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import type { ScreenProps } from "@/app/routes";
@@ -23,7 +23,8 @@ export const StopDetail = ({ route, navigation }: ScreenProps<"StopDetail">): Re
   const { t } = useTranslation(["passport", "common"]);
   const { height } = useWindowDimensions();
   const stop = useAppSelector(selectStopsById)[stopId];
-  const itinerary = useAppSelector(selectShownItinerary);
+  // Deferred, since this page lies behind Check-in when its stamp is earned.
+  const itinerary = useDeferredValue(useAppSelector(selectShownItinerary));
   const hasTrip = useAppSelector(selectShownTrip) !== null;
 
   if (!stop)
