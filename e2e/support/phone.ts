@@ -96,7 +96,13 @@ export const phoneIn = async (context: BrowserContext, server: Server) => {
     goOnline: () => context.setOffline(false),
 
     expectAccessible: async () => {
-      const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa", "wcag21aa"]).analyze();
+      // Loading axe takes longer than running it, so a page gets it once. Legacy mode opens no second page.
+      const axeSource = (await page.evaluate(() => "axe" in window)) ? "void 0" : undefined;
+      const { violations } = await new AxeBuilder({ page, axeSource })
+        .options({ resultTypes: ["violations"] })
+        .withTags(["wcag2a", "wcag2aa", "wcag21aa"])
+        .setLegacyMode()
+        .analyze();
       expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
     },
 
