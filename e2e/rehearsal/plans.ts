@@ -15,7 +15,7 @@ export interface Call {
 export interface Plan {
   /** In the order driven. The stops before the first are skipped with "Start from here". */
   calls: Call[];
-  /** Worked out by hand from the calls, as a check on the arithmetic in tally.ts. */
+  /** Worked out separately from the calls, as a check on the arithmetic in tally.ts. */
   totals: { stamps: number; badges: number; photos: number; entries: number; miles: string };
   minutesAllowed: number;
 }
