@@ -111,7 +111,11 @@ test("after a drive with skips, a detour, dead zones, reloads and an expired ses
   }
 
   await second.goOnline();
+  const account = await server.account(email);
+  await test.step("count on the server", () =>
+    expect(() => expectOnServer(server, account, atTheEnd)).toPass({ timeout: 180_000 }));
+  // A launch pulls at once, where an open app would wait for its next minute.
+  await Promise.all([phone, second].map(({ page }) => page.reload()));
   await test.step("count on both phones", () =>
     Promise.all([phone, second].map((one) => expectOnPhone(one, atTheEnd))));
-  await test.step("count on the server", async () => expectOnServer(server, await server.account(email), atTheEnd));
 });
