@@ -47,12 +47,16 @@ const close =
       }),
       async () => end === "signedOut" && ledger.edit(withoutSynced),
       () => ledger.close(),
-      async () => (end === "deleted" || isEmpty(ledger.view())) && removeAccountFile(databases, userId),
+      async () => end === "deleted" && removeAccountFile(databases, userId),
       () => dispatch(noteLapsed(userId, end === "expired")),
       ...FEATURES.flatMap(({ closeAccount }) => (closeAccount ? [() => dispatch(closeAccount())] : [])),
       () => places.clear(),
       () => device.keychain.clear(),
-      () => preferences.put({ [SIGNED_IN]: undefined }),
+      async () => {
+        await preferences.put({ [SIGNED_IN]: undefined });
+        // Only now, or the next launch would have to create the file anew, which a full disk does not allow.
+        if (end !== "deleted" && isEmpty(ledger.view())) await removeAccountFile(databases, userId);
+      },
     ];
     for (const step of steps) await step().catch(() => undefined);
   };

@@ -50,3 +50,5 @@ test("it catches the phone's duplicate guard deciding on stale records", { timeo
   };
   await expect(runSeeds(1, 200, { sabotage })).rejects.toThrow("a stamp was doubled");
 });
+
+test("a sign-out that is cut short still lets the app launch on a full disk", () => run(8005));
