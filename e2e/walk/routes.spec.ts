@@ -1,0 +1,64 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { ROOT } from "../support/server";
+import { expect } from "../support/test";
+import { filledAccount } from "./filledAccount";
+import { NEXT_STOP, walkTheRoad } from "./road";
+import { atEachLook, test } from "./walker";
+
+const ROUTES = [...readFileSync(join(ROOT, "mobile/app/routes.ts"), "utf8").matchAll(/^ {2}([A-Z]\w+): /gm)]
+  .map(([, name]) => name)
+  .filter((name) => name !== "Tabs");
+
+atEachLook(() => {
+  test("every route of a well-filled account opens, passes axe and logs no warning", async ({ walker, server }) => {
+    const { page, see, visit, tap, heading, button, text } = walker;
+    await walker.standAt(NEXT_STOP, { metres: 9000, bearing: 60 });
+    await walker.signIn((await filledAccount(server)).email);
+    await see("Passport", text("45 of 107 stamps"));
+    await expect(text(/mi covered/)).toHaveCSS("font-size", `${14 * walker.look.textScale}px`);
+    await visit("Badges", "Badges", text(/\d+ of \d+ earned/));
+    await walker.openStop("lou-mitchells");
+    await see("StopDetail", button("Write entry"));
+    await tap("Back");
+
+    await walker.openTab("Vault");
+    await see("Vault", button(/^Photo 1/).locator("img"));
+    await button(/^Photo 1/)
+      .first()
+      .click();
+    await see("PhotoViewer", button("Delete photo"));
+    await tap("Back");
+    await walker.openTab("Journal");
+    await see("Journal", text("Lunch inside a whale"));
+    await visit("EntryEditor", /Lunch inside a whale/, heading("Edit entry"));
+
+    await walker.openSettings();
+    await see("Settings", heading("Settings"));
+    await tap("Trips");
+    await see("Trips", text("Home again by the old road"));
+    await visit("TripSetup", "Plan a trip", button("Start trip"));
+    await tap("Back");
+    await visit("ProfilePrivacy", /Profile & Privacy/, text("Who can find you"));
+    await tap("Friends");
+    await see("Friends", button(/Burro Whisperer/));
+    await visit("PublicProfile", /Burro Whisperer/, heading("Progress"));
+    await page.getByRole("tab", { name: /Requests/ }).click();
+    await see("Friends.requests", button(/^Accept/));
+    await tap("Back");
+    await visit("Leaderboard", "Leaderboard", text("You • 45 stamps"));
+    await visit("Password", "Set a password", button("Save password"));
+    await visit("YourData", "Your data", text("Linked to your account"));
+    await visit("Credits", "Credits", text("GeoNames"));
+    await tap("Sign out");
+    await see("Settings.question", heading("Sign out?"));
+    await tap("Cancel");
+    await tap("Back");
+
+    await walkTheRoad(walker);
+    await tap(/1 change on this phone/);
+    await see("Unsent", text("Waiting for connection"));
+
+    expect(walker.seen.filter((name) => !name.includes(".")).sort()).toEqual(ROUTES.sort());
+  });
+});
