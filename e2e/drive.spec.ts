@@ -1,4 +1,4 @@
-import { stopNamed } from "./support/phone";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { expect, test } from "./support/test";
 
 const [SIGN, TOWER, DINER] = ["route-66-begin-sign", "willis-tower", "lou-mitchells"].map(stopNamed);

@@ -1,7 +1,8 @@
 import { driveAlong, fixesOf, leavingAt, type Moment } from "@passport/core/guidance/testing/drives";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import type { Route } from "@passport/core/wire/directions";
 import { installRoads, lacksRoads } from "../server/anonymous/testing/roads";
-import { type Phone, stopNamed } from "./support/phone";
+import type { Phone } from "./support/phone";
 import { expect, test } from "./support/test";
 
 const [SIGN, TOWER] = ["route-66-begin-sign", "willis-tower"].map(stopNamed);

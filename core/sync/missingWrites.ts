@@ -1,6 +1,6 @@
 import type { Trip } from "../wire/trips";
 import { listOf, PROFILE_KEY, type Records, stopKey } from "./records";
-import type { Write } from "./writes";
+import { photoCreation, type Write } from "./writes";
 
 const SHARING = ["isPublic", "shareStamps", "sharePhotos", "shareProgress", "onLeaderboard"] as const;
 
@@ -46,8 +46,7 @@ const photoWrites = (mine: Records, theirs: Records): Write[] =>
   Object.entries(mine.photo).flatMap(([id, photo]): Write[] => {
     const restored = theirs.photo[id];
     if (!photo) return restored ? [{ kind: "deletePhoto", id }] : [];
-    const { userId, storagePath, uploadState, receivedBytes, ...body } = photo;
-    if (!restored) return restored === null ? [] : [{ kind: "createPhoto", body }];
+    if (!restored) return restored === null ? [] : [photoCreation(photo)];
     const patch = { caption: restored.caption || photo.caption, isPublic: restored.isPublic && photo.isPublic };
     const differs = patch.caption !== restored.caption || patch.isPublic !== restored.isPublic;
     return differs ? [{ kind: "updatePhoto", id, body: patch }] : [];

@@ -1,7 +1,7 @@
 import { badgesToAward, type Deeds } from "../badges/earning";
 import { patchedTrips, plannedTrip, tripAfterStamp, tripLeavingStop } from "../trips/lifecycle";
 import type { EntryText, JournalEntry } from "../wire/journal";
-import type { NewPhoto, Photo } from "../wire/photos";
+import { type NewPhoto, type Photo, photoFilePath } from "../wire/photos";
 import type { Stop } from "../wire/stops";
 import type { Trip } from "../wire/trips";
 import { type Draft, draftOver } from "./draft";
@@ -16,7 +16,7 @@ export interface ReplayContext {
 const queuedPhoto = (body: NewPhoto, userId: string, now: string): Photo => ({
   ...body,
   userId,
-  storagePath: `/photos/${body.id}/file`,
+  storagePath: photoFilePath(body.id),
   caption: body.caption ?? "",
   isPublic: body.isPublic ?? false,
   uploadState: "queued",

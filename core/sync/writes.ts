@@ -1,7 +1,7 @@
 import type { ProfilePatch } from "../wire/account";
 import type { WriteRequest } from "../wire/batch";
 import type { EntryText, NewEntry } from "../wire/journal";
-import type { NewPhoto, PhotoPatch } from "../wire/photos";
+import type { NewPhoto, Photo, PhotoPatch } from "../wire/photos";
 import type { NewTrip, StopMark, TripPatch } from "../wire/trips";
 import type { NewVisit } from "../wire/visits";
 
@@ -25,6 +25,12 @@ export type Write =
   // The trip is carried along so that the text can be shown and saved anew if another phone deleted the entry.
   | { kind: "updateEntry"; id: string; tripId: string; body: EntryEdit }
   | { kind: "deleteEntry"; id: string };
+
+/** The write that would make this photo's record again. */
+export const photoCreation = ({ userId, storagePath, uploadState, receivedBytes, ...body }: Photo): Write => ({
+  kind: "createPhoto",
+  body,
+});
 
 const routeOf = (write: Write): [WriteRequest["method"], string] => {
   switch (write.kind) {

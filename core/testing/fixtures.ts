@@ -6,7 +6,11 @@ import type { Stop } from "../wire/stops";
 import type { Trip } from "../wire/trips";
 import type { Visit } from "../wire/visits";
 
-export const stopNamed = (id: string): Stop => BUNDLED_STOPS.find((stop) => stop.id === id)!;
+export const stopNamed = (id: string): Stop => {
+  const stop = BUNDLED_STOPS.find((candidate) => candidate.id === id);
+  if (!stop) throw new Error(`The catalogue has no stop ${id}.`);
+  return stop;
+};
 
 /** So many minutes into the trip. */
 export const minute = (count: number): string => new Date(Date.UTC(2027, 4, 14, 12, count)).toISOString();

@@ -11,12 +11,14 @@ export const PHOTO_MOST_PIXELS = 50_000_000;
 const caption = freeText("The caption", CAPTION_MOST);
 const pixels = z.int().positive().max(65_535);
 
+/** A photo's `storagePath`: the address of its file, relative to the API. */
+export const photoFilePath = (photoId: string): string => `/photos/${photoId}/file`;
+
 export const photo = z.object({
   id: recordId,
   userId: recordId,
   tripId: recordId,
   stopId,
-  /** The address of the file, relative to the API. */
   storagePath: z.string(),
   width: z.int(),
   height: z.int(),

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { positionAway } from "@passport/core/geo/position";
 import { expect } from "@playwright/test";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { geotagged, noiseJpeg } from "../../server/account/photos/testing/pictures";
-import { type Phone, stopNamed } from "../support/phone";
+import type { Phone } from "../support/phone";
 import type { Server } from "../support/server";
 import type { Secrets } from "./audit";
 import { storedOnPhone } from "./evidence";

@@ -1,20 +1,14 @@
 import { join } from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
-import { BUNDLED_STOPS } from "@passport/core/catalogue/bundledStops";
 import { positionAway } from "@passport/core/geo/position";
 import { expect, type BrowserContext } from "@playwright/test";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import type { Server } from "./server";
 
 const SCREEN_SIZES = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
-
-export const stopNamed = (id: string) => {
-  const stop = BUNDLED_STOPS.find((candidate) => candidate.id === id);
-  if (!stop) throw new Error(`The catalogue has no stop ${id}.`);
-  return stop;
-};
 
 /** One browser profile, used as a traveller uses a phone. */
 export const phoneIn = async (context: BrowserContext, server: Server) => {

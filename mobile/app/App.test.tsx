@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { addEventListener, getLinkingURL } from "expo-linking";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { App } from "@/app/App";
 import { permissionsExplained } from "@/component/onboarding/permissionsExplained";
 import { NewerDataError } from "@/services/cache/database";
@@ -12,7 +13,7 @@ import { selectUserId } from "@/store/session/sessionSlice";
 import { selectUnsent } from "@/store/sync/outboxSelectors";
 import { createTrip } from "@/store/trips/tripCommands";
 import { selectTrips } from "@/store/trips/tripSelectors";
-import { launchPhone, stopNamed } from "@/testing/testPhone";
+import { launchPhone } from "@/testing/testPhone";
 import { openStop, renderApp, tap, type } from "./testing/renderApp";
 
 describe("onboarding", () => {

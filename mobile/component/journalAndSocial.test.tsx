@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import axios, { type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { openStop, openTab, renderApp, tap, type } from "@/app/testing/renderApp";
 import { deleteEntry, saveEntry } from "@/store/journal/journalCommands";
 import { valuesOf } from "@/store/journal/drafts";
 import { selectDrafts, selectEntries } from "@/store/journal/journalSelectors";
 import { selectProfile, updateProfile } from "@/store/profile/profile";
 import { selectActiveTrip } from "@/store/trips/tripSelectors";
-import { stopNamed, type TestPhone } from "@/testing/testPhone";
+import type { TestPhone } from "@/testing/testPhone";
 
 const network = axios.getAdapter("http");
 const server = axios.create({ baseURL: process.env.STAND_IN_URL, adapter: "http" });

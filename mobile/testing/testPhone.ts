@@ -1,4 +1,3 @@
-import { BUNDLED_STOPS } from "@passport/core/catalogue/bundledStops";
 import type { SignedIn } from "@passport/core/wire/account";
 import type { Stop } from "@passport/core/wire/stops";
 import type { Direction } from "@passport/core/wire/trips";
@@ -12,8 +11,6 @@ import { createTrip } from "@/store/trips/tripCommands";
 import { selectActiveTrip } from "@/store/trips/tripSelectors";
 import { fakeDevice, type FakeDeviceOptions } from "./fakeDevice";
 import { manualClock } from "./manualClock";
-
-export const stopNamed = (id: string): Stop => BUNDLED_STOPS.find((stop) => stop.id === id)!;
 
 /** The real store, SQLite, outbox and HTTP client on a fake device. Its clock moves only by `clock.advance`. */
 export const launchPhone = async (options: FakeDeviceOptions = {}) => {

@@ -1,5 +1,6 @@
 import "@/i18n/i18n";
 import { randomUUID } from "node:crypto";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import type { Direction } from "@passport/core/wire/trips";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/app/App";
@@ -8,7 +9,7 @@ import { runningApp } from "@/store/runningApp";
 import { signInAt } from "@/store/session/sessionCommands";
 import { selectActiveTrip } from "@/store/trips/tripSelectors";
 import type { FakeDeviceOptions } from "@/testing/fakeDevice";
-import { launchPhone, stopNamed, type TestPhone } from "@/testing/testPhone";
+import { launchPhone, type TestPhone } from "@/testing/testPhone";
 
 interface AppOptions {
   signedIn?: boolean;

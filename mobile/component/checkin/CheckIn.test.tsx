@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { openStop, renderApp, tap } from "@/app/testing/renderApp";
 import { arrivalAlerts } from "@/store/alerts/alertCommands";
 import { FIX_DEADLINE_MS } from "@/store/checkin/awaitFix";
@@ -6,7 +7,7 @@ import { commit } from "@/store/records/commit";
 import { selectVisits } from "@/store/records/ledgerSlice";
 import { endTrip } from "@/store/trips/tripCommands";
 import { selectActiveTrip } from "@/store/trips/tripSelectors";
-import { stopNamed, type TestPhone } from "@/testing/testPhone";
+import type { TestPhone } from "@/testing/testPhone";
 
 const DINER = stopNamed("lou-mitchells");
 

@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { act, screen } from "@testing-library/react-native";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { openTab, renderApp } from "@/app/testing/renderApp";
 import * as numberedRow from "@/component/common/NumberedRow";
-import { stopNamed } from "@/testing/testPhone";
 
 test("a location fix re-renders no list, and only the row whose distance reads differently", async () => {
   // FlashList is a memo of a forwardRef, and this is the function inside.

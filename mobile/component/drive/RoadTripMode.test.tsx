@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { BUNDLED_STOPS } from "@passport/core/catalogue/bundledStops";
 import { driveAlong, fixesOf } from "@passport/core/guidance/testing/drives";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { openTab, renderApp, tap, type } from "@/app/testing/renderApp";
 import { NumberedRow } from "@/component/common/NumberedRow";
 import { DEMO_ROUTES } from "@/services/directions/demoRoutes";
@@ -9,7 +10,7 @@ import { localDirections } from "@/services/directions/localDirections";
 import { checkLocationAccess } from "@/store/location/locationCommands";
 import { markStops } from "@/store/trips/tripCommands";
 import { selectTrips } from "@/store/trips/tripSelectors";
-import { stopNamed, type TestPhone } from "@/testing/testPhone";
+import type { TestPhone } from "@/testing/testPhone";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),

@@ -3,9 +3,9 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { impactAsync } from "expo-haptics";
 import { Platform } from "react-native";
 import * as reanimated from "react-native-reanimated";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { openTab, renderApp, tap } from "@/app/testing/renderApp";
 import { checkLocationAccess } from "@/store/location/locationCommands";
-import { stopNamed } from "@/testing/testPhone";
 import { Animation } from "../art/Animation";
 import { Stamp } from "../stamp/Stamp";
 import { StampPress } from "../stamp/StampPress";

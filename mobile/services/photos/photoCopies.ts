@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import type { AxiosResponse } from "axios";
 import { jpegLayout } from "@passport/core/photos/jpeg";
-import type { PhotoSize } from "@passport/core/wire/photos";
+import { photoFilePath, type PhotoSize } from "@passport/core/wire/photos";
 import type { Answer } from "@/services/backend/answer";
 import type { OpenAccount } from "@/services/services";
 import { fileName, type FileNote, fileNote, fileNotesIn, photoIdOf, UNTRIED } from "./fileNotes";
@@ -68,7 +68,7 @@ export const openPhotoCopies = ({ userId, client, ledger, closed }: OpenAccount,
   };
 
   const download = async (photoId: string, size: PhotoSize): Promise<Answer<FileBytes>> => {
-    const request = { url: `/photos/${photoId}/file`, params: { size }, timeout: DOWNLOAD_MS, signal: closed };
+    const request = { url: photoFilePath(photoId), params: { size }, timeout: DOWNLOAD_MS, signal: closed };
     const answer = await client.ask({ ...request, responseType: "arraybuffer" }, wholeJpeg);
     if (answer.kind !== "ok") return answer;
     await save(photoId, size, answer.data);

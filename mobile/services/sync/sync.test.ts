@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { BUNDLED_STOPS } from "@passport/core/catalogue/bundledStops";
 import { stopKey } from "@passport/core/sync/records";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { valuesOf } from "@/store/journal/drafts";
 import { deleteEntry, saveEntry } from "@/store/journal/journalCommands";
 import { selectEntries } from "@/store/journal/journalSelectors";
@@ -13,7 +14,7 @@ import { selectOffline } from "@/store/sync/syncSlice";
 import { endTrip, markStops } from "@/store/trips/tripCommands";
 import { selectActiveItinerary, selectActiveTrip, selectProgress } from "@/store/trips/tripSelectors";
 import { onTheRoad, ourError } from "@/testing/onTheRoad";
-import { stopNamed, type TestPhone } from "@/testing/testPhone";
+import type { TestPhone } from "@/testing/testPhone";
 
 const POPS = stopNamed("pops");
 const DAY_MS = 86_400_000;

@@ -1,4 +1,4 @@
-import { DIGEST_MISMATCH, type Photo, photo, WRONG_OFFSET } from "@passport/core/wire/photos";
+import { DIGEST_MISMATCH, type Photo, photo, photoFilePath, WRONG_OFFSET } from "@passport/core/wire/photos";
 import type { AccountClient } from "@/services/backend/accountClient";
 import type { Answer, Failure } from "@/services/backend/answer";
 import type { Clock } from "@/services/device/device";
@@ -57,7 +57,7 @@ export const sendFile = async (sending: Sending): Promise<TryEnd> => {
 
     const put = (bytes: FileBytes, from: number): Promise<Answer<Photo>> => {
       const end = Math.min(bytes.length, from + partSize.bytes());
-      const part = { url: `/photos/${photoId}/file`, file: bytes, digest, start: from, end, signal };
+      const part = { url: photoFilePath(photoId), file: bytes, digest, start: from, end, signal };
       return putJpeg(client, clock, { ...part, onProgress: (position) => sending.onProgress(position) }, photo);
     };
     if (start >= file.length) start = 0;

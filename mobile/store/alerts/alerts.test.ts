@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 import { EDGE_ID } from "@passport/core/checkin/arrival";
 import type { Fix } from "@passport/core/geo/fix";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import type { Stop } from "@passport/core/wire/stops";
 import { selectVisits } from "@/store/records/ledgerSlice";
 import { signOut } from "@/store/session/sessionCommands";
 import { onTheRoad } from "@/testing/onTheRoad";
-import { stopNamed } from "@/testing/testPhone";
 import { arrivalAlerts, fenceCrossed, turnOnArrivalAlerts } from "./alertCommands";
 
 const WHALE = stopNamed("blue-whale-of-catoosa");

@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 import { positionAway } from "@passport/core/geo/position";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { watchLocation } from "@/store/location/locationCommands";
 import { selectOutbox, selectVisits } from "@/store/records/ledgerSlice";
 import { endTrip, markStops, startTrip } from "@/store/trips/tripCommands";
 import { selectActiveItinerary, selectProgress, selectShownTrip } from "@/store/trips/tripSelectors";
 import { onTheRoad } from "@/testing/onTheRoad";
-import { stopNamed } from "@/testing/testPhone";
 import { FIX_DEADLINE_MS } from "./awaitFix";
 import { checkIn } from "./checkIn";
 

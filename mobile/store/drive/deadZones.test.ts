@@ -1,11 +1,11 @@
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { positionAway } from "@passport/core/geo/position";
 import { driveAlong } from "@passport/core/guidance/testing/drives";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { installRoads, lacksRoads } from "@passport/server/anonymous/testing/roads";
 import { startTestServer } from "@passport/server/testing/testServer";
 import { signOut } from "@/store/session/sessionCommands";
 import { selectTarget } from "@/store/trips/tripSelectors";
-import { stopNamed } from "@/testing/testPhone";
 import { skipStops } from "./driveCommands";
 import { selectLegsAhead } from "./driveSelectors";
 import { routeStyle, selectRoute, selectSavedMiles } from "./driveSlice";

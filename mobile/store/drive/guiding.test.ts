@@ -1,11 +1,11 @@
 import { describe, expect, test } from "vitest";
 import { positionAway } from "@passport/core/geo/position";
 import { driveAlong, leavingAt } from "@passport/core/guidance/testing/drives";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { DEMO_ROUTES } from "@/services/directions/demoRoutes";
 import { localDirections } from "@/services/directions/localDirections";
 import { updateProfile } from "@/store/profile/profile";
 import { selectActiveTrip, selectTarget } from "@/store/trips/tripSelectors";
-import { stopNamed } from "@/testing/testPhone";
 import { headFor, skipStops, undoSkip } from "./driveCommands";
 import { selectIsDetour, selectNextThree, selectStopsLeftBehind } from "./driveSelectors";
 import { routeStyle, routeWanted, selectRoute, selectSignalLost, voiceMuted } from "./driveSlice";

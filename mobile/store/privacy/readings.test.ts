@@ -1,13 +1,14 @@
 import type { AxiosAdapter } from "axios";
 import { expect, onTestFinished, test } from "vitest";
 import { cellAt, centreOf } from "@passport/core/privacy/readingCell";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { startTestServer } from "@passport/server/testing/testServer";
 import { checkIn } from "@/store/checkin/checkIn";
 import { updateProfile } from "@/store/profile/profile";
 import { deleteAccount, signOut } from "@/store/session/sessionCommands";
 import { injectAdapter } from "@/testing/injectAdapter";
 import { nextTurn } from "@/testing/manualClock";
-import { launchPhone, stopNamed } from "@/testing/testPhone";
+import { launchPhone } from "@/testing/testPhone";
 import { BUNDLED_STOPS } from "@passport/core/catalogue/bundledStops";
 import { readingsAllowed } from "./readings";
 

@@ -1,11 +1,12 @@
 import { expect, test } from "vitest";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { selectEmail } from "@/store/profile/profile";
 import { selectVisits } from "@/store/records/ledgerSlice";
 import { selectOnlyHereCount } from "@/store/sync/outboxSelectors";
 import { onTheRoad, ourError } from "@/testing/onTheRoad";
 import { addFromLibrary, uploadsAtRest } from "@/store/vault/testing/photoSteps";
 import { jpegNumbered } from "@/testing/simulation/memoryPhotos";
-import { launchPhone, stopNamed, type TestPhone } from "@/testing/testPhone";
+import { launchPhone, type TestPhone } from "@/testing/testPhone";
 import { confirmLink, deleteAccount, requestLink, setPassword, signInWithPassword, signOut } from "./sessionCommands";
 import { selectLastEnd, selectUserId } from "./sessionSlice";
 

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import * as pictures from "@passport/server/account/photos/testing/pictures";
-import { stopNamed } from "@/testing/testPhone";
 import { addPhotos } from "./addPhotos";
 import { changeAvatar } from "./avatarCommands";
 import { deletePhoto } from "./photoCommands";

@@ -1,5 +1,5 @@
 import { isAnyOf } from "@reduxjs/toolkit";
-import type { Write } from "@passport/core/sync/writes";
+import { photoCreation, type Write } from "@passport/core/sync/writes";
 import { fileNote, fileNotesIn, noteCorrections, photoIdOf, unsentPhotoIds } from "@/services/photos/fileNotes";
 import { isKeptPicture } from "@/services/photos/keptPictures";
 import type { OpenAccount } from "@/services/services";
@@ -81,9 +81,7 @@ const recreations = ({ ledger }: OpenAccount): Write[] => {
   );
   return unsentPhotoIds(view).flatMap((photoId): Write[] => {
     const photo = view.records.photo[photoId];
-    if (!photo || queued.includes(photoId)) return [];
-    const { userId, storagePath, uploadState, receivedBytes, ...body } = photo;
-    return [{ kind: "createPhoto", body }];
+    return photo && !queued.includes(photoId) ? [photoCreation(photo)] : [];
   });
 };
 

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import { listOf, stopKey } from "@passport/core/sync/records";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import { checkIn } from "@/store/checkin/checkIn";
 import { valuesOf } from "@/store/journal/drafts";
 import { deleteEntry, saveEntry } from "@/store/journal/journalCommands";
@@ -10,7 +11,6 @@ import { selectActiveTrip } from "@/store/trips/tripSelectors";
 import { addPhotos } from "@/store/vault/addPhotos";
 import { deletePhoto, editPhoto } from "@/store/vault/photoCommands";
 import { nextTurn } from "../manualClock";
-import { stopNamed } from "../testPhone";
 import { jpegNumbered } from "./memoryPhotos";
 import type { promisesTo } from "./promises";
 import type { SimulatedPhone } from "./simulatedPhone";
