@@ -3,7 +3,8 @@ import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { Argument, program } from "commander";
-import { EXPO_CLI, EXPO_ENV, MOBILE, ROOT } from "./expo";
+import { EXPO_CLI, EXPO_ENV, MOBILE } from "./expo";
+import { fromRoot } from "./fromRoot";
 
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
@@ -23,7 +24,7 @@ const sourcesIn = (folder: string): string[] =>
 
 const sourceFingerprint = (): string => {
   const hash = createHash("sha256");
-  for (const file of [join(ROOT, "package-lock.json"), ...sourcesIn(join(ROOT, "core")), ...sourcesIn(MOBILE)]) {
+  for (const file of [fromRoot("package-lock.json"), ...sourcesIn(fromRoot("core")), ...sourcesIn(MOBILE)]) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest("hex");

@@ -1,12 +1,11 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { join } from "node:path";
 import type { MultiPolygon, Polygon } from "geojson";
 import simplify from "simplify-js";
 import { feature } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
 import { STATE_NAMES } from "@passport/core/catalogue/stateNames";
-import { ROOT } from "./expo";
+import { fromRoot } from "./fromRoot";
 
 // The Census Bureau's outlines, to about 2 km, against which the catalogue tool checks a stop's state.
 const TOLERANCE_DEGREES = 0.02;
@@ -24,4 +23,4 @@ const mainlandOf = (name: string): number[][] => {
 };
 
 const outlines = Object.fromEntries(Object.entries(STATE_NAMES).map(([code, name]) => [code, mainlandOf(name)]));
-writeFileSync(join(ROOT, "server/catalogue/checks/stateOutlines.generated.json"), `${JSON.stringify(outlines)}\n`);
+writeFileSync(fromRoot("server/catalogue/checks/stateOutlines.generated.json"), `${JSON.stringify(outlines)}\n`);

@@ -3,13 +3,13 @@ import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 
 import { join } from "node:path";
 import { build } from "esbuild";
 import { dependencies, optionalDependencies } from "../package.json";
-import { ROOT } from "./expo";
+import { fromRoot } from "./fromRoot";
 
 // Bundles the server and its commands into one file, which the package and the npm scripts both run.
-const OUTPUT = join(ROOT, "server/dist");
+const OUTPUT = fromRoot("server/dist");
 
 const { outputFiles, metafile } = await build({
-  absWorkingDir: ROOT,
+  absWorkingDir: fromRoot(),
   entryPoints: ["server/cli/main.ts"],
   bundle: true,
   platform: "node",
@@ -33,9 +33,9 @@ const { outputFiles, metafile } = await build({
 });
 
 const noticeOf = (folder: string): string => {
-  const read = (file: string): string => readFileSync(join(ROOT, folder, file), "utf8");
+  const read = (file: string): string => readFileSync(fromRoot(folder, file), "utf8");
   const { name, version, license } = JSON.parse(read("package.json")) as Record<string, string>;
-  const texts = readdirSync(join(ROOT, folder)).filter((file) => /^(licen[cs]e|notice|copying)/i.test(file));
+  const texts = readdirSync(fromRoot(folder)).filter((file) => /^(licen[cs]e|notice|copying)/i.test(file));
   return [`${name} ${version} (${license})`, ...texts.map(read)].join("\n\n");
 };
 

@@ -1,8 +1,8 @@
 import { spawn } from "node:child_process";
 import { networkInterfaces } from "node:os";
-import { join } from "node:path";
 import { readSettings, urlOf } from "@passport/server/settings";
-import { EXPO_CLI, EXPO_ENV, MOBILE, ROOT } from "./expo";
+import { EXPO_CLI, EXPO_ENV, MOBILE } from "./expo";
+import { fromRoot } from "./fromRoot";
 
 const lanAddress = Object.values(networkInterfaces())
   .flat()
@@ -20,7 +20,7 @@ const { port } = readSettings(process.env);
 const env = { ...EXPO_ENV, HOST: host, PUBLIC_URL: process.env.PUBLIC_URL ?? urlOf(host, port) };
 
 const children = [
-  spawn(process.execPath, ["--import", "tsx", join(ROOT, "server/cli/main.ts"), "serve", "--no-web"], {
+  spawn(process.execPath, ["--import", "tsx", fromRoot("server/cli/main.ts"), "serve", "--no-web"], {
     env,
     stdio: ["ignore", "inherit", "inherit"],
   }),

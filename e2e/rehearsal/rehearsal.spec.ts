@@ -1,8 +1,9 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
+import { fromRoot } from "../../scripts/fromRoot";
 import { installRoads, lacksRoads } from "../../server/anonymous/testing/roads";
 import { openAccountDatabase } from "../../server/database/accountDatabase";
-import { newAddress, ROOT, type Server } from "../support/server";
+import { newAddress, type Server } from "../support/server";
 import { expect, test } from "../support/test";
 import { expectOnPhone, expectOnServer, expectProgress } from "./audit";
 import { type Call, PLAN } from "./plans";
@@ -15,7 +16,7 @@ test.skip(lacksRoads(), "Valhalla or the outside data is missing");
 
 const loadLine = ({ dataDir }: Server) =>
   promisify(execFile)(process.execPath, ["--import", "tsx", "server/cli/main.ts", "catalogue", "line", LINE_FILE], {
-    cwd: ROOT,
+    cwd: fromRoot(),
     env: { DATA_DIR: dataDir },
   });
 

@@ -4,10 +4,9 @@ import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 import { expect } from "@playwright/test";
+import { fromRoot } from "../../scripts/fromRoot";
 
-export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 const PROGRAMS = { real: ["server/cli/main.ts", "serve"], demo: ["server/demo/main.ts"] };
 
 export const newAddress = () => `${randomUUID()}@example.com`;
@@ -21,7 +20,7 @@ export const startServer = async (env: Record<string, string> = {}, program: key
   const boot = async () => {
     const printedBefore = output.length;
     const child = spawn(process.execPath, ["--import", "tsx", ...PROGRAMS[program]], {
-      cwd: ROOT,
+      cwd: fromRoot(),
       env: { PATH: process.env.PATH, HOST: "127.0.0.1", PORT: port, DATA_DIR: dataDir, ...env },
     });
     const ended = once(child, "exit");

@@ -1,12 +1,11 @@
 import { readFileSync } from "node:fs";
-import { join } from "node:path";
-import { ROOT } from "../support/server";
+import { fromRoot } from "../../scripts/fromRoot";
 import { expect } from "../support/test";
 import { filledAccount } from "./filledAccount";
 import { NEXT_STOP, walkTheRoad } from "./road";
 import { atEachLook, test } from "./walker";
 
-const ROUTES = [...readFileSync(join(ROOT, "mobile/app/routes.ts"), "utf8").matchAll(/^ {2}([A-Z]\w+): /gm)]
+const ROUTES = [...readFileSync(fromRoot("mobile/app/routes.ts"), "utf8").matchAll(/^ {2}([A-Z]\w+): /gm)]
   .map(([, name]) => name)
   .filter((name) => name !== "Tabs");
 

@@ -9,7 +9,8 @@ import { feature, mesh } from "topojson-client";
 import { thinned, windingOf } from "../component/map/atlas/outlines";
 import { mercator, toWorld, type Point } from "../component/map/viewport";
 import { HIGHWAY_TOWNS } from "./highwayTowns";
-import { fromRoot, writeGenerated } from "./writeGenerated";
+import { fromRoot } from "../../scripts/fromRoot";
+import { writeGenerated } from "./writeGenerated";
 
 type Topology = Parameters<typeof feature>[0];
 type Collection = Extract<NonNullable<Parameters<typeof mesh>[1]>, { type: "GeometryCollection" }>;

@@ -1,9 +1,9 @@
 import sharp from "sharp";
+import { fromRoot } from "../../scripts/fromRoot";
 import { paintOf, placed } from "../component/art/marks";
 import { ON_YELLOW } from "../component/art/palettes";
 import { EMBLEM } from "../component/art/scenes";
 import { colors } from "../theme/tokens";
-import { fromRoot } from "./writeGenerated";
 
 const ICONS = [
   { name: "icon", pixels: 1024, scale: 0.72, opaque: true },

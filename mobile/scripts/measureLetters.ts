@@ -1,5 +1,6 @@
 import sharp from "sharp";
-import { fromRoot, writeGenerated } from "./writeGenerated";
+import { fromRoot } from "../../scripts/fromRoot";
+import { writeGenerated } from "./writeGenerated";
 
 const SIZE = 200;
 const FONT_FILE = "node_modules/@expo-google-fonts/overpass/800ExtraBold/Overpass_800ExtraBold.ttf";

@@ -13,7 +13,7 @@ import { lacksValhalla } from "@passport/server/anonymous/testing/roads";
 import { clientOver, signInOver } from "@passport/server/operation/testing/overHttp";
 import { spawnServer } from "@passport/server/testing/serverProcess";
 import { stamp, startTrip, stopAt } from "@passport/server/testing/travel";
-import { ROOT } from "../expo";
+import { fromRoot } from "../fromRoot";
 
 const scratch = mkdtempSync(join(tmpdir(), "passport-install-"));
 after(() => rmSync(scratch, { recursive: true, force: true }));
@@ -59,7 +59,7 @@ const doTheMainJob = async (project: string) => {
     // The server's process takes its folder from this one.
     process.chdir(folder);
     const server = spawnServer(settings, [program, "serve"]);
-    process.chdir(ROOT);
+    process.chdir(fromRoot());
     after(() => server.stop("SIGKILL"));
     return server;
   };
@@ -107,11 +107,11 @@ const install = (source: string) => {
 };
 
 test("the file from npm pack installs, and does the main job from an empty folder", async () => {
-  const [{ filename }] = JSON.parse(run(ROOT, "npm", ["pack", "--json", "--pack-destination", scratch]));
+  const [{ filename }] = JSON.parse(run(fromRoot(), "npm", ["pack", "--json", "--pack-destination", scratch]));
   await doTheMainJob(install(join(scratch, filename)));
 });
 
 test("the last commit installs from a git URL, and does the main job from an empty folder", async () => {
-  const commit = run(ROOT, "git", ["rev-parse", "HEAD"]).trim();
-  await doTheMainJob(install(`git+${pathToFileURL(ROOT).href}#${commit}`));
+  const commit = run(fromRoot(), "git", ["rev-parse", "HEAD"]).trim();
+  await doTheMainJob(install(`git+${pathToFileURL(fromRoot()).href}#${commit}`));
 });

@@ -2,12 +2,12 @@ import { execFileSync, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
-import { type AddressInfo, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { delimiter, dirname, join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
 import which from "which";
+import { freePort } from "./freePorts";
 
 const DEBIAN_VERSIONS = "/usr/lib/postgresql";
 
@@ -19,14 +19,6 @@ export const postgresPrograms = (): string | undefined => {
     .map((version) => join(DEBIAN_VERSIONS, version, "bin"));
   const initdb = which.sync("initdb", { nothrow: true, path: [...folders, process.env.PATH].join(delimiter) });
   return initdb ? dirname(initdb) : undefined;
-};
-
-export const freePort = async (): Promise<number> => {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
 };
 
 export const runSql = async (url: string, text: string): Promise<void> => {

@@ -2,12 +2,12 @@ import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { AwsClient } from "aws4fetch";
 import which from "which";
+import { freePorts } from "../../testing/freePorts";
 import { lacks } from "../../testing/needs";
 import type { S3Settings } from "../s3Store";
 
@@ -19,14 +19,6 @@ export interface S3Server {
   env: Record<string, string>;
   stop: () => Promise<void>;
 }
-
-const freePorts = async (count: number): Promise<number[]> => {
-  const holders = Array.from({ length: count }, () => createServer().listen(0, "127.0.0.1"));
-  await Promise.all(holders.map((holder) => once(holder, "listening")));
-  const ports = holders.map((holder) => (holder.address() as AddressInfo).port);
-  await Promise.all(holders.map((holder) => once(holder.close(), "close")));
-  return ports;
-};
 
 /** A real S3-compatible server on loopback that checks signatures, with one empty bucket. */
 export const startS3Server = async (): Promise<S3Server> => {
