@@ -1,8 +1,9 @@
 import { writeFile } from "node:fs/promises";
+import { METRES_PER_MILE } from "@passport/core/geo/distanceText";
 import { Command } from "commander";
 import { checkCatalogue } from "../catalogue/checks/checkCatalogue";
 import { detailedLineFrom } from "../catalogue/line/detailedLine";
-import { lengthOf, METRES_PER_MILE } from "../catalogue/line/linePoints";
+import { lengthOf } from "../catalogue/line/linePoints";
 import { removeLine, storeLine } from "../catalogue/line/storeLine";
 import { readTextFile } from "../catalogue/readTextFile";
 import { describePlan } from "../catalogue/spreadsheet/describePlan";

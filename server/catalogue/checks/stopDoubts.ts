@@ -1,6 +1,7 @@
+import { METRES_PER_MILE } from "@passport/core/geo/distanceText";
 import type { RouteLine, Stop } from "@passport/core/wire/stops";
 import CheapRuler from "cheap-ruler";
-import { kmText, METRES_PER_MILE, metresApart, type Point } from "../line/linePoints";
+import { kmText, metresApart, type Point } from "../line/linePoints";
 
 const OFF_ROUTE_USUAL_MOST_M = 100_000;
 /** Lines differ in which alignments they take. */

@@ -31,6 +31,8 @@ test.each(
     "both carriageways": asGeoJson([LINE, LINE.toReversed()]),
     "days that overlap": asGeoJson(inPieces(LINE, 201, 1)),
     "a GPX track in segments": gpxFile(gpxTrack(jumbled(inPieces(LINE, 90), 2))),
+    "a GPX file after a blank line": `\n${gpxFile(gpxTrack([LINE]))}`,
+    "a GPX route beside an empty track": gpxFile(`<rte>${gpxPoints("rtept", LINE)}</rte>${gpxTrack([[]])}`),
     "a GPX route": gpxFile(`<wpt lat="35" lon="-100"/><rte>${gpxPoints("rtept", LINE.toReversed())}</rte>`),
     "a GPX track beside a rough route": gpxFile(
       `<rte>${gpxPoints("rtept", [LINE[0]!, LINE.at(-1)!])}</rte>${gpxTrack([LINE])}`,
@@ -68,6 +70,7 @@ test.each(
     ["<kml><Placemark/></kml>", /holds no line.*GPX/],
     [asGeoJson([LINE]).slice(0, -9), /not valid GeoJSON/],
     [gpxFile(gpxTrack([LINE])).slice(0, -30), /not valid GPX/],
+    [gpxFile(gpxTrack([LINE])).replace(/(lat="\d+)\./g, "$1,"), /Point 1 of line 1 is .*"41,\d+".* two numbers/],
     [asGeoJson([LINE.map(([lng, lat]) => [lat, lng])]), /Point 1 of line 1 .* swapped/],
     [asGeoJson([LINE.map(([lng, lat]) => [-lng, lat])]), /negative/],
     [asGeoJson([LINE.map(([lng, lat]) => [lng * 111_319, lat * 111_319])]), /WGS 84/],

@@ -3,8 +3,6 @@ import { metresBetween, type Position } from "@passport/core/geo/position";
 /** Longitude first, as in GeoJSON. */
 export type Point = [lng: number, lat: number];
 
-export const METRES_PER_MILE = 1609.344;
-
 const positionOf = ([lng, lat]: Point): Position => ({ lat, lng });
 
 export const metresApart = (from: Point, to: Point): number => metresBetween(positionOf(from), positionOf(to));

@@ -1,19 +1,7 @@
-import { gpx } from "@tmcw/togeojson";
-import { DOMParser } from "@xmldom/xmldom";
 import type { GeoJSON } from "geojson";
 import { StartError } from "../../startError";
+import { gpxLines } from "./gpxLines";
 import type { Point } from "./linePoints";
-
-const parseGpx = (text: string): GeoJSON => {
-  const refuse = (message: string): never => {
-    throw new Error(/\]\s*(.*)/.exec(message)?.[1] ?? message);
-  };
-  const errorHandler = { warning: refuse, error: refuse, fatalError: refuse };
-  const all = gpx(new DOMParser({ errorHandler }).parseFromString(text, "text/xml"));
-  // Planners save one road twice: as a track, and as a route of a few waypoints.
-  const tracks = all.features.filter(({ properties }) => properties?._gpxType === "trk");
-  return tracks.length > 0 ? { ...all, features: tracks } : all;
-};
 
 const linesIn = (shape: GeoJSON | null | undefined): unknown[] => {
   if (!shape) return [];
@@ -55,7 +43,7 @@ export const readPieces = (text: string): Point[][] => {
   const isXml = text.trimStart().startsWith("<");
   let lines: unknown[];
   try {
-    lines = linesIn(isXml ? parseGpx(text) : (JSON.parse(text) as GeoJSON));
+    lines = isXml ? gpxLines(text.trimStart()) : linesIn(JSON.parse(text) as GeoJSON);
   } catch (error) {
     throw new StartError(`The file is not valid ${isXml ? "GPX" : "GeoJSON"}: ${(error as Error).message}`);
   }
