@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { networkInterfaces } from "node:os";
+import { stopWithNpm } from "@passport/server/http/stopWithNpm";
 import { readSettings, urlOf } from "@passport/server/settings";
 import { EXPO_CLI, EXPO_ENV, MOBILE } from "./expo";
 import { fromRoot } from "./fromRoot";
@@ -33,6 +34,7 @@ const children = [
 ];
 
 const stopBoth = (): void => children.forEach((child) => child.kill());
+stopWithNpm();
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, stopBoth);
 for (const child of children) {
   child.on("exit", (code) => {

@@ -4,6 +4,7 @@ import { codeOf, factsOf, type Log } from "../log";
 import { type Settings, urlOf } from "../settings";
 import { StartError } from "../startError";
 import type { App } from "./createApp";
+import { stopWithNpm } from "./stopWithNpm";
 
 const FINISH_MOST_MS = 10_000;
 
@@ -21,7 +22,10 @@ export const listen = async (app: App, settings: Pick<Settings, "host" | "port" 
 
 /** On a signal or an uncaught error, lets requests finish and then ends the process. */
 export const closeOnExit = (close: () => Promise<void>, log: Log): void => {
+  const endWatch = stopWithNpm();
   closeWithGrace({ delay: FINISH_MOST_MS, logger: false }, async ({ err }) => {
+    // A second signal would cut the requests short.
+    endWatch();
     if (err) log("crash", factsOf(err));
     await close();
   });

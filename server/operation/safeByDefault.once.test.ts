@@ -1,6 +1,10 @@
 import { once } from "node:events";
+import { readFileSync, writeFileSync } from "node:fs";
 import { request } from "node:http";
+import { join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
+import which from "which";
+import { fromRoot } from "../../scripts/fromRoot";
 import { LIMITS } from "../account/signin/attempts";
 import type { Environment } from "../settings";
 import { spawnServer } from "../testing/serverProcess";
@@ -17,6 +21,17 @@ const start = (env: Environment) => {
   const server = spawnServer({ DATA_DIR: scratchFolder(), ...env });
   onTestFinished(() => server.stop("SIGKILL").then());
   return server;
+};
+
+/** Starts a request, and sends its body only once the server takes no new one. Gives its status and how `stop` ended. */
+const replyDespite = async (stop: () => Promise<unknown>, url: string) => {
+  const headers = { "content-type": "application/json", expect: "100-continue" };
+  const slow = request(`${url}/auth/password`, { method: "POST", headers });
+  await once(slow, "continue");
+  const exited = stop();
+  await vi.waitFor(() => expect(fetch(`${url}/health`)).rejects.toThrow(), { timeout: 8000 });
+  const [reply] = await once(slow.end(JSON.stringify({ email: "a@example.com", password: "not it" })), "response");
+  return [reply.resume().statusCode, await exited];
 };
 
 test("in production it refuses to start without SMTP, or without an https address", async () => {
@@ -36,14 +51,28 @@ test("it listens on loopback with security headers, and on SIGTERM finishes a re
     "x-content-type-options": "nosniff",
     "referrer-policy": "no-referrer",
   });
+  expect(await replyDespite(() => server.stop("SIGTERM"), url)).toEqual([401, 0]);
+});
 
-  const headers = { "content-type": "application/json", expect: "100-continue" };
-  const slow = request(`${url}/auth/password`, { method: "POST", headers });
-  await once(slow, "continue");
-  const exited = server.stop("SIGTERM");
-  await vi.waitFor(() => expect(fetch(`${url}/health`)).rejects.toThrow(), { timeout: 8000 });
-  const [reply] = await once(slow.end(JSON.stringify({ email: "a@example.com", password: "not it" })), "response");
-  expect([reply.resume().statusCode, await exited]).toEqual([401, 0]);
+test("SIGTERM to npm alone stops the server that it started, after a request under way", async () => {
+  const folder = scratchFolder();
+  const pidFile = join(folder, "pid");
+  const notePid = join(folder, "notePid.cjs");
+  writeFileSync(notePid, `require("fs").writeFileSync(${JSON.stringify(pidFile)}, String(process.pid))`);
+  const script = `cd "${fromRoot()}" && node -r "${notePid}" --import tsx server/cli/main.ts serve --no-web`;
+  writeFileSync(join(folder, "package.json"), JSON.stringify({ scripts: { start: script } }));
+  const npm = spawnServer({ DATA_DIR: folder, HOME: folder }, [
+    await which("npm"),
+    "start",
+    "--prefix",
+    folder,
+    "--no-update-notifier",
+  ]);
+  const url = await npm.listening;
+  let isStopped = false;
+  onTestFinished(() => void (isStopped || process.kill(Number(readFileSync(pidFile)), "SIGKILL")));
+
+  expect(await replyDespite(() => npm.stop("SIGTERM").then(() => (isStopped = true)), url)).toEqual([401, true]);
 });
 
 test.each([
