@@ -1,6 +1,6 @@
 import { Command } from "commander";
 import { pinsReport } from "../anonymous/readings/pinsReport";
-import { openReadingsDatabase } from "../anonymous/readings/readingsDatabase";
+import { openReadingsDatabase, readingsDatabaseFile } from "../anonymous/readings/readingsDatabase";
 import { fetchedCatalogue, type PublicCatalogue } from "../anonymous/publicCatalogue";
 import { createCatalogueReader } from "../catalogue/catalogue";
 import { openAccountDatabase } from "../database/accountDatabase";
@@ -26,6 +26,9 @@ export const pinsCommand = new Command("pins")
       throw new StartError("The readings are kept at ANONYMOUS_URL. Run this command on that host.");
     }
     const stops = await readStops(settings);
+    console.error(
+      `Database: ${settings.readingsDatabaseUrl ? "READINGS_DATABASE_URL" : readingsDatabaseFile(settings)}`,
+    );
     const db = await openReadingsDatabase(settings);
     console.log(await pinsReport(db, stops, Date.now()).finally(() => db.destroy()));
   });
