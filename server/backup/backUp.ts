@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { createReadStream, existsSync, writeFileSync } from "node:fs";
 import { mkdir, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import Sqlite from "better-sqlite3";
 import { ownerOf } from "../account/photos/photoKeys";
 import { readingsDatabaseFile } from "../anonymous/readings/readingsDatabase";
 import { accountDatabaseFile } from "../database/accountDatabase";
@@ -14,6 +13,7 @@ import { StartError } from "../startError";
 import { checksumOf, type Checksums, writeChecksums } from "./checksums";
 import { copyFile, forEachFile } from "./copyFiles";
 import { ACCOUNTS, PHOTOS, READINGS } from "./layout";
+import { columnOf, withSqlite } from "./withSqlite";
 
 export interface BackupReport {
   accounts: number;
@@ -23,17 +23,6 @@ export interface BackupReport {
 }
 
 const ROUNDS_MOST = 20;
-
-// Not through openDatabase, which would migrate the very data that is being saved ahead of an upgrade.
-const withSqlite = <Result>(file: string, work: (sqlite: Sqlite.Database) => Result): Result => {
-  const sqlite = new Sqlite(file, { fileMustExist: true });
-  try {
-    sqlite.pragma("synchronous = FULL");
-    return work(sqlite);
-  } finally {
-    sqlite.close();
-  }
-};
 
 /** The database at one instant, with every table and none of its deleted rows. Writers are not held up. */
 const snapshot = (from: string, to: string): void => {
@@ -46,10 +35,9 @@ const snapshotAccounts = (from: string, to: string): { userIds: Set<string>; pho
   return withSqlite(to, (sqlite) => {
     // So that phones notice even a backup that was put back by hand.
     sqlite.prepare(`update installation set "historyId" = ?`).run(randomUUID());
-    const column = (query: string): string[] => sqlite.prepare<[], string>(query).pluck().all();
     return {
-      userIds: new Set(column("select id from users")),
-      photoKeys: column(`select "fileKey" from photos where "uploadState" = 'done'`),
+      userIds: new Set(columnOf(sqlite, "select id from users")),
+      photoKeys: columnOf(sqlite, `select "fileKey" from photos where "uploadState" = 'done'`),
     };
   });
 };

@@ -105,6 +105,39 @@ test("a photo or an account that is deleted during a backup is wholly out of it"
   expect((await (await serve(restored)).withToken(traveler.token).get("/photos")).body.items).toEqual([]);
 });
 
+test("a restore that is shown the data it replaces leaves out the accounts deleted since, and no other", async () => {
+  const { server, traveler, photoId, live, saved, restored } = await serverWithPhoto();
+  const leaver = await photographerOn(server);
+  await leaver.add(PICTURE);
+  await backUpTo(saved, live);
+  await leaver.delete("/me");
+  // As after an upgrade that is being undone.
+  await sql`insert into kysely_migration values ('999-later', '2999-01-01')`.execute(server.db);
+  const replacing = (folder: string) => runTool(restoreCommand, [saved, "--replacing", folder], { DATA_DIR: restored });
+
+  await expect(replacing(scratchFolder())).rejects.toThrow("There is no database in");
+  await expect(replacing((await serve(scratchFolder())).settings.dataDir)).rejects.toThrow(
+    "not the data of the server",
+  );
+  expect((await replacing(live)).output).toContain("deleted since the backup, and left out: 1.");
+  expect(readFileSync(join(restored, "accounts.sqlite")).includes(leaver.user.email)).toBe(false);
+  const after = await serve(restored);
+  expect((await after.withToken(leaver.token).get("/me")).body.error.code).toBe("account_deleted");
+  expect(await keysNaming(after.services.files, leaver.user.id)).toEqual([]);
+  expect((await after.withToken(traveler.token).get(`/photos/${photoId}/file`)).bytes).toEqual(PICTURE);
+});
+
+test("an older backup that is mistaken for the replaced data costs no account", async () => {
+  const { server, traveler, live, saved, restored } = await serverWithPhoto();
+  const older = scratchFolder();
+  await traveler.delete("/me");
+  await backUpTo(older, live);
+  const newcomer = await server.signIn();
+  await backUpTo(saved, live);
+  await runTool(restoreCommand, [saved, "--replacing", older], { DATA_DIR: restored });
+  expect((await (await serve(restored)).withToken(newcomer.token).get("/me")).status).toBe(200);
+});
+
 test("a backup says so when it has no data, no room of its own, or not every photo", async () => {
   const { server, photoId, live, saved, restored } = await serverWithPhoto();
   await expect(backUpTo(saved, restored)).rejects.toThrow("There is no database in");

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { rm } from "node:fs/promises";
-import { basename, join } from "node:path";
+import { join } from "node:path";
+import { deleteAccount } from "../account/erasure/erasure";
+import { ownerOf } from "../account/photos/photoKeys";
 import { openReadingsDatabase, readingsDatabaseFile } from "../anonymous/readings/readingsDatabase";
 import { accountDatabaseFile, openAccountDatabase } from "../database/accountDatabase";
 import { createDiskStore } from "../files/diskStore";
@@ -10,10 +12,13 @@ import type { Settings } from "../settings";
 import { StartError } from "../startError";
 import { readChecksums } from "./checksums";
 import { copyFile, forEachFile } from "./copyFiles";
+import { deletedSince } from "./deletedSince";
 import { ACCOUNTS, PHOTOS, READINGS } from "./layout";
 
 export interface RestoreReport {
   files: number;
+  /** Accounts that were left out, since the data that is being replaced no longer has them. */
+  deletedAccounts: number;
   /** Files that were missing or did not match their checksums, and were left out. */
   damaged: string[];
 }
@@ -26,8 +31,23 @@ const refuseIfInUse = (settings: Settings): void => {
   if (found) throw new StartError(`${found} exists, and a restore replaces nothing. Set DATA_DIR to a new folder.`);
 };
 
+/** Migrates the staged accounts, gives them a history of their own, and deletes again those that were deleted. */
+const readyAccounts = async (workFolder: string, replacedDir?: string): Promise<Set<string>> => {
+  const db = await openAccountDatabase({ dataDir: workFolder });
+  try {
+    const deleted = replacedDir ? deletedSince(workFolder, replacedDir) : new Set<string>();
+    await db.transaction().execute(async (transaction) => {
+      await transaction.updateTable("installation").set({ historyId: randomUUID() }).execute();
+      for (const userId of deleted) await deleteAccount({ db: transaction, userId, now: new Date().toISOString() });
+    });
+    return deleted;
+  } finally {
+    await db.destroy();
+  }
+};
+
 /** Never changes the backup. The account database goes in last, so a restore that was cut short can be run again. */
-export const restore = async (settings: Settings, folder: string): Promise<RestoreReport> => {
+export const restore = async (settings: Settings, folder: string, replacedDir?: string): Promise<RestoreReport> => {
   if (settings.databaseUrl) {
     throw new StartError('DATABASE_URL is set. Restore without it, then set it and run "move".');
   }
@@ -40,37 +60,32 @@ export const restore = async (settings: Settings, folder: string): Promise<Resto
 
   const stage = (key: string): Promise<string | null> =>
     copyFile({ store: backup, key }, { store: work, key }, checksums.get(key) ?? "");
-  const install = (key: string, file: string): Promise<unknown> =>
-    copyFile({ store: work, key }, { store: createDiskStore(settings.dataDir), key: basename(file) });
+  const install = (key: string): Promise<unknown> =>
+    copyFile({ store: work, key }, { store: createDiskStore(settings.dataDir), key });
 
   try {
     if (!(await stage(ACCOUNTS))) throw new StartError(`The backup's ${ACCOUNTS} is damaged. Use another backup.`);
-    const db = await openAccountDatabase({ dataDir: workFolder }, join(workFolder, ACCOUNTS));
-    await db
-      .updateTable("installation")
-      .set({ historyId: randomUUID() })
-      .execute()
-      .finally(() => db.destroy());
+    const deleted = await readyAccounts(workFolder, replacedDir);
 
     const damaged: string[] = [];
     const wantsReadings = checksums.has(READINGS) && !remainsOf(readingsDatabaseFile(settings));
     if (wantsReadings && (await stage(READINGS))) {
-      await (await openReadingsDatabase({ dataDir: workFolder }, join(workFolder, READINGS))).destroy();
-      await install(READINGS, readingsDatabaseFile(settings));
+      await (await openReadingsDatabase({ dataDir: workFolder })).destroy();
+      await install(READINGS);
     } else if (wantsReadings) damaged.push(READINGS);
 
     const live = openFileStore(settings);
     let files = 0;
     await forEachFile(checksums, async ([path, checksum]) => {
-      if (!path.startsWith(PHOTOS)) return;
-      const to = { store: live, key: path.slice(PHOTOS.length) };
-      if (await copyFile({ store: backup, key: path }, to, checksum)) files++;
+      const key = path.slice(PHOTOS.length);
+      if (!path.startsWith(PHOTOS) || deleted.has(ownerOf(key).userId)) return;
+      if (await copyFile({ store: backup, key: path }, { store: live, key }, checksum)) files++;
       else damaged.push(path);
     });
 
     refuseIfInUse(settings);
-    await install(ACCOUNTS, accountDatabaseFile(settings));
-    return { files, damaged: damaged.sort() };
+    await install(ACCOUNTS);
+    return { files, deletedAccounts: deleted.size, damaged: damaged.sort() };
   } finally {
     await rm(workFolder, { recursive: true, force: true });
   }

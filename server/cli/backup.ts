@@ -31,12 +31,18 @@ export const backupCommand = new Command("backup")
 export const restoreCommand = new Command("restore")
   .description("fill a new DATA_DIR from a backup")
   .argument("<folder>")
-  .action(async (typed: string) => {
-    const settings = readSettings(process.env);
-    const { files, damaged } = await restore(settings, typedPath(typed)).catch(
+  .option("--replacing <folder>", "the old DATA_DIR or a later backup: accounts deleted by then stay deleted")
+  .action(async (typed: string, { replacing }: { replacing?: string }) => {
+    const [settings, replacedDir] = [readSettings(process.env), replacing && typedPath(replacing)];
+    const { files, deletedAccounts, damaged } = await restore(settings, typedPath(typed), replacedDir).catch(
       failedWith("The restore did not finish. Mend that, and run it again."),
     );
     console.log(`Restored the accounts and ${files} files to ${settings.dataDir}. Phones will send what it lacks.`);
+    console.log(
+      replacedDir
+        ? `Accounts deleted since the backup, and left out: ${deletedAccounts}.`
+        : "Any account deleted since the backup is back. If the old data survives, restore with --replacing instead.",
+    );
     if (damaged.length > 0) throw new StartError(["Damaged in the backup, and left out:", ...damaged].join("\n"));
   });
 

@@ -10,7 +10,7 @@ import type { UserWrite } from "../sync/userWrite";
 const UPLOADS_END_WITHIN_MS = 30 * MINUTE_MS;
 
 /** Every row goes in this one transaction, which also leaves the note that makes the files go, even after a crash. */
-export const deleteAccount = async ({ db, userId, now }: UserWrite): Promise<void> => {
+export const deleteAccount = async ({ db, userId, now }: Pick<UserWrite, "db" | "userId" | "now">): Promise<void> => {
   const { email } = await ownRow(db, userId);
   const requestedAt = Date.parse(now);
   await db
