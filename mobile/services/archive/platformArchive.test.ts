@@ -1,37 +1,22 @@
 import { shareAsync } from "expo-sharing";
 import { beforeEach, expect, test, vi } from "vitest";
+import { disk, File } from "@/testing/expoFileSystem";
 import { platformArchive } from "./platformArchive";
 
-const { cache, download } = vi.hoisted(() => ({ cache: new Map<string, string>(), download: vi.fn() }));
-
 vi.mock("expo-sharing", () => ({ shareAsync: vi.fn() }));
-vi.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  File: class {
-    static downloadFileAsync = download;
-    uri: string;
-    constructor(...parts: string[]) {
-      this.uri = parts.join("/");
-    }
-    get exists() {
-      return cache.has(this.uri);
-    }
-    delete = () => cache.delete(this.uri);
-    open = () => ({
-      readBytes: (count: number) => Buffer.from(cache.get(this.uri)!).subarray(0, count),
-      close: vi.fn(),
-    });
-  },
-}));
+vi.mock("expo-file-system", () => import("@/testing/expoFileSystem"));
 
+const [cache, download] = [disk.files, File.downloadFileAsync];
 const headers = { Authorization: "Bearer token" };
 
-const saveWhenSent = (bytes: string, isCutShort = false) => {
+const TOO_MANY = { kind: "busy", status: 429, message: "Wait." };
+
+const saveWhenSent = (bytes: string, failure?: string) => {
   download.mockImplementation(async (_url, file) => {
-    cache.set(file.uri, bytes);
-    return isCutShort ? Promise.reject(new Error("UnableToDownload")) : file;
+    file.write(Buffer.from(bytes));
+    return failure ? Promise.reject(new Error(failure)) : file;
   });
-  const client = { ask: vi.fn(), authorization: async () => headers };
+  const client = { ask: vi.fn().mockResolvedValue(TOO_MANY), authorization: async () => headers };
   return platformArchive.save({ apiUrl: "https://passport.test", client, closed: new AbortController().signal });
 };
 
@@ -49,10 +34,17 @@ test("the archive is downloaded with the token, shared, and removed when forgott
 });
 
 test.each([
-  ["a Wi-Fi sign-in page", "<html>", false],
-  ["half of an archive", "PK\x03", true],
-])("%s is neither shared nor kept", async (_, bytes, isCutShort) => {
-  expect((await saveWhenSent(bytes, isCutShort)).kind).toBe("unreachable");
+  ["a Wi-Fi sign-in page", "<html>", undefined],
+  ["half of an archive", "PK\x03", "The network connection was lost."],
+])("%s is neither shared nor kept", async (_, bytes, failure) => {
+  expect((await saveWhenSent(bytes, failure)).kind).toBe("unreachable");
   expect(shareAsync).not.toHaveBeenCalled();
   expect(cache.size).toBe(0);
+});
+
+test.each([
+  ["iOS", "Unable to download a file: response has status 429"],
+  ["Android", "Unable to download a file: response has status: 429"],
+])("a download that is turned away on %s gives the server's reason", async (_, failure) => {
+  expect(await saveWhenSent("", failure)).toEqual(TOO_MANY);
 });

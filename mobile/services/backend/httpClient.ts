@@ -15,6 +15,15 @@ export type Ask = <Data>(request: AxiosRequestConfig, expected: Expected<Data>) 
 export const noContent = ({ status }: AxiosResponse<unknown>): true | undefined =>
   status === 202 || status === 204 || undefined;
 
+/** Our errors are JSON, also when a file was asked for. Undefined if these bytes are anything else. */
+const jsonIn = async (file: Blob | ArrayBuffer): Promise<unknown> => {
+  try {
+    return JSON.parse(file instanceof Blob ? await file.text() : new TextDecoder().decode(file));
+  } catch {
+    return undefined;
+  }
+};
+
 export const httpClient = (baseURL: string, { httpAdapter }: Pick<Device, "httpAdapter">): Ask => {
   const http = axios.create({
     baseURL,
@@ -28,7 +37,10 @@ export const httpClient = (baseURL: string, { httpAdapter }: Pick<Device, "httpA
     const response = await http.request<unknown>(request).catch(() => null);
     if (!response) return UNREACHABLE;
     const { status, data: body, headers } = response;
-    if (status >= 300) return failureFrom(status, body, Number(headers["retry-after"]) || 0);
+    if (status >= 300) {
+      const said = request.responseType ? await jsonIn(body as Blob | ArrayBuffer) : body;
+      return failureFrom(status, said, Number(headers["retry-after"]) || 0);
+    }
     const data = typeof expected === "function" ? expected(response) : expected.safeParse(body).data;
     return data === undefined ? UNREACHABLE : { kind: "ok", data };
   };
