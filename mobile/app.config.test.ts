@@ -8,7 +8,7 @@ interface Introspection {
   _internal: {
     modResults: {
       ios: { infoPlist: Record<string, unknown>; entitlements: object };
-      android: { manifest: { manifest: { "uses-permission": { $: Record<string, string> }[] } } };
+      android: { manifest: { manifest: Record<"uses-permission" | "application", { $: Record<string, string> }[]> } };
     };
   };
 }
@@ -56,6 +56,13 @@ test("the Android app's own manifest holds only what the app uses", () => {
     // The image picker needs them on older phones.
     READ_EXTERNAL_STORAGE: "32",
     WRITE_EXTERNAL_STORAGE: "32",
+  });
+});
+
+test("Android backs nothing up, and a transfer to a new phone leaves out the app's files", () => {
+  expect(app._internal.modResults.android.manifest.manifest.application[0]!.$).toMatchObject({
+    "android:allowBackup": "false",
+    "android:dataExtractionRules": "@xml/secure_store_data_extraction_rules",
   });
 });
 

@@ -20,6 +20,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    // expo-secure-store's rules keep all files out of a backup, but not the preferences that hold the geofences.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: colors.primary },
     // Expo's template adds it for the developer menu.
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],

@@ -3,6 +3,7 @@ import type { AccountClient } from "./backend/accountClient";
 import { type Ask, httpClient } from "./backend/httpClient";
 import { type Databases, databasesOn } from "./cache/database";
 import type { Ledger } from "./cache/ledger";
+import { PLACES_FILE } from "./cache/schemas";
 import { openShelf, type Shelf } from "./cache/shelf";
 import type { Device } from "./device/device";
 import type { SyncLoop } from "./sync/syncLoop";
@@ -39,7 +40,7 @@ export const openServices = async (device: Device): Promise<Services> => {
     databases,
     askPublic: httpClient(device.apiUrl, device),
     preferences: await openShelf(databases, "preferences.db"),
-    places: await openShelf(databases, "places.db"),
+    places: await openShelf(databases, PLACES_FILE),
     account: null,
     sessionTurn: new Mutex(),
   };

@@ -9,3 +9,6 @@ export type AccountTable = "confirmed" | "local" | "outbox" | "notes";
 export const ACCOUNT_MIGRATIONS: Migrations = [createTables("confirmed", "local", "outbox", "notes")];
 
 export const SHELF_MIGRATIONS: Migrations = [createTables("items")];
+
+/** The one file that holds the traveller's coordinates. */
+export const PLACES_FILE = "places.db";
