@@ -13,7 +13,7 @@ export const watchConnection: Device["watchConnection"] = (onChange) => {
     reachabilityLongTimeout: 10 * 60_000,
   });
   const unsubscribe = NetInfo.addEventListener(({ isConnected, details }) => {
-    onChange({ online: isConnected !== false, metered: details?.isConnectionExpensive ?? false });
+    onChange({ online: isConnected !== false, metered: details?.isConnectionExpensive ?? true });
   });
   // iOS drops changes that happen in the background.
   const foreground = AppState.addEventListener("change", (state) => {

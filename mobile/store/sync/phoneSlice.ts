@@ -3,8 +3,8 @@ import type { Connection } from "@/services/device/device";
 
 export const phoneSlice = createSlice({
   name: "phone",
-  // An unknown connection is worth trying.
-  initialState: { online: true, metered: false, inForeground: true },
+  // An unknown connection is worth trying, but "Wi-Fi only" must not take it for Wi-Fi.
+  initialState: { online: true, metered: true, inForeground: true },
   reducers: {
     connectionChanged: (state, { payload }: PayloadAction<Connection>) => ({ ...state, ...payload }),
     foregroundChanged: (state, { payload }: PayloadAction<boolean>) => ({ ...state, inForeground: payload }),

@@ -199,6 +199,17 @@ describe("an interrupted upload goes on from what the server holds", () => {
     expect(costInSizes()).toBeLessThan(1.03);
   });
 
+  test("when Wi-Fi only meets a launch at which the kind of connection is not yet known", async () => {
+    const { phone, id, resume, costInSizes } = await withPausedPhoto();
+    await phone.dispatch(status.wifiOnly.set(true));
+    phone.setConnection({ metered: true });
+    await resume();
+    vi.spyOn(phone.device, "watchConnection").mockReturnValue(() => {});
+    await phone.relaunch();
+    await uploadsAtRest(phone);
+    expect([phone.statusOf(id), costInSizes()]).toEqual(["waitingForWifi", expect.closeTo(0, 1)]);
+  });
+
   test("when it is paused and resumed, with a caption and the public toggle set in between", async () => {
     const { phone, id, traveler, sendUpTo, resume, expectArrivedOnce, costInSizes } = await withPausedPhoto();
     await sendUpTo(0.5);
