@@ -39,12 +39,11 @@ export const simulatedPhone = async (server: TestServer, inspect: (request: Inte
     /** Everything that the app can do without the network or a timer is done within one turn of the event loop. */
     comeToRest: async () => {
       await nextTurn();
-      if (!trouble.dead) return false;
+      if (!trouble.dead) return;
       trouble.dead = false;
       link.orphan();
       await app.relaunch();
       await nextTurn();
-      return true;
     },
   };
 };

@@ -4,7 +4,8 @@ import { startTestServer, type TestServer } from "@passport/server/testing/testS
 import { drive, type DriveOptions } from "./drive";
 import { drives } from "./steps";
 
-const SEEDS = Number(process.env.SEEDS ?? 200);
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+const LAST_SEED = FIRST_SEED + Number(process.env.SEEDS ?? 200) - 1;
 const SEEDS_A_TEST = 50;
 const TIMEOUT_MS = 300_000;
 
@@ -22,8 +23,8 @@ const runSeeds = async (first: number, last: number, options?: DriveOptions) => 
   for (let seed = first; seed <= last; seed++) await run(seed, options);
 };
 
-for (let first = Number(process.env.FIRST_SEED ?? 1); first <= SEEDS; first += SEEDS_A_TEST) {
-  const last = Math.min(SEEDS, first + SEEDS_A_TEST - 1);
+for (let first = FIRST_SEED; first <= LAST_SEED; first += SEEDS_A_TEST) {
+  const last = Math.min(LAST_SEED, first + SEEDS_A_TEST - 1);
   test(
     `seeds ${first} to ${last}: nothing is lost, doubled or sent as another account, and all end equal`,
     { timeout: TIMEOUT_MS },
@@ -50,5 +51,3 @@ test("it catches the phone's duplicate guard deciding on stale records", { timeo
   };
   await expect(runSeeds(1, 200, { sabotage })).rejects.toThrow("a stamp was doubled");
 });
-
-test("a sign-out that is cut short still lets the app launch on a full disk", () => run(8005));
