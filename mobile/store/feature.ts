@@ -1,4 +1,6 @@
+import type { LedgerView } from "@/services/cache/ledger";
 import type { OpenAccount } from "@/services/services";
+import type { Commitment } from "./records/commit";
 import type { AppThunk } from "./store";
 
 /** How a part of the app with work of its own joins the app's and the account's life. */
@@ -7,7 +9,9 @@ export interface Feature {
   launch?: () => AppThunk;
   /** The records and notes are in the store. Work started here must end when `account.closed` aborts. */
   openAccount?: (account: OpenAccount) => AppThunk;
-  /** Signing out by choice, with the ledger still open: remove what has synced, and keep what has not. */
+  /** Signing out by choice: this feature's part of the ledger's last edit, which keeps only what has not synced. */
+  lastEdit?: (view: LedgerView) => Commitment;
+  /** After that edit, with the ledger closed: remove what has synced from outside the account's database. */
   leaveAccount?: (account: OpenAccount) => AppThunk<Promise<void>>;
   /** The account was deleted: remove all that is held for it outside its database. */
   forgetAccount?: (account: OpenAccount) => AppThunk<Promise<void>>;

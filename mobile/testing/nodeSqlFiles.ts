@@ -4,8 +4,8 @@ import BetterSqlite from "better-sqlite3";
 import type { SqlFiles } from "@/services/cache/sqlFiles";
 
 export interface NodeSqlFiles extends SqlFiles {
-  /** Runs before each statement, and may throw in its place. */
-  beforeStatement: (sql: string) => void;
+  /** Runs before each statement, and may throw in its place, or hold it up with a promise. */
+  beforeStatement: (sql: string) => unknown;
   /** Breaks the driver, to show that a test would notice. */
   ignoresTransactions: boolean;
   /** What the end of the process does: open transactions are lost, and the old handles work no more. */
@@ -35,7 +35,7 @@ export const nodeSqlFiles = (folder?: string): NodeSqlFiles => {
       const [connection, openedIn] = [files.connection(name), generation];
       let closed = false;
       const step = async <Result>(sql: string, run: () => Result): Promise<Result> => {
-        if (openedIn === generation) files.beforeStatement(sql);
+        if (openedIn === generation) await files.beforeStatement(sql);
         // A killed app runs no further.
         if (openedIn !== generation) return new Promise(() => undefined);
         if (closed) throw new Error("The database is closed.");

@@ -26,7 +26,8 @@ export interface Ledger {
   view(): LedgerView;
   /** Decides on the latest view, one caller at a time, and saves the result in one transaction before showing it. */
   edit(decide: (view: LedgerView) => LedgerEdit): Promise<void>;
-  close(): Promise<void>;
+  /** No edit can follow `last`. The ledger closes even if that cannot be saved. */
+  close(last?: (view: LedgerView) => LedgerEdit): Promise<void>;
 }
 
 type Row = RowEdit<AccountTable>;
@@ -110,10 +111,14 @@ export const openLedger = async (
         if (!isOpen) throw new Error("This account is signed out.");
         return save(decide(view));
       }),
-    close: () =>
-      turn.runExclusive(() => {
+    close: (last) =>
+      turn.runExclusive(async () => {
         isOpen = false;
-        return database.close();
+        try {
+          if (last) await save(last(view));
+        } finally {
+          await database.close();
+        }
       }),
   };
 };

@@ -18,6 +18,8 @@ export const platformFiles = (userId: string): PhotoFiles => {
       const draft = new File(folder, `${name}.draft`);
       draft.create({ overwrite: true });
       draft.write(bytes);
+      // Android writes once, and does not report a write that a full disk cut short.
+      if (draft.size !== bytes.length) throw new Error("The disk is full.");
       await draft.move(new File(folder, name), { overwrite: true });
     },
     read: (name) => promised(() => existing(name)?.bytes() ?? null),

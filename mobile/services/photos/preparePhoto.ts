@@ -10,6 +10,9 @@ interface PreparedPhoto extends PixelSize {
   thumb: FileBytes;
 }
 
+/** A phone encodes through a file. On a full disk iOS throws, and Android leaves the file cut short. */
+export class NoRoomError extends Error {}
+
 export const base64Of = (bytes: Uint8Array): string =>
   btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
 
@@ -18,9 +21,9 @@ export const digestOf = async (photos: PhotoDevice, bytes: FileBytes): Promise<s
 
 // iOS writes an EXIF block even into a new file. With none, the server stores exactly the bytes that the phone holds.
 const cleanJpeg = async (picture: Picture, quality: number): Promise<FileBytes> => {
-  const file = await picture.toJpeg(quality);
+  const file = await picture.toJpeg(quality).catch(() => new Uint8Array());
   const layout = jpegLayout(file);
-  if (typeof layout === "string") throw new Error(`The encoder's output is unusable: ${layout}.`);
+  if (typeof layout === "string") throw new NoRoomError();
   return withoutMetadata(file, layout);
 };
 

@@ -1,6 +1,8 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import type { JournalEntry } from "@passport/core/wire/journal";
 import { startTestServer, type TestServer } from "@passport/server/testing/testServer";
+import { selectEmail } from "@/store/profile/profile";
+import { signOut } from "@/store/session/sessionCommands";
 import { selectUnsent } from "@/store/sync/outboxSelectors";
 import { injectAdapter } from "@/testing/injectAdapter";
 import { launchPhone, type TestPhone } from "@/testing/testPhone";
@@ -90,4 +92,15 @@ test("a draft about one stop is not replaced by a draft about another", async ()
   await phone.relaunch();
   for (const stopId of stopIds)
     expect(typed(phone, { stopId }, {}).values).toMatchObject({ stopId, body: `At ${stopId}` });
+});
+
+test("a draft outlasts a sign-out, for the same account alone", async () => {
+  const { phone } = await twoPhonesWithAnEntry();
+  const email = phone.select(selectEmail);
+  await phone.dispatch(keepDraft(typed(phone, {}, { body: "Half a thought" })));
+  await phone.dispatch(signOut());
+  await phone.signIn(await server.signIn());
+  expect(phone.select(selectDrafts)).toEqual([]);
+  await phone.signIn(await server.signIn(email));
+  expect(phone.select(selectDrafts)).toMatchObject([{ values: { body: "Half a thought" } }]);
 });

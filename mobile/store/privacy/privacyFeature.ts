@@ -3,7 +3,7 @@ import { collectReadings, forgetReadingsMade } from "./readings";
 
 export const privacyFeature: Feature = {
   openAccount: collectReadings,
-  leaveAccount: forgetReadingsMade,
+  lastEdit: forgetReadingsMade,
   closeAccount:
     () =>
     (_dispatch, _getState, { device }) =>

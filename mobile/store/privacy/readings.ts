@@ -1,10 +1,12 @@
 import { readingOf } from "@passport/core/privacy/readingRule";
+import type { LedgerView } from "@/services/cache/ledger";
 import { type ReadingQueue, readingQueue } from "@/services/readings/readingQueue";
 import { sendReadings } from "@/services/readings/sendReadings";
 import type { OpenAccount } from "@/services/services";
 import { checkInAttempted } from "@/store/checkin/checkIn";
 import { listen, onChange } from "@/store/listen";
 import { preference } from "@/store/preferences/preferencesSlice";
+import type { Commitment } from "@/store/records/commit";
 import { noteSpace } from "@/store/records/noteSpace";
 import type { AppThunk, RootState } from "@/store/store";
 import { selectOnlyHereCount } from "@/store/sync/outboxSelectors";
@@ -62,9 +64,6 @@ export const collectReadings =
     account.closed.addEventListener("abort", () => stops.forEach((stop) => stop()));
   };
 
-export const forgetReadingsMade =
-  ({ ledger }: OpenAccount): AppThunk<Promise<void>> =>
-  () =>
-    ledger.edit((view) => ({
-      notes: Object.keys(alreadyRead.in(view)).map((key) => alreadyRead.edit(key, undefined)),
-    }));
+export const forgetReadingsMade = (view: LedgerView): Commitment => ({
+  notes: Object.keys(alreadyRead.in(view)).map((key) => alreadyRead.edit(key, undefined)),
+});

@@ -1,8 +1,9 @@
 import { enqueued } from "@passport/core/sync/outbox";
+import type { OutboxItem } from "@passport/core/sync/outboxItem";
 import type { Write } from "@passport/core/sync/writes";
 import type { LedgerEdit, LedgerView } from "@/services/cache/ledger";
 import type { NoteEdit } from "@/services/cache/notes";
-import { nowText } from "@/services/device/device";
+import { type Device, nowText } from "@/services/device/device";
 import type { OpenAccount } from "@/services/services";
 import { type Outcome, saving } from "@/store/outcome";
 import type { AppThunk } from "@/store/store";
@@ -23,6 +24,13 @@ export interface Commitment {
   notes?: readonly NoteEdit[];
 }
 
+export const withWrites = (
+  outbox: readonly OutboxItem[],
+  writes: readonly Write[],
+  device: Device,
+): readonly OutboxItem[] =>
+  writes.reduce((queue, write) => enqueued(queue, write, device.newId(), nowText(device.clock)), outbox);
+
 interface Fresh {
   now: string;
   newId: () => string;
@@ -38,9 +46,7 @@ export const commit =
   (dispatch, _getState, { device }) =>
     dispatch(
       editLedger((view) => {
-        const now = nowText(device.clock);
-        const { writes = [], notes } = decide(view, { now, newId: () => device.newId() });
-        const outbox = writes.reduce((queue, write) => enqueued(queue, write, device.newId(), now), view.outbox);
-        return { outbox, notes };
+        const { writes = [], notes } = decide(view, { now: nowText(device.clock), newId: () => device.newId() });
+        return { outbox: withWrites(view.outbox, writes, device), notes };
       }, on),
     );

@@ -3,6 +3,7 @@ import { stopNamed } from "@passport/core/testing/fixtures";
 import { selectEmail } from "@/store/profile/profile";
 import { selectVisits } from "@/store/records/ledgerSlice";
 import { selectOnlyHereCount } from "@/store/sync/outboxSelectors";
+import { nextTurn } from "@/testing/manualClock";
 import { onTheRoad, ourError } from "@/testing/onTheRoad";
 import { addFromLibrary, uploadsAtRest } from "@/store/vault/testing/photoSteps";
 import { jpegNumbered } from "@/testing/simulation/memoryPhotos";
@@ -109,11 +110,51 @@ test("ruling 17: signing out keeps what is unsent, and removes what has synced",
   expect([phone.select(selectVisits).length, (await stampsOnServer()).length]).toEqual([2, 2]);
 });
 
+test("a pull that lands in the middle of a sign-out leaves nothing, so the next sign-in has every stamp", async () => {
+  const { phone, server, link, traveler } = await onTheRoad();
+  await phone.stamp(CAFE);
+  await phone.sync();
+  const { cursor } = (await traveler.get("/changes")).body;
+  await traveler.put("/me", { units: "km" });
+  const { body: data } = await traveler.get(`/changes?cursor=${cursor}`);
+  let answerLate = () => {};
+  link.intercept = () => new Promise((resolve) => (answerLate = () => resolve({ status: 200, data })));
+  void phone.sync();
+  await nextTurn();
+  link.intercept = () => undefined;
+  // The reply is read while the synced records are being removed.
+  phone.sqlFiles.beforeStatement = (sql) => sql.startsWith("DELETE FROM confirmed") && (answerLate(), nextTurn());
+  await phone.dispatch(signOut());
+  expect(accountFiles(phone)).toEqual([]);
+
+  await phone.signIn(await server.signIn(traveler.user.email));
+  await phone.sync();
+  expect(phone.select(selectVisits)).toHaveLength(1);
+});
+
 test("signing out with nothing unsent ends the session and leaves no account database", async () => {
   const { phone, traveler } = await onTheRoad();
   await phone.dispatch(signOut());
   expect(accountFiles(phone)).toEqual([]);
   await expect.poll(async () => (await traveler.get("/me")).status).toBe(401);
+});
+
+test("a sign-out that is cut short at any statement loses nothing, and the app launches on a full disk", async () => {
+  const { phone, server, traveler } = await onTheRoad();
+  await phone.stamp(CAFE);
+  for (let lasts = 1, isCutShort = true; isCutShort; lasts++) {
+    await phone.signIn(await server.signIn(traveler.user.email));
+    await phone.sync();
+    expect(phone.select(selectVisits)).toHaveLength(1);
+    let left = lasts;
+    isCutShort = await new Promise((resolve) => {
+      phone.sqlFiles.beforeStatement = () => --left === 0 && (phone.kill(), resolve(true));
+      void phone.dispatch(signOut()).then(() => resolve(false));
+    });
+    phone.sqlFiles.beforeStatement = (sql) => /^(REPLACE|DELETE|CREATE)/.test(sql) && Promise.reject(new Error("full"));
+    await phone.relaunch();
+    phone.sqlFiles.beforeStatement = () => undefined;
+  }
 });
 
 test("ruling 29: deleting the account on one phone wipes the other, unsent stamps included", async () => {

@@ -2,6 +2,8 @@ import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
 import { stopNamed } from "@passport/core/testing/fixtures";
 import * as pictures from "@passport/server/account/photos/testing/pictures";
+import type { LibraryFile } from "@/services/photos/testing/nodePhotos";
+import type { AppThunk } from "@/store/store";
 import { addPhotos } from "./addPhotos";
 import { changeAvatar } from "./avatarCommands";
 import { deletePhoto } from "./photoCommands";
@@ -100,16 +102,20 @@ describe("adding", () => {
     expect((await onServer(id!)).equals(await phone.fileOf(id!))).toBe(true);
   });
 
-  test.each(["the file", "the record"])("says so when there is no room for %s, and leaves nothing", async (what) => {
-    const { phone } = await photoTrip();
-    phone.photos.diskIsFull = what === "the file";
-    phone.sqlFiles.beforeStatement = (sql) => {
-      if (what === "the record" && sql.includes("outbox")) throw new Error("database or disk is full");
-    };
-    expect(await phone.add(await noiseJpeg(1))).toEqual([]);
-    expect(phone.select(selectAddReport)).toMatchObject({ added: 0, problems: [{ problem: "storageFull" }] });
-    expect(await phone.files.names()).toEqual([]);
-  });
+  test.each(["the encoder's output", "the file", "the record"])(
+    "says so when there is no room for %s, and leaves nothing",
+    async (what) => {
+      const { phone } = await photoTrip();
+      phone.photos.encoderHasRoom = what !== "the encoder's output";
+      phone.photos.diskIsFull = what === "the file";
+      phone.sqlFiles.beforeStatement = (sql) => {
+        if (what === "the record" && sql.includes("outbox")) throw new Error("database or disk is full");
+      };
+      expect(await phone.add(await noiseJpeg(1))).toEqual([]);
+      expect(phone.select(selectAddReport)).toMatchObject({ added: 0, problems: [{ problem: "storageFull" }] });
+      expect(await phone.files.names()).toEqual([]);
+    },
+  );
 
   test("finishes at the next launch when Android kills the app behind the camera", async () => {
     const { phone } = await photoTrip();
@@ -118,6 +124,22 @@ describe("adding", () => {
     await opened;
     await phone.relaunch();
     await vi.waitFor(() => expect(phone.select((state) => selectPhotosAt(state, STOP.id))).toHaveLength(1), 20_000);
+  });
+
+  test("does not take a profile picture for a stop's photo, when Android kills the app behind both pickers", async () => {
+    const { phone } = await photoTrip();
+    const killedPicking = async (command: AppThunk<unknown>, ...files: LibraryFile[]) => {
+      const opened = phone.photos.willBeKilledPicking(files);
+      phone.dispatch(command);
+      await opened;
+      await phone.relaunch();
+      await uploadsAtRest(phone);
+    };
+    await killedPicking(addPhotos(STOP.id, "camera"));
+    await killedPicking(changeAvatar("camera"), { name: "me.jpg", bytes: await noiseJpeg(1) });
+    // Pictures are added in turn, so this one comes after any that was recovered.
+    await phone.add(await noiseJpeg(2));
+    expect(phone.select((state) => selectPhotosAt(state, STOP.id))).toHaveLength(1);
   });
 
   test("clears at launch the files of a photo that was never recorded, and no others", async () => {
@@ -152,12 +174,12 @@ describe("adding", () => {
 test("an avatar is picked and uploaded, and then shows without a connection", async () => {
   const { phone, traveler } = await photoTrip();
   phone.photos.willPick([{ name: "me.png", bytes: await quadrants(600, 600).png().toBuffer() }]);
-  expect(await phone.dispatch(changeAvatar())).toMatchObject({ ok: true });
+  expect(await phone.dispatch(changeAvatar("library"))).toMatchObject({ ok: true });
   const { avatarUrl } = (await traveler.get("/me")).body;
   await phone.dispatch(serverPicture(avatarUrl));
   phone.setConnection({ online: false });
   await phone.relaunch();
   const shown = Buffer.from((await phone.dispatch(serverPicture(avatarUrl)))!.split(",")[1]!, "base64");
   expect(await pictures.cornersOf(shown)).toEqual(pictures.UPRIGHT_CORNERS);
-  expect(await phone.dispatch(changeAvatar())).toMatchObject({ ok: false });
+  expect(await phone.dispatch(changeAvatar("library"))).toMatchObject({ ok: false });
 });

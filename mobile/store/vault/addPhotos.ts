@@ -2,14 +2,14 @@ import { type Photo, PHOTO_MOST_BYTES } from "@passport/core/wire/photos";
 import { nowText } from "@/services/device/device";
 import { dateTaken } from "@/services/photos/dateTaken";
 import type { PhotoSource, PickedFile } from "@/services/photos/photoDevice";
-import { digestOf, preparePhoto } from "@/services/photos/preparePhoto";
+import { digestOf, NoRoomError, preparePhoto } from "@/services/photos/preparePhoto";
 import type { OpenAccount } from "@/services/services";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { commit } from "@/store/records/commit";
 import { noteSpace } from "@/store/records/noteSpace";
 import type { AppThunk } from "@/store/store";
 import { copiesOf } from "./accountCopies";
-import { addKeptPictures, keepForLater } from "./latePictures";
+import { keepForLater } from "./latePictures";
 import { isDuplicate, recordPicture } from "./recordPicture";
 import { selectTripForPhotos } from "./vaultSelectors";
 import { type AddProblem, pictureHandled, picturesChosen } from "./vaultSlice";
@@ -19,6 +19,8 @@ type Place = Pick<Photo, "tripId" | "stopId">;
 /** Where the open picker's pictures are to go. Android may kill the app behind the camera. */
 const picking = noteSpace<Place>("picking");
 export const pickingNote = (place: Place | undefined): ReturnType<typeof picking.edit> => picking.edit("place", place);
+
+export const problemOf = (error: unknown): AddProblem => (error instanceof NoRoomError ? "storageFull" : "unreadable");
 
 const addOne =
   (account: OpenAccount, place: Place, picked: PickedFile): AppThunk<Promise<AddProblem | null>> =>
@@ -47,7 +49,7 @@ const addAll =
     for (const picked of pictures) {
       await copiesOf(account, services).addingTurn.runExclusive(async () => {
         const before = new Set(badgeIds());
-        const problem = await dispatch(addOne(account, place, picked)).catch((): AddProblem => "unreadable");
+        const problem = await dispatch(addOne(account, place, picked)).catch(problemOf);
         if (account.closed.aborted) return;
         const problems = problem ? [{ name: picked.name, problem }] : [];
         const newBadgeIds = badgeIds().filter((id) => !before.has(id));
@@ -72,11 +74,10 @@ export const addPhotos =
     await dispatch(addAll(account, place, typeof picked === "string" ? [] : picked));
   };
 
-/** Adds what was picked while the app was dead or the account was closed. */
+/** Adds what was picked while the app was dead. */
 export const recoverPicked =
   (account: OpenAccount): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { device }) => {
-    void dispatch(addKeptPictures(account));
     const { place } = picking.in(account.ledger.view());
     const pictures = place ? await device.photos.picker.recover().catch(() => []) : [];
     if (place && pictures.length > 0) await dispatch(addAll(account, place, pictures));

@@ -4,19 +4,25 @@ import type { PhotoSource } from "@/services/photos/photoDevice";
 import { digestOf, preparePhoto } from "@/services/photos/preparePhoto";
 import { putJpeg } from "@/services/uploads/putJpeg";
 import { type Outcome, outcomeOf } from "@/store/outcome";
+import { commit } from "@/store/records/commit";
 import type { AppThunk } from "@/store/store";
+import { pickingNote, problemOf } from "./addPhotos";
 
 /** Picks a picture and makes it the avatar, which needs a connection. Backing out of the picker is no failure. */
 export const changeAvatar =
-  (source: PhotoSource = "library"): AppThunk<Promise<Outcome>> =>
-  async (_dispatch, _getState, { account, device: { photos, clock } }) => {
+  (source: PhotoSource): AppThunk<Promise<Outcome>> =>
+  async (dispatch, _getState, { account, device: { photos, clock } }) => {
+    // Or, if Android kills the app now, the picture would be recovered as a photo of the stop last picked for.
+    await dispatch(commit(() => ({ notes: [pickingNote(undefined)] })));
     const picked = await photos.picker.pick(source, false).catch(() => "unavailable" as const);
     if (typeof picked === "string") return { ok: false, message: i18n.t(`vault:pick.${picked}`) };
     const [picture] = picked;
     if (!picture || !account) return { ok: true };
-    const prepared = await preparePhoto(picture).catch(() => null);
+    const prepared = await preparePhoto(picture).catch(problemOf);
     await picture.discard().catch(() => undefined);
-    if (!prepared) return { ok: false, message: `${picture.name}: ${i18n.t("vault:problem.unreadable")}` };
+    if (typeof prepared === "string") {
+      return { ok: false, message: `${picture.name}: ${i18n.t(`vault:problem.${prepared}`)}` };
+    }
 
     const { thumb: file } = prepared;
     const upload = { url: "/me/avatar", file, digest: await digestOf(photos, file), signal: account.closed };

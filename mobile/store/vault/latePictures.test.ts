@@ -3,6 +3,7 @@ import { geotagged, noiseJpeg } from "@passport/server/account/photos/testing/pi
 import { isKeptPicture } from "@/services/photos/keptPictures";
 import { deleteAccount, signOut } from "@/store/session/sessionCommands";
 import { selectUserId } from "@/store/session/sessionSlice";
+import { nextTurn } from "@/testing/manualClock";
 import { addPhotos } from "./addPhotos";
 import { uploadsAtRest } from "./testing/photoSteps";
 import { photoTrip, STOP } from "./testing/photoTrip";
@@ -70,6 +71,50 @@ test.each(["expires", "is signed out"] as const)(
 
     await signInAgain();
     await expectUploaded(3);
+  },
+);
+
+test("a picture whose files a sign-out clears just before it is recorded is not lost", async () => {
+  const { phone, signInAgain, expectUploaded } = await tripWithEndings();
+  const { filesOf } = phone.photos;
+  let signingOut: Promise<void> | undefined;
+  let onCleared = () => {};
+  vi.spyOn(phone.photos, "filesOf").mockImplementation((userId) => ({
+    ...filesOf(userId),
+    save: async (name, bytes) => {
+      await filesOf(userId).save(name, bytes);
+      if (signingOut || !name.includes("thumb")) return;
+      signingOut = phone.dispatch(signOut());
+      await new Promise<void>((resolve) => (onCleared = resolve));
+    },
+    clear: async () => {
+      await filesOf(userId).clear();
+      onCleared();
+      await nextTurn();
+    },
+  }));
+  await signInAgain();
+  await phone.add(await noiseJpeg(1));
+  await signingOut;
+
+  await signInAgain();
+  await expectUploaded(1);
+});
+
+test.each(["expires", "is signed out"] as const)(
+  "a camera shot that Android hands over late, after killing the app, is kept when the account %s",
+  async (ending) => {
+    const { phone, endings, signInAgain, expectUploaded } = await tripWithEndings();
+    const opened = phone.photos.willBeKilledPicking([{ name: "camera.jpg", bytes: await noiseJpeg(1) }]);
+    void phone.dispatch(addPhotos(STOP.id, "camera"));
+    await opened;
+    vi.spyOn(phone.photos.picker, "recover").mockResolvedValueOnce([]);
+    await phone.relaunch();
+    await endings[ending]();
+    await expect.poll(phone.files.names, { timeout: 20_000 }).toEqual([expect.toSatisfy(isKeptPicture)]);
+
+    await signInAgain();
+    await expectUploaded(1);
   },
 );
 

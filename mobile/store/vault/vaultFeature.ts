@@ -1,5 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { photoCreation, type Write } from "@passport/core/sync/writes";
+import type { LedgerView } from "@/services/cache/ledger";
+import type { Unsubscribe } from "@/services/device/device";
 import { fileNote, fileNotesIn, noteCorrections, photoIdOf, unsentPhotoIds } from "@/services/photos/fileNotes";
 import { isKeptPicture } from "@/services/photos/keptPictures";
 import type { OpenAccount } from "@/services/services";
@@ -14,15 +16,13 @@ import { connectionChanged, foregroundChanged, selectInForeground } from "@/stor
 import { syncSettled } from "@/store/sync/syncSlice";
 import { copiesOf } from "./accountCopies";
 import { pickingNote, recoverPicked } from "./addPhotos";
-import { keepNothingFor } from "./latePictures";
+import { addKeptPictures, keepNothingFor } from "./latePictures";
 import { avatarNote } from "./serverPicture";
 import { selectTransfersAllowed, selectWaitingPhotoCount } from "./uploadStatus";
 import { queueEmptied, queueRested, queueStarted, retryAsked, uploadFinished, uploadMoved } from "./vaultSlice";
 
-type Stop = () => void;
-
 const runUploads =
-  (account: OpenAccount): AppThunk<Stop[]> =>
+  (account: OpenAccount): AppThunk<Unsubscribe[]> =>
   (dispatch, getState, { device }) => {
     const queue = uploadQueue({
       account,
@@ -39,7 +39,6 @@ const runUploads =
       if (vault.backoff === "unreachable" && !sync.trouble) queue.hurry();
       else queue.review();
     };
-    // Nothing starts before the first of these, so Wi-Fi only never acts on a connection that is not yet known.
     return [
       dispatch(
         listen({ matcher: isAnyOf(connectionChanged, foregroundChanged, retryAsked), effect: () => queue.hurry() }),
@@ -52,7 +51,7 @@ const runUploads =
   };
 
 const keepFilesInStep =
-  (account: OpenAccount): AppThunk<Stop[]> =>
+  (account: OpenAccount): AppThunk<Unsubscribe[]> =>
   (dispatch, getState, services) => {
     const copies = copiesOf(account, services);
     const follow = (): void => {
@@ -74,8 +73,7 @@ const keepFilesInStep =
   };
 
 /** Sign-out forgets the records, so each unsent photo's is queued again. Repeating a create changes nothing. */
-const recreations = ({ ledger }: OpenAccount): Write[] => {
-  const view = ledger.view();
+const recreations = (view: LedgerView): Write[] => {
   const queued = view.outbox.flatMap(({ write, state }) =>
     write.kind === "createPhoto" && state !== "accepted" ? [write.body.id] : [],
   );
@@ -87,28 +85,32 @@ const recreations = ({ ledger }: OpenAccount): Write[] => {
 
 export const vaultFeature: Feature = {
   openAccount: (account) => (dispatch) => {
+    const addLatePictures = (): void => {
+      void dispatch(addKeptPictures(account));
+      void dispatch(recoverPicked(account));
+    };
     const stops = [
       ...dispatch(keepFilesInStep(account)),
       ...dispatch(runUploads(account)),
-      dispatch(onChange(selectInForeground, () => void dispatch(recoverPicked(account)))),
+      dispatch(onChange(selectInForeground, addLatePictures)),
     ];
-    account.closed.addEventListener("abort", () => stops.forEach((stop) => stop()));
-    void dispatch(recoverPicked(account));
+    account.closed.addEventListener("abort", () => {
+      stops.forEach((stop) => stop());
+      // The last chance: Android holds a recovered picture only in memory.
+      void dispatch(recoverPicked(account));
+    });
+    addLatePictures();
+  },
+
+  lastEdit: (view) => {
+    const sentIds = Object.entries(fileNotesIn(view)).flatMap(([photoId, { sent }]) => (sent ? [photoId] : []));
+    const notes = [...sentIds.map((id) => fileNote(id, undefined)), pickingNote(undefined), avatarNote(undefined)];
+    return { notes, writes: recreations(view) };
   },
 
   leaveAccount:
     (account) =>
-    async (dispatch, _getState, { device }) => {
-      const forgetSent = commit((view) => {
-        const sent = Object.entries(fileNotesIn(view)).filter(([, note]) => note.sent);
-        const notes = [
-          ...sent.map(([photoId]) => fileNote(photoId, undefined)),
-          pickingNote(undefined),
-          avatarNote(undefined),
-        ];
-        return { notes, writes: recreations(account) };
-      }, account);
-      await dispatch(forgetSent);
+    async (_dispatch, _getState, { device }) => {
       const [files, unsent] = [device.photos.filesOf(account.userId), new Set(unsentPhotoIds(account.ledger.view()))];
       const names = await files.names();
       const spare = names.filter((name) => !unsent.has(photoIdOf(name)) && !isKeptPicture(name));

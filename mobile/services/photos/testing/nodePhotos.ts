@@ -4,17 +4,19 @@ import { pathToFileURL } from "node:url";
 import sharp, { type Sharp } from "sharp";
 import type { PhotoDevice, PickedFile, Picture } from "../photoDevice";
 
-const pictureOf = async (image: Sharp): Promise<Picture> => {
+const pictureOf = async (image: Sharp, hasRoom: () => boolean): Promise<Picture> => {
   const { data, info } = await image.flatten({ background: "white" }).raw().toBuffer({ resolveWithObject: true });
   const pixels = () => sharp(data, { raw: info });
   return {
     width: info.width,
     height: info.height,
-    resized: (size) => pictureOf(pixels().resize({ ...size, fit: "fill" })),
+    resized: (size) => pictureOf(pixels().resize({ ...size, fit: "fill" }), hasRoom),
     // Like iOS, this writes an EXIF block of its own.
     toJpeg: async (quality) => {
       const jpeg = pixels().withExif({ IFD0: { Software: "encoder" } });
-      return new Uint8Array(await jpeg.jpeg({ quality: Math.round(quality * 100) }).toBuffer());
+      const file = new Uint8Array(await jpeg.jpeg({ quality: Math.round(quality * 100) }).toBuffer());
+      // On a full disk, Android's encoder leaves part of a file and reports no error.
+      return hasRoom() ? file : file.slice(0, file.length / 2);
     },
     release: () => {},
   };
@@ -26,7 +28,7 @@ export interface LibraryFile {
 }
 
 /** As on a phone, the picker's copy cannot be read once it is discarded. */
-const pickedFile = ({ name, bytes }: LibraryFile): PickedFile => {
+const pickedFile = ({ name, bytes }: LibraryFile, hasRoom: () => boolean): PickedFile => {
   let copy: Uint8Array | null = bytes;
   const read = async () => {
     if (!copy) throw new Error(`${name} is no longer in the cache.`);
@@ -35,7 +37,7 @@ const pickedFile = ({ name, bytes }: LibraryFile): PickedFile => {
   return {
     name,
     read,
-    decode: async () => pictureOf(sharp(await read()).autoOrient()),
+    decode: async () => pictureOf(sharp(await read()).autoOrient(), hasRoom),
     discard: async () => void (copy = null),
   };
 };
@@ -46,6 +48,7 @@ interface NodePhotos extends PhotoDevice {
   /** The picker will never answer, and the next launch finds the files, as when Android kills the app behind it. */
   willBeKilledPicking(files: LibraryFile[]): Promise<void>;
   diskIsFull: boolean;
+  encoderHasRoom: boolean;
 }
 
 const orNull = <Value>(reading: Promise<Value>) => reading.catch(() => null);
@@ -54,13 +57,15 @@ const orNull = <Value>(reading: Promise<Value>) => reading.catch(() => null);
 export const nodePhotos = (folder: string): NodePhotos => {
   let next = async (): Promise<PickedFile[] | "denied"> => [];
   let pending: PickedFile[] = [];
+  const picked = (file: LibraryFile) => pickedFile(file, () => device.encoderHasRoom);
   const device: NodePhotos = {
     diskIsFull: false,
-    willPick: (files) => void (next = async () => (files === "denied" ? files : files.map(pickedFile))),
+    encoderHasRoom: true,
+    willPick: (files) => void (next = async () => (files === "denied" ? files : files.map(picked))),
     willBeKilledPicking: (files) =>
       new Promise((opened) => {
         next = () => {
-          pending = files.map(pickedFile);
+          pending = files.map(picked);
           opened();
           return new Promise(() => {});
         };
