@@ -66,7 +66,8 @@ export const Pages = (): ReactNode => {
         <Stack.Screen name="Unsent" component={Unsent} />
         <Stack.Screen name="Detour" component={Detour} />
         <Stack.Screen name="RouteSteps" component={RouteSteps} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
+        {/* From iOS 26 a swipe anywhere goes back, and here it must go to the previous photo. */}
+        <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="EntryEditor" component={EntryEditor} />
         <Stack.Screen name="Badges" component={Badges} />
         <Stack.Screen name="Settings" component={Settings} />

@@ -25,14 +25,16 @@ export const useSignInLink = (): OpenedLink => {
 
   useEffect(() => {
     const open = async (token: string): Promise<void> => {
-      // Anyone can send a link to their own account, so a link never replaces a session.
-      if (selectUserId(store.getState())) return showSnack({ message: t("alreadySignedIn"), error: true });
       setSigningIn(true);
       const outcome = await dispatch(confirmLink({ token }));
       setSigningIn(false);
       setFailure(outcome.ok ? null : outcome.message);
     };
-    return watchSignInLinks((token) => void open(token));
+    return watchSignInLinks((token, mayBeOld) => {
+      // Anyone can send a link to their own account, so a link never replaces a session.
+      if (!selectUserId(store.getState())) void open(token);
+      else if (!mayBeOld) showSnack({ message: t("alreadySignedIn"), error: true });
+    });
   }, [dispatch, showSnack, store, t]);
 
   return { signingIn, failure, dismissFailure: () => setFailure(null) };

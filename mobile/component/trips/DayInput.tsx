@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactNode } from "react";
@@ -17,17 +17,24 @@ export const DayInput = ({ label, value, onChange }: DayInputProps): ReactNode =
   const { t } = useTranslation("trips");
   const [picking, setPicking] = useState(false);
   const shown = value ? dayText(value) : t("setup.chooseDate");
-  const onIos = Platform.OS === "ios";
 
-  const togglePicker = (): void => {
-    Keyboard.dismiss();
-    // iOS's calendar opens on today and reports only a change, so today could otherwise never be chosen.
-    if (onIos && !picking && !value) onChange(dayOf(new Date()));
-    setPicking(!picking);
-  };
   const choose = (day: string | null): void => {
     setPicking(false);
     onChange(day);
+  };
+  const calendar = {
+    mode: "date",
+    value: value ? parseISO(value) : new Date(),
+    onValueChange: (_event: unknown, date: Date) => choose(dayOf(date)),
+  } as const;
+
+  const togglePicker = (): void => {
+    Keyboard.dismiss();
+    // As a component, Android's dialog would jump back to `value` at each render of the form.
+    if (Platform.OS === "android") return DateTimePickerAndroid.open(calendar);
+    // iOS's calendar opens on today and reports only a change, so today could otherwise never be chosen.
+    if (!picking && !value) onChange(dayOf(new Date()));
+    setPicking(!picking);
   };
 
   return (
@@ -40,20 +47,13 @@ export const DayInput = ({ label, value, onChange }: DayInputProps): ReactNode =
           className="min-h-[52px] flex-1 flex-row items-center gap-2 px-4 active:opacity-60"
         >
           <Icon name="calendar-blank-outline" size={22} />
-          <Text color={value ? "title" : "label"}>{shown}</Text>
+          <Text color={value ? "title" : "label"} className="shrink">
+            {shown}
+          </Text>
         </Pressable>
         {value && <IconButton icon="close" label={t("setup.clearDate")} fill="fill" onPress={() => choose(null)} />}
       </View>
-      {picking && (
-        <DateTimePicker
-          mode="date"
-          display={onIos ? "inline" : "default"}
-          accentColor={colors.title}
-          value={value ? parseISO(value) : new Date()}
-          onValueChange={(_event, date) => choose(dayOf(date))}
-          onDismiss={() => setPicking(false)}
-        />
-      )}
+      {picking && <DateTimePicker {...calendar} display="inline" accentColor={colors.title} />}
     </>
   );
 };
