@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import axios, { type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 import { stopNamed } from "@passport/core/testing/fixtures";
 import { openStop, openTab, renderApp, tap, type } from "@/app/testing/renderApp";
-import { deleteEntry, saveEntry } from "@/store/journal/journalCommands";
+import { deleteEntry, keepDraft, saveEntry } from "@/store/journal/journalCommands";
 import { valuesOf } from "@/store/journal/drafts";
 import { selectDrafts, selectEntries } from "@/store/journal/journalSelectors";
 import { selectProfile, updateProfile } from "@/store/profile/profile";
@@ -79,6 +79,15 @@ describe("the journal", () => {
     await tap("Discard");
     await screen.findByRole("button", { name: "Check in" });
     expect(phone.select(selectDrafts)).toEqual([]);
+  });
+
+  test("the sign-out question counts drafts, which the account does not hold", async () => {
+    const { phone, trip } = await renderApp();
+    const values = { tripId: trip.id, title: "Half a thought", body: "", stopId: null, photoId: null };
+    await openSetting("Sign out");
+    await screen.findByText(/^Everything is saved/);
+    await act(() => phone.dispatch(keepDraft({ opening: {}, values })));
+    expect(await screen.findByText(/^1 journal draft is only on this phone/)).toBeOnTheScreen();
   });
 
   test("ruling 15: a refused entry stays, with the reason, until it is fixed", async () => {

@@ -3,22 +3,28 @@ import { useTranslation } from "react-i18next";
 import { LinkRow } from "@/component/common/LinkRow";
 import { Question } from "@/component/common/Question";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectDrafts } from "@/store/journal/journalSelectors";
 import { signOut } from "@/store/session/sessionCommands";
 import { selectOnlyHereCount } from "@/store/sync/outboxSelectors";
 
 export const SignOutRow = (): ReactNode => {
   const { t } = useTranslation("settings");
   const dispatch = useAppDispatch();
-  const count = useAppSelector(selectOnlyHereCount);
+  const unsent = useAppSelector(selectOnlyHereCount);
+  const drafts = useAppSelector(selectDrafts).length;
   const [asking, setAsking] = useState(false);
+  const leftHere = [
+    unsent > 0 && t("signOut.unsent", { count: unsent }),
+    drafts > 0 && t("signOut.drafts", { count: drafts }),
+  ].filter(Boolean);
   return (
     <>
       <LinkRow icon="logout" label={t("signOut.label")} onPress={() => setAsking(true)} />
       <Question
         visible={asking}
-        danger={count > 0}
+        danger={unsent > 0}
         title={t("signOut.question")}
-        message={count > 0 ? t("signOut.unsent", { count }) : t("signOut.allSent")}
+        message={leftHere.join(" ") || t("signOut.allSent")}
         confirmLabel={t("signOut.label")}
         onCancel={() => setAsking(false)}
         onConfirm={() => {
