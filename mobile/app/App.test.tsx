@@ -1,6 +1,8 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { addEventListener, getLinkingURL } from "expo-linking";
 import { stopNamed } from "@passport/core/testing/fixtures";
+import { Platform } from "react-native";
 import { App } from "@/app/App";
 import { permissionsExplained } from "@/component/onboarding/permissionsExplained";
 import { NewerDataError } from "@/services/cache/database";
@@ -57,8 +59,10 @@ describe("onboarding", () => {
     expect(await screen.findByText(/That link has expired/)).toBeOnTheScreen();
   });
 
-  test("a link never replaces a session", async () => {
+  test("a link never replaces a session, and one that Android hands over again at launch draws no complaint", async () => {
+    jest.mocked(getLinkingURL).mockReturnValueOnce("routestamp://sign-in#token=spent");
     const { phone, trip } = await renderApp();
+    expect(screen.queryAllByText(/already signed in/)).toHaveLength(Platform.OS === "android" ? 0 : 1);
     act(() => jest.mocked(addEventListener).mock.lastCall![1]({ url: "routestamp://sign-in#token=other" }));
     await screen.findByText(/already signed in/);
     expect(phone.select(selectUserId)).toBe(trip.userId);
@@ -72,7 +76,11 @@ describe("trips", () => {
     await tap("Back");
     await tap("Keep editing");
     await tap(/^Start date/);
-    act(() => screen.UNSAFE_getAllByProps({ mode: "date" })[0]!.props.onValueChange({}, new Date(2027, 4, 14, 23, 30)));
+    const calendar =
+      Platform.OS === "android"
+        ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+        : screen.UNSAFE_getByType("DateTimePicker").props;
+    act(() => calendar.onValueChange({}, new Date(2027, 4, 14, 23, 30)));
     await screen.findByText("May 14, 2027");
     await tap("Save for later");
     await screen.findByText("No stamps yet — start Road Trip Mode.");
@@ -139,6 +147,16 @@ describe("the passport", () => {
 });
 
 describe("failures", () => {
+  test("Send now with no signal says that nothing went, and the change goes once there is signal", async () => {
+    const { phone } = await renderApp({ arrange: (phone) => phone.setConnection({ online: false }) });
+    await act(() => phone.stamp(stopNamed("willis-tower")));
+    await tap(/1 change on this phone/);
+    await tap("Send now");
+    await screen.findByText(/cannot be reached yet/);
+    act(() => phone.setConnection({ online: true }));
+    expect(await screen.findByText("All saved to your account")).toBeOnTheScreen();
+  });
+
   test("a launch that fails says why, and can be tried again", async () => {
     jest
       .mocked(runningApp)

@@ -45,7 +45,7 @@ export const typeScale = {
   "3xl": [30, 38],
 } as const;
 
-/** How far text follows the phone's text size where it has no room to wrap. All other text has no limit. */
+/** How far text follows the phone's text size where it cannot wrap or cannot scroll away. Other text has no limit. */
 export const TEXT_GROWTH = { onPicture: 1.3, inColumn: 1.5 } as const;
 
 export const GUTTER = 16;

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "@/component/common/Text";
+import { useLargeText } from "@/component/common/useLargeText";
 import { dayText } from "@/utils/dayText";
 import { BadgeMedal } from "./BadgeMedal";
 
@@ -11,12 +12,13 @@ interface BadgeTileProps {
   badge: BadgeStanding;
 }
 
-/** Two share the width of a wrapping row. */
+/** Two share the width of a wrapping row, unless the text is large. */
 export const BadgeTile = ({ badge }: BadgeTileProps): ReactNode => {
   const { t } = useTranslation("badges");
+  const large = useLargeText();
   const { id, name, criteria, threshold, state, earnedAt } = badge;
   return (
-    <View accessible testID={`badge-${id}`} className="w-1/2 p-1.5">
+    <View accessible testID={`badge-${id}`} className={`p-1.5 ${large ? "w-full" : "w-1/2"}`}>
       <View
         className={`grow items-center gap-1 rounded-tile border px-2 py-3 ${earnedAt ? "border-primary bg-faint" : "border-quiet bg-page"}`}
       >

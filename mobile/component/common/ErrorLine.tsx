@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -10,6 +10,10 @@ interface ErrorLineProps {
 }
 
 export const ErrorLine = ({ message, onSheet }: ErrorLineProps): ReactNode => {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   const color = onSheet ? "sheetDanger" : "danger";
   return (

@@ -12,7 +12,7 @@ export const Loading = ({ label }: LoadingProps): ReactNode => {
   const { t } = useTranslation();
   return (
     <View className="grow items-center justify-center gap-3 p-4">
-      <ActivityIndicator size="large" color={colors.title} aria-label={label ?? t("loading")} />
+      <ActivityIndicator size="large" color={colors.title} accessibilityLabel={label ?? t("loading")} />
       {label ? <Text className="text-center">{label}</Text> : null}
     </View>
   );

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import type { IconName } from "./Icon";
 import { IconDisc } from "./IconDisc";
+import { Ornament } from "./Ornament";
 import { Text } from "./Text";
 
 interface NumberedRowProps {
@@ -13,7 +15,7 @@ interface NumberedRowProps {
   problem?: string;
   /** The disc at the end. A row that can be pressed has a chevron there unless it names another icon. */
   icon?: IconName;
-  /** In place of the disc. */
+  /** In place of the disc. Large text takes the room of both. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Under the row and inside its outline, such as pills. */
@@ -26,7 +28,12 @@ export const NumberedRow = (row: NumberedRowProps): ReactNode => {
   const look = problem ? "border-danger bg-dangerFaint" : active ? "border-primary bg-faint" : "border-outline bg-page";
   const line = (
     <View className="min-h-14 flex-row items-center gap-3 px-3 py-2">
-      <Text variant="heading" color={problem ? "danger" : "label"} className="min-w-6 pt-0.5 text-center">
+      <Text
+        variant="heading"
+        color={problem ? "danger" : "label"}
+        maxFontSizeMultiplier={TEXT_GROWTH.onPicture}
+        className="min-w-6 pt-0.5 text-center"
+      >
         {String(ordinal).padStart(2, "0")}
       </Text>
       <View className="flex-1">
@@ -39,7 +46,7 @@ export const NumberedRow = (row: NumberedRowProps): ReactNode => {
         ) : null}
       </View>
       {active && <View className="h-2 w-2 rounded-full bg-title" />}
-      {trailing ?? (icon && <IconDisc icon={icon} size={32} fill={active ? "primary" : "fill"} />)}
+      <Ornament>{trailing ?? (icon && <IconDisc icon={icon} size={32} fill={active ? "primary" : "fill"} />)}</Ornament>
     </View>
   );
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 import { colors, type ColorName } from "@/theme/tokens";
 import { Icon, type IconName } from "./Icon";
+import { Ornament } from "./Ornament";
 import { Text } from "./Text";
 
 const KINDS = {
@@ -44,7 +45,11 @@ export const Pill = (pill: PillProps): ReactNode => {
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={color} />
+        icon && (
+          <Ornament>
+            <Icon name={icon} size={20} color={color} />
+          </Ornament>
+        )
       )}
       <Text variant={small ? "label" : "strong"} color={color} className="shrink pt-0.5 text-center">
         {label}

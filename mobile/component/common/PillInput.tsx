@@ -7,6 +7,7 @@ import { ErrorLine } from "./ErrorLine";
 import { Icon, type IconName } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { useLargeText } from "./useLargeText";
 
 export interface PillInputProps extends TextInputProps {
   label: string;
@@ -20,8 +21,10 @@ export interface PillInputProps extends TextInputProps {
 }
 
 export const PillInput = (props: PillInputProps): ReactNode => {
-  const { label, hideLabel, icon, error, onSheet, secureTextEntry, onBlur, ...input } = props;
+  const { label, hideLabel, placeholder, icon, error, onSheet, secureTextEntry, onBlur, ...input } = props;
   const { t } = useTranslation();
+  // A placeholder cannot wrap, so large text would cut an example short.
+  const large = useLargeText();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const [ink, muted, accent, danger] = onSheet
@@ -53,6 +56,7 @@ export const PillInput = (props: PillInputProps): ReactNode => {
         )}
         <TextInput
           aria-label={label}
+          placeholder={large && !hideLabel ? undefined : placeholder}
           placeholderTextColor={colors[muted]}
           secureTextEntry={secureTextEntry && !revealed}
           {...(secureTextEntry && { autoCapitalize: "none", autoCorrect: false })}

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
-import { TEXT_GROWTH } from "@/theme/tokens";
+import { View } from "react-native";
 import type { MessageProps } from "./Message";
 import { Pill } from "./Pill";
 import { ResultCard } from "./ResultCard";
+import { SideBySide } from "./SideBySide";
 
 interface QuestionProps extends MessageProps {
   visible: boolean;
@@ -21,20 +21,20 @@ interface QuestionProps extends MessageProps {
 export const Question = (question: QuestionProps): ReactNode => {
   const { confirmLabel, cancelLabel, danger, busy, onConfirm, onCancel, children, ...card } = question;
   const { t } = useTranslation();
-  const stacked = useWindowDimensions().fontScale > TEXT_GROWTH.inColumn;
-  const share = stacked ? "" : "flex-1";
   return (
     <ResultCard {...card} onDismiss={onCancel}>
       {children}
-      <View className={`mt-2 gap-3 ${stacked ? "flex-col" : "flex-row"}`}>
-        <Pill label={cancelLabel ?? t("cancel")} kind="neutral" onPress={onCancel} className={share} />
-        <Pill
-          label={confirmLabel}
-          kind={danger ? "danger" : "primary"}
-          busy={busy}
-          onPress={onConfirm}
-          className={share}
-        />
+      <View className="mt-2">
+        <SideBySide>
+          <Pill label={cancelLabel ?? t("cancel")} kind="neutral" onPress={onCancel} className="flex-1" />
+          <Pill
+            label={confirmLabel}
+            kind={danger ? "danger" : "primary"}
+            busy={busy}
+            onPress={onConfirm}
+            className="flex-1"
+          />
+        </SideBySide>
       </View>
     </ResultCard>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { IconName } from "./Icon";
 import { IconDisc } from "./IconDisc";
+import { Ornament } from "./Ornament";
 import { Text } from "./Text";
 
 export interface RowLabelProps {
@@ -13,7 +14,9 @@ export interface RowLabelProps {
 
 export const RowLabel = ({ icon, label, detail, danger }: RowLabelProps): ReactNode => (
   <View className="min-h-14 flex-1 flex-row items-center gap-3 py-1.5">
-    <IconDisc icon={icon} size={40} fill={danger ? "dangerFaint" : "fill"} color={danger ? "danger" : "title"} />
+    <Ornament>
+      <IconDisc icon={icon} size={40} fill={danger ? "dangerFaint" : "fill"} color={danger ? "danger" : "title"} />
+    </Ornament>
     <View className="flex-1">
       <Text variant="strong" color={danger ? "danger" : "title"}>
         {label}

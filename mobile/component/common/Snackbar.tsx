@@ -1,10 +1,13 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GUTTER } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
 import { Pill } from "./Pill";
 import { Text } from "./Text";
+import { useLargeText } from "./useLargeText";
 
 const SHOWN_MS = 6000;
 /** Clears the tab bar, or a pinned pill. */
@@ -30,6 +33,7 @@ interface SnackbarProviderProps {
 export const SnackbarProvider = ({ children }: SnackbarProviderProps): ReactNode => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const large = useLargeText();
   const [snack, setSnack] = useState<Snack | null>(null);
 
   useEffect(() => {
@@ -49,17 +53,27 @@ export const SnackbarProvider = ({ children }: SnackbarProviderProps): ReactNode
     <ShowSnack value={setSnack}>
       {children}
       {snack && (
-        <View
-          role={snack.error ? "alert" : "status"}
-          className="absolute inset-x-4 flex-row items-center rounded-tile bg-sheetTop py-1 pl-4 pr-1"
-          style={{ bottom: snack.raised ? "55%" : bottom + LIFT }}
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={{ position: "absolute", left: GUTTER, right: GUTTER, bottom: snack.raised ? "55%" : bottom + LIFT }}
         >
-          <Text variant="detail" color="page" className="flex-1 py-2">
-            {snack.message}
-          </Text>
-          {snack.undo && <Pill small kind="onSheet" label={t("undo")} onPress={undo} />}
-          <IconButton icon="close" label={t("close")} fill="transparent" color="page" onPress={() => setSnack(null)} />
-        </View>
+          <View
+            role={snack.error ? "alert" : "status"}
+            className="flex-row flex-wrap items-center justify-end rounded-tile bg-sheetTop py-1 pl-4 pr-1"
+          >
+            <Text variant="detail" color="page" className={`py-2 ${large && snack.undo ? "w-full" : "flex-1"}`}>
+              {snack.message}
+            </Text>
+            {snack.undo && <Pill small kind="onSheet" label={t("undo")} onPress={undo} />}
+            <IconButton
+              icon="close"
+              label={t("close")}
+              fill="transparent"
+              color="page"
+              onPress={() => setSnack(null)}
+            />
+          </View>
+        </KeyboardStickyView>
       )}
     </ShowSnack>
   );

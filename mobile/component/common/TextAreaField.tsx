@@ -43,7 +43,7 @@ export const TextAreaField = <Values extends FieldValues, Parsed>(
         onBlur={field.onBlur}
         placeholder={placeholder}
         placeholderTextColor={colors.label}
-        className={`rounded-tile border p-3 font-regular text-base text-title ${fieldState.error ? "border-danger" : "border-outline"}`}
+        className={`rounded-tile border p-3 font-regular text-base text-title web:placeholder:text-label ${fieldState.error ? "border-danger" : "border-outline"}`}
         style={{ minHeight }}
       />
       <ErrorLine message={fieldState.error?.message} />

@@ -22,7 +22,8 @@ export const ToggleRow = ({ value, onChange, disabled, ...row }: ToggleRowProps)
       <RowLabel {...row} />
     </Pressable>
     <Switch
-      aria-label={row.label}
+      // On a phone, a switch ignores `aria-label`.
+      accessibilityLabel={row.label}
       value={value}
       disabled={disabled}
       onValueChange={onChange}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Pill } from "@/component/common/Pill";
 import { ResultCard } from "@/component/common/ResultCard";
+import { SideBySide } from "@/component/common/SideBySide";
 
 interface DraftQuestionProps {
   unsaved: boolean;
@@ -23,9 +24,11 @@ export const DraftQuestion = ({ unsaved, onKeep, onDiscard }: DraftQuestionProps
   };
   return (
     <ResultCard visible={asking} title={t("leave.title")} message={t("leave.message")} onDismiss={stay}>
-      <View className="mt-2 flex-row gap-3">
-        <Pill kind="neutral" label={t("leave.discard")} onPress={answer(onDiscard)} className="flex-1" />
-        <Pill label={t("leave.keep")} onPress={answer(onKeep)} className="flex-1" />
+      <View className="mt-2">
+        <SideBySide>
+          <Pill kind="neutral" label={t("leave.discard")} onPress={answer(onDiscard)} className="flex-1" />
+          <Pill label={t("leave.keep")} onPress={answer(onKeep)} className="flex-1" />
+        </SideBySide>
       </View>
       <Pill small kind="plain" label={t("leave.stay")} onPress={stay} />
     </ResultCard>

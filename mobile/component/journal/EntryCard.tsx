@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Text } from "@/component/common/Text";
+import { useLargeText } from "@/component/common/useLargeText";
 import { PhotoThumbnail } from "@/component/vault/PhotoThumbnail";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
@@ -28,6 +29,7 @@ export const EntryCard = ({ values, opening, lead, draft, note, problem }: Entry
   const { t } = useTranslation("journal");
   const navigation = useNavigation();
   const stop = useAppSelector(selectStopsById)[values.stopId ?? ""];
+  const large = useLargeText();
   const excerpt = excerptOf(values.body);
   const look = problem ? "border-danger bg-dangerFaint" : draft ? "border-primary bg-faint" : "border-outline";
   return (
@@ -35,9 +37,9 @@ export const EntryCard = ({ values, opening, lead, draft, note, problem }: Entry
       role="button"
       testID={draft ? "draft" : "entry"}
       onPress={() => navigation.navigate("EntryEditor", opening)}
-      className={`flex-row gap-3 rounded-tile border p-3 active:opacity-60 ${look}`}
+      className={`gap-3 rounded-tile border p-3 active:opacity-60 ${large ? "" : "flex-row items-start"} ${look}`}
     >
-      <View className="flex-1 gap-0.5">
+      <View className={`gap-0.5 ${large ? "" : "flex-1"}`}>
         <Text variant="tag" color="label" numberOfLines={2}>
           {stop ? t("leadAndStop", { lead, stop: stop.name }) : lead}
         </Text>

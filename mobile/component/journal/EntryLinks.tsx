@@ -2,7 +2,9 @@ import { useState, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
+import { Dialog } from "@/component/common/Dialog";
 import { IconDisc } from "@/component/common/IconDisc";
+import { StopChoice } from "@/component/passport/StopChoice";
 import { PhotoThumbnail } from "@/component/vault/PhotoThumbnail";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
@@ -10,7 +12,6 @@ import type { EntryValues } from "@/store/journal/drafts";
 import { selectPhoto } from "@/store/vault/vaultSelectors";
 import { LinkTile } from "./LinkTile";
 import { PhotoChoice } from "./PhotoChoice";
-import { StopChoice } from "./StopChoice";
 
 interface EntryLinksProps {
   control: Control<EntryValues>;
@@ -52,8 +53,14 @@ export const EntryLinks = ({ control }: EntryLinksProps): ReactNode => {
         onPress={() => open("photoId")}
         unlink={photoField.value ? { label: t("photo.unlink"), onPress: () => photoField.onChange(null) } : undefined}
       />
-      {choosing === "stopId" && <StopChoice onChoose={choose} onClose={close} />}
-      {choosing === "photoId" && <PhotoChoice stopId={stopField.value} onChoose={choose} onClose={close} />}
+      <Dialog
+        visible={choosing !== null}
+        label={t(choosing === "stopId" ? "stop.link" : "photo.link")}
+        onDismiss={close}
+      >
+        {choosing === "stopId" && <StopChoice title={t("stop.link")} onChoose={choose} onClose={close} />}
+        {choosing === "photoId" && <PhotoChoice stopId={stopField.value} onChoose={choose} onClose={close} />}
+      </Dialog>
     </View>
   );
 };

@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Animation } from "@/component/art/Animation";
 import { EmptyState } from "@/component/common/EmptyState";
 import { FLOATING_PLUS_CLEARANCE, FloatingPlus } from "@/component/common/FloatingPlus";
+import { InPlaceOfList } from "@/component/common/InPlaceOfList";
+import { List } from "@/component/common/List";
 import { Loading } from "@/component/common/Loading";
 import { Screen } from "@/component/common/Screen";
 import { useAppSelector } from "@/store/hooks";
 import { selectDrafts, selectEntries } from "@/store/journal/journalSelectors";
 import { selectAwaitingFirstPull } from "@/store/profile/profile";
 import { selectTrips } from "@/store/trips/tripSelectors";
-import { GUTTER } from "@/theme/tokens";
 import { DraftRows } from "./DraftRows";
 import { EntryRow } from "./EntryRow";
 import { TripFilter } from "./TripFilter";
@@ -33,13 +33,13 @@ export const Journal = (): ReactNode => {
   const empty = loading ? (
     <Loading />
   ) : (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: FLOATING_PLUS_CLEARANCE }}>
+    <InPlaceOfList clearance={FLOATING_PLUS_CLEARANCE}>
       <EmptyState
         picture={<Animation name="journal" size={200} />}
         title={t(allEntries.length > 0 ? "emptyTrip" : "empty")}
         message={t("emptyHint")}
       />
-    </ScrollView>
+    </InPlaceOfList>
   );
 
   return (
@@ -48,13 +48,11 @@ export const Journal = (): ReactNode => {
       {entries.length + drafts.length === 0 ? (
         empty
       ) : (
-        <FlashList
+        <List
           key={tripId}
           data={entries}
           keyExtractor={({ id }) => id}
-          // Holding the rows in place would leave a new entry above the top of the screen.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: FLOATING_PLUS_CLEARANCE }}
+          contentContainerStyle={{ paddingBottom: FLOATING_PLUS_CLEARANCE }}
           ListHeaderComponent={
             <View className={drafts.length > 0 ? "gap-2 py-2" : "pt-2"}>
               <DraftRows drafts={drafts} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { IconButton } from "@/component/common/IconButton";
+import { Ornament } from "@/component/common/Ornament";
 import { Text } from "@/component/common/Text";
 
 interface LinkTileProps {
@@ -19,13 +20,11 @@ export const LinkTile = ({ picture, title, detail, onPress, unlink }: LinkTilePr
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="flex-1 flex-row items-center gap-3 p-2 active:opacity-60"
+      className="min-h-14 flex-1 flex-row items-center gap-3 p-2 active:opacity-60"
     >
-      {picture}
+      <Ornament>{picture}</Ornament>
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="strong">{title}</Text>
         {detail ? (
           <Text variant="detail" numberOfLines={2}>
             {detail}

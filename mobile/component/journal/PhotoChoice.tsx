@@ -2,16 +2,17 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
+import { Choice } from "@/component/common/Choice";
 import { Text } from "@/component/common/Text";
 import { PhotoThumbnail } from "@/component/vault/PhotoThumbnail";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
 import { selectPhotosToLink } from "@/store/journal/journalSelectors";
-import { ChoiceDialog } from "./ChoiceDialog";
-import type { ChoiceProps } from "./StopChoice";
 
-interface PhotoChoiceProps extends ChoiceProps {
+interface PhotoChoiceProps {
   stopId: string | null;
+  onChoose: (photoId: string) => void;
+  onClose: () => void;
 }
 
 export const PhotoChoice = ({ stopId, onChoose, onClose }: PhotoChoiceProps): ReactNode => {
@@ -19,10 +20,10 @@ export const PhotoChoice = ({ stopId, onChoose, onClose }: PhotoChoiceProps): Re
   const photos = useAppSelector((state) => selectPhotosToLink(state, stopId));
   const stops = useAppSelector(selectStopsById);
   if (photos.length === 0) {
-    return <ChoiceDialog title={t("photo.link")} onClose={onClose} lead={<Text>{t("photo.none")}</Text>} />;
+    return <Choice title={t("photo.link")} onClose={onClose} lead={<Text>{t("photo.none")}</Text>} />;
   }
   return (
-    <ChoiceDialog title={t("photo.link")} onClose={onClose}>
+    <Choice title={t("photo.link")} onClose={onClose}>
       <FlashList
         nestedScrollEnabled
         numColumns={3}
@@ -39,6 +40,6 @@ export const PhotoChoice = ({ stopId, onChoose, onClose }: PhotoChoiceProps): Re
           </Pressable>
         )}
       />
-    </ChoiceDialog>
+    </Choice>
   );
 };

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Notice } from "@/component/common/Notice";
 import { Pill } from "@/component/common/Pill";
 import { Screen } from "@/component/common/Screen";
-import { useSnackbar } from "@/component/common/Snackbar";
 import { Text } from "@/component/common/Text";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { givesFixes } from "@/services/location/locator";
 import { turnOnArrivalAlerts } from "@/store/alerts/alertCommands";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -19,7 +19,7 @@ interface PermissionsProps {
 export const Permissions = ({ onDone }: PermissionsProps): ReactNode => {
   const { t } = useTranslation("onboarding");
   const dispatch = useAppDispatch();
-  const showSnack = useSnackbar();
+  const run = useReportedCommand();
   const access = useAppSelector(selectLocationAccess);
   const [page, setPage] = useState<"location" | "alerts">("location");
   const asks = page === "alerts" || access === "unasked";
@@ -31,8 +31,7 @@ export const Permissions = ({ onDone }: PermissionsProps): ReactNode => {
     else onDone();
   };
   const allowAlerts = async (): Promise<void> => {
-    const outcome = await dispatch(turnOnArrivalAlerts());
-    if (!outcome.ok) showSnack({ message: outcome.message, error: true });
+    await run(turnOnArrivalAlerts());
     onDone();
   };
 

@@ -28,8 +28,10 @@ export const Greeting = (): ReactNode => {
         </View>
       </Pressable>
       <View accessible role="heading" className="flex-1">
-        <Text variant="label">{t("greeting")}</Text>
-        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH.inColumn}>
+        <Text variant="label" maxFontSizeMultiplier={TEXT_GROWTH.inColumn}>
+          {t("greeting")}
+        </Text>
+        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={TEXT_GROWTH.inColumn}>
           {profile?.displayName}
         </Text>
       </View>

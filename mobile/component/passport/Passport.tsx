@@ -1,9 +1,9 @@
 import type { ItineraryStop } from "@passport/core/trips/itinerary";
 import { STATE_NAMES } from "@passport/core/catalogue/stateNames";
-import { FlashList } from "@shopify/flash-list";
 import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { List } from "@/component/common/List";
 import { Screen } from "@/component/common/Screen";
 import { Text } from "@/component/common/Text";
 import { useAppSelector } from "@/store/hooks";
@@ -42,7 +42,7 @@ const StampGrid = memo(({ itinerary }: StampGridProps): ReactNode => {
       <StampCell entry={item.entry} stampSize={stampSize} />
     ) : (
       <View className="flex-row items-center gap-3 pb-2 pt-5">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" className="shrink">
           {STATE_NAMES[item.state]}
         </Text>
         <View className="h-px flex-1 bg-quiet" />
@@ -52,7 +52,7 @@ const StampGrid = memo(({ itinerary }: StampGridProps): ReactNode => {
 
   return (
     <Screen scroll={false}>
-      <FlashList
+      <List
         key={columns}
         testID="passport-grid"
         data={items}
@@ -60,11 +60,8 @@ const StampGrid = memo(({ itinerary }: StampGridProps): ReactNode => {
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         overrideItemLayout={(layout, { kind }) => void (layout.span = kind === "state" ? columns : 1)}
-        // Another trip's stops are a new page, and not the same rows moved.
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderItem}
         ListHeaderComponent={HEADER}
-        contentContainerStyle={{ paddingHorizontal: GUTTER }}
       />
     </Screen>
   );

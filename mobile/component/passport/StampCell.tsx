@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/component/common/Icon";
 import { Text } from "@/component/common/Text";
 import { Stamp } from "@/component/stamp/Stamp";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import { useStanding } from "./useStanding";
 
 const TAGS = {
@@ -33,13 +34,18 @@ export const StampCell = ({ entry, stampSize }: StampCellProps): ReactNode => {
       className="items-center gap-1 px-0.5 pb-3 active:opacity-60"
     >
       <Stamp stop={stop} size={stampSize} stampedAt={visit?.checkedInAt ?? null} />
-      <Text variant={visit ? "tag" : "caption"} numberOfLines={2} className="min-h-8 px-1 text-center">
+      <Text
+        variant={visit ? "tag" : "caption"}
+        numberOfLines={3}
+        maxFontSizeMultiplier={TEXT_GROWTH.inColumn}
+        className="min-h-8 px-1 text-center"
+      >
         {stop.name}
       </Text>
       {standing !== "pending" && (
         <View className={`max-w-full flex-row items-center gap-1 rounded-full px-2 py-0.5 ${TAGS[standing].fill}`}>
           <Icon name={TAGS[standing].icon} size={12} />
-          <Text variant="caption" color="title" className="shrink pt-0.5">
+          <Text variant="caption" color="title" maxFontSizeMultiplier={TEXT_GROWTH.inColumn} className="shrink pt-0.5">
             {t(`standing.${standing}`)}
           </Text>
         </View>

@@ -15,7 +15,7 @@ import { AddPhotoAction } from "@/component/vault/AddPhotoAction";
 import { StopPhotos } from "@/component/vault/StopPhotos";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
-import { selectShownItinerary, selectShownTrip } from "@/store/trips/tripSelectors";
+import { selectShownItinerary } from "@/store/trips/tripSelectors";
 import { StopFacts } from "./StopFacts";
 
 export const StopDetail = ({ route, navigation }: ScreenProps<"StopDetail">): ReactNode => {
@@ -25,7 +25,6 @@ export const StopDetail = ({ route, navigation }: ScreenProps<"StopDetail">): Re
   const stop = useAppSelector(selectStopsById)[stopId];
   // Deferred, since this page lies behind Check-in when its stamp is earned.
   const itinerary = useDeferredValue(useAppSelector(selectShownItinerary));
-  const hasTrip = useAppSelector(selectShownTrip) !== null;
 
   if (!stop)
     return (
@@ -67,7 +66,6 @@ export const StopDetail = ({ route, navigation }: ScreenProps<"StopDetail">): Re
         <RoundAction
           icon="pencil-outline"
           label={t("stop.writeEntry")}
-          disabled={!hasTrip}
           onPress={() => navigation.navigate("EntryEditor", { stopId })}
         />
         <SetAsTargetAction stopId={stopId} />

@@ -3,9 +3,9 @@ import { routeMilesText } from "@passport/core/geo/distanceText";
 import type { ItineraryStop } from "@passport/core/trips/itinerary";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StampStanding } from "@/component/checkin/StampStanding";
 import { Pill } from "@/component/common/Pill";
+import { SideBySide } from "@/component/common/SideBySide";
 import { StatTile } from "@/component/common/StatTile";
 import { Text } from "@/component/common/Text";
 import { useReportedCommand } from "@/component/common/useReportedCommand";
@@ -31,7 +31,7 @@ export const StopFacts = ({ entry }: StopFactsProps): ReactNode => {
   const standing = useStanding(entry);
   return (
     <>
-      <View className="flex-row gap-3">
+      <SideBySide>
         <StatTile
           value={t(`standing.${standing}`)}
           label={visit ? t("stop.stamped", { day: dayText(dateAtStop(visit.checkedInAt, stop)) }) : t("stop.status")}
@@ -40,7 +40,7 @@ export const StopFacts = ({ entry }: StopFactsProps): ReactNode => {
           value={routeMilesText(Math.abs(stop.routeMile - firstMile), units)}
           label={t(`stop.from.${trip?.direction ?? "EB"}`)}
         />
-      </View>
+      </SideBySide>
       {visit && standing !== "confirmed" && <StampStanding visit={visit} />}
       {trip && trip.status !== "active" && (
         <Text variant="detail" className="text-center">

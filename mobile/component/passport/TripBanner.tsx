@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/component/common/Icon";
+import { Ornament } from "@/component/common/Ornament";
 import { ProgressRing } from "@/component/common/ProgressRing";
 import { Text } from "@/component/common/Text";
 import { useSmallScreen } from "@/component/common/useSmallScreen";
@@ -40,7 +41,9 @@ export const TripBanner = (): ReactNode => {
           {trip && !active ? `${t(`trips:status.${trip.status}`)} • ${covered}` : covered}
         </Text>
       </Pressable>
-      <ProgressRing share={share} label={t("ring")} track={active ? "page" : "soft"} />
+      <Ornament>
+        <ProgressRing share={share} label={t("ring")} track={active ? "page" : "soft"} />
+      </Ornament>
     </View>
   );
 };

@@ -14,7 +14,10 @@ const openYourData = async () => {
 
 test("readings can be turned off, and a failed export says why until the next one works", async () => {
   const { phone, archive } = await openYourData();
-  fireEvent(screen.getByLabelText("Help find misplaced pins"), "valueChange", false);
+  const toggle = screen.getByLabelText("Help find misplaced pins");
+  // The test library also reads `aria-label`, which a phone's switch does not.
+  expect(toggle).toHaveProp("accessibilityLabel");
+  fireEvent(toggle, "valueChange", false);
   await waitFor(() => expect(phone.select(readingsAllowed.select)).toBe(false));
 
   archive.save.mockRejectedValueOnce(new Error("No space left"));

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { IconName } from "@/component/common/Icon";
 import { IconDisc } from "@/component/common/IconDisc";
+import { Ornament } from "@/component/common/Ornament";
 import { Screen } from "@/component/common/Screen";
 import { Section } from "@/component/common/Section";
 import { Text } from "@/component/common/Text";
@@ -29,7 +30,9 @@ const Fact = ({ about }: FactProps): ReactNode => {
   const { t } = useTranslation("privacy");
   return (
     <View accessible className="flex-row gap-3 py-1">
-      <IconDisc icon={ICONS[about]} size={40} />
+      <Ornament>
+        <IconDisc icon={ICONS[about]} size={40} />
+      </Ornament>
       <View className="flex-1">
         <Text variant="strong">{t(`${about}.label`)}</Text>
         <Text variant="detail">{t(`${about}.detail`)}</Text>
@@ -43,7 +46,9 @@ export const YourData = (): ReactNode => {
   return (
     <Screen title={t("title")}>
       <View className="flex-row items-center gap-3 rounded-banner bg-primary p-4">
-        <IconDisc icon="shield-lock-outline" fill="page" />
+        <Ornament>
+          <IconDisc icon="shield-lock-outline" fill="page" />
+        </Ornament>
         <Text variant="strong" className="flex-1">
           {t("onboarding:location.promise")}
         </Text>

@@ -24,9 +24,13 @@ export const Password = ({ navigation }: ScreenProps<"Password">): ReactNode => 
   return (
     <Screen
       title={t(hasPassword ? "password.change" : "password.set")}
-      footer={<Pill label={t("password.save")} busy={busy} onPress={submit} />}
+      footer={
+        <>
+          <ErrorLine message={failure} />
+          <Pill label={t("password.save")} busy={busy} onPress={submit} />
+        </>
+      }
     >
-      <Text>{t("password.reason")}</Text>
       <PillField
         control={control}
         name="password"
@@ -39,7 +43,7 @@ export const Password = ({ navigation }: ScreenProps<"Password">): ReactNode => 
       <Text variant="detail" className="-mt-2 px-1">
         {t("password.hint", { least: PASSWORD_LEAST })}
       </Text>
-      <ErrorLine message={failure} />
+      <Text>{t("password.reason")}</Text>
     </Screen>
   );
 };

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { ScreenProps } from "@/app/routes";
 import { ArrivalAlertsToggle } from "@/component/checkin/ArrivalAlertsToggle";
 import { LinkRow } from "@/component/common/LinkRow";
+import { Ornament } from "@/component/common/Ornament";
 import { RadioCards } from "@/component/common/RadioCards";
 import { Screen } from "@/component/common/Screen";
 import { Section } from "@/component/common/Section";
@@ -25,12 +26,12 @@ export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactNode => 
   return (
     <Screen title={t("title")}>
       <View className="flex-row items-center gap-3">
-        <TravelerAvatar avatarUrl={profile?.avatarUrl ?? null} size={64} />
+        <Ornament>
+          <TravelerAvatar avatarUrl={profile?.avatarUrl ?? null} size={64} />
+        </Ornament>
         <View className="flex-1">
           <Text variant="heading">{profile?.displayName}</Text>
-          <Text variant="detail" numberOfLines={1}>
-            {email}
-          </Text>
+          <Text variant="detail">{email}</Text>
         </View>
       </View>
       <Section title={t("sections.travel")}>

@@ -1,80 +1,88 @@
-import type { FriendList, FriendRequest } from "@passport/core/wire/social";
-import { useState, type ReactNode } from "react";
+import type { FriendList, Traveler } from "@passport/core/wire/social";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Animation } from "@/component/art/Animation";
 import { EmptyState } from "@/component/common/EmptyState";
-import { Section } from "@/component/common/Section";
+import { List } from "@/component/common/List";
 import { Segments } from "@/component/common/Segments";
+import { Text } from "@/component/common/Text";
 import { readFriends } from "@/services/social/socialApi";
 import { useRemote } from "@/store/social/useRemote";
 import { FriendPills } from "./FriendPills";
 import { RemoteView } from "./RemoteView";
 import { TravelerRow } from "./TravelerRow";
 
+type Segment = "friends" | "requests";
+
+interface Row {
+  traveler: Traveler;
+  /** The first request of each side stands under that side's heading. */
+  request?: { id: string; side: "incoming" | "outgoing"; first: boolean };
+}
+
+const rowsOf = (list: FriendList, segment: Segment): Row[] =>
+  segment === "friends"
+    ? list.items.map((traveler) => ({ traveler }))
+    : (["incoming", "outgoing"] as const).flatMap((side) =>
+        list[side].map(({ id, traveler }, index) => ({ traveler, request: { id, side, first: index === 0 } })),
+      );
+
 export const FriendLists = (): ReactNode => {
   const { t } = useTranslation("social");
   const remote = useRemote(readFriends);
-  const [segment, setSegment] = useState<"friends" | "requests">("friends");
+  const [segment, setSegment] = useState<Segment>("friends");
+  const none = segment === "friends" ? "noFriends" : "noRequests";
 
-  const empty = (kind: "noFriends" | "noRequests"): ReactNode => (
-    <EmptyState
-      picture={<Animation name="friends" size={200} />}
-      title={t(`friends.${kind}.title`)}
-      message={t(`friends.${kind}.message`)}
-    />
+  const row = ({ traveler, request }: Row): ReactElement => (
+    <>
+      {request?.first && (
+        <Text role="heading" variant="heading" className="pb-2">
+          {t(`friends.${request.side}`)}
+        </Text>
+      )}
+      <TravelerRow traveler={traveler}>
+        {request && (
+          <FriendPills
+            key={request.id}
+            traveler={traveler}
+            relation={request.side === "incoming" ? "requestReceived" : "requestSent"}
+            requestId={request.id}
+            onChanged={remote.reload}
+          />
+        )}
+      </TravelerRow>
+    </>
   );
 
-  const requestSection = (side: "incoming" | "outgoing", requests: FriendRequest[]): ReactNode =>
-    requests.length > 0 && (
-      <Section title={t(`friends.${side}`)}>
-        {requests.map(({ id, traveler }) => (
-          <TravelerRow key={id} traveler={traveler}>
-            <FriendPills
-              traveler={traveler}
-              relation={side === "incoming" ? "requestReceived" : "requestSent"}
-              requestId={id}
-              onChanged={remote.reload}
-            />
-          </TravelerRow>
-        ))}
-      </Section>
-    );
-
-  const chosenList = ({ items, incoming, outgoing }: FriendList): ReactNode => {
-    if (segment === "requests") {
-      if (incoming.length + outgoing.length === 0) return empty("noRequests");
-      return (
-        <>
-          {requestSection("incoming", incoming)}
-          {requestSection("outgoing", outgoing)}
-        </>
-      );
-    }
-    if (items.length === 0) return empty("noFriends");
-    return (
-      <View className="gap-2">
-        {items.map((traveler) => (
-          <TravelerRow key={traveler.id} traveler={traveler} />
-        ))}
-      </View>
-    );
-  };
+  const segments = ({ items, incoming, outgoing }: FriendList): ReactNode => (
+    <Segments
+      value={segment}
+      onChange={setSegment}
+      options={[
+        { value: "friends", label: t("friends.title"), count: items.length },
+        { value: "requests", label: t("friends.requests"), count: incoming.length + outgoing.length },
+      ]}
+    />
+  );
 
   return (
     <RemoteView remote={remote}>
       {(list) => (
-        <>
-          <Segments
-            value={segment}
-            onChange={setSegment}
-            options={[
-              { value: "friends", label: t("friends.title"), count: list.items.length },
-              { value: "requests", label: t("friends.requests"), count: list.incoming.length + list.outgoing.length },
-            ]}
-          />
-          {chosenList(list)}
-        </>
+        <List
+          data={rowsOf(list, segment)}
+          keyExtractor={({ traveler, request }) => request?.id ?? traveler.id}
+          contentContainerStyle={{ flexGrow: 1 }}
+          ListHeaderComponent={<View className="pb-4 pt-2">{segments(list)}</View>}
+          ListEmptyComponent={
+            <EmptyState
+              picture={<Animation name="friends" size={200} />}
+              title={t(`friends.${none}.title`)}
+              message={t(`friends.${none}.message`)}
+            />
+          }
+          renderItem={({ item }) => row(item)}
+        />
       )}
     </RemoteView>
   );

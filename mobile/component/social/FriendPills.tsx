@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ErrorLine } from "@/component/common/ErrorLine";
 import { Pill } from "@/component/common/Pill";
+import { SideBySide } from "@/component/common/SideBySide";
 import { answerRequest, removeFriend, requestFriend, type SocialCall } from "@/services/social/socialApi";
 import { useFriendAction } from "@/store/social/useFriendAction";
 
@@ -26,13 +27,13 @@ const callsFor = ({ traveler, relation, requestId }: FriendPillsProps): [PillNam
   ];
 };
 
-/** What can be done about someone who is not a friend yet. */
+/** What can be done about someone who is not a friend yet. In a recycling list it needs a key, as it holds state. */
 export const FriendPills = (props: FriendPillsProps): ReactNode => {
   const { t } = useTranslation("social");
   const { running, problem, run } = useFriendAction<PillName>(props.onChanged);
   return (
     <View className="gap-2">
-      <View className="flex-row gap-3">
+      <SideBySide>
         {callsFor(props).map(([name, call]) => (
           <Pill
             key={name}
@@ -45,7 +46,7 @@ export const FriendPills = (props: FriendPillsProps): ReactNode => {
             className="flex-1"
           />
         ))}
-      </View>
+      </SideBySide>
       <ErrorLine message={problem} />
     </View>
   );

@@ -2,6 +2,7 @@ import { travelerSearch } from "@passport/core/wire/social";
 import debounce from "lodash.debounce";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { SearchBox } from "@/component/common/SearchBox";
 import { Screen } from "@/component/common/Screen";
 import { FriendLists } from "./FriendLists";
@@ -23,15 +24,17 @@ export const Friends = (): ReactNode => {
   };
 
   return (
-    <Screen title={t("friends.title")}>
-      <SearchBox
-        label={t("friends.search")}
-        value={typed}
-        error={problem}
-        onChangeText={type}
-        onSubmitEditing={() => seekAfterPause.flush()}
-        clearButtonMode="always"
-      />
+    <Screen title={t("friends.title")} scroll={false}>
+      <View className="px-4 py-2">
+        <SearchBox
+          label={t("friends.search")}
+          value={typed}
+          error={problem}
+          onChangeText={type}
+          onSubmitEditing={() => seekAfterPause.flush()}
+          clearButtonMode="always"
+        />
+      </View>
       {!sought ? <FriendLists /> : !problem && <SearchResults name={sought} />}
     </Screen>
   );

@@ -45,6 +45,7 @@ export const Leaderboard = (): ReactNode => {
   return (
     <Screen
       title={t("leaderboard.title")}
+      scroll={joining === true}
       footer={
         <Pill
           small

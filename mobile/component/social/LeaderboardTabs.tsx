@@ -1,6 +1,7 @@
 import type { LeaderboardScope } from "@passport/core/wire/social";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Segments } from "@/component/common/Segments";
 import { readLeaderboard } from "@/services/social/socialApi";
 import { useAppSelector } from "@/store/hooks";
@@ -24,14 +25,16 @@ export const LeaderboardTabs = (): ReactNode => {
   const confirmedStamps = useAppSelector(({ ledger }) => Object.keys(ledger.confirmed.visit).length);
   return (
     <>
-      <Segments
-        value={scope}
-        onChange={setScope}
-        options={[
-          { value: "all", label: t("leaderboard.all") },
-          { value: "friends", label: t("leaderboard.friends") },
-        ]}
-      />
+      <View className="px-4 pt-2">
+        <Segments
+          value={scope}
+          onChange={setScope}
+          options={[
+            { value: "all", label: t("leaderboard.all") },
+            { value: "friends", label: t("leaderboard.friends") },
+          ]}
+        />
+      </View>
       <Board key={confirmedStamps} scope={scope} />
     </>
   );

@@ -21,8 +21,11 @@ export const PublicProfile = ({ route, navigation }: ScreenProps<"PublicProfile"
   const { userId } = route.params;
   const remote = useRemote(useMemo(() => readTraveler(userId), [userId]));
 
+  // The server's answer can come after the traveller has left by themselves.
+  const leave = (): void => void (navigation.isFocused() && navigation.goBack());
+
   const friendship = ({ relation, ...traveler }: Shared): ReactNode => {
-    if (relation === "friend") return <RemoveFriendPill userId={userId} onRemoved={() => navigation.goBack()} />;
+    if (relation === "friend") return <RemoveFriendPill userId={userId} onRemoved={leave} />;
     if (relation === "self" || (relation === "none" && !traveler.isPublic)) return null;
     return <FriendPills traveler={traveler} relation={relation} onChanged={remote.reload} />;
   };
@@ -42,7 +45,7 @@ export const PublicProfile = ({ route, navigation }: ScreenProps<"PublicProfile"
   };
 
   return (
-    <Screen title={t("traveler.title")}>
+    <Screen title={t("traveler.title")} scroll={remote.outcome?.ok === true}>
       <RemoteView remote={remote}>
         {(shared) => (
           <>

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ErrorLine } from "@/component/common/ErrorLine";
+import { List } from "@/component/common/List";
 import { NumberedRow } from "@/component/common/NumberedRow";
 import { Pill } from "@/component/common/Pill";
 import { Text } from "@/component/common/Text";
@@ -22,20 +23,8 @@ export const Rankings = ({ scope, first }: RankingsProps): ReactNode => {
   const navigation = useNavigation();
   const ownId = useAppSelector(selectUserId);
   const { rows, hasMore, loading, problem, loadMore } = useLeaderboardPages(scope, first);
-  return (
-    <View className="gap-2">
-      <Text variant="detail">{t("leaderboard.rule")}</Text>
-      {rows.map(({ rank, userId, displayName, avatarUrl, stampCount: count }) => (
-        <NumberedRow
-          key={userId}
-          ordinal={rank}
-          title={displayName}
-          detail={t(userId === ownId ? "ownStamps" : "stamps", { count })}
-          active={userId === ownId}
-          trailing={<TravelerAvatar avatarUrl={avatarUrl} size={40} />}
-          onPress={() => navigation.navigate("PublicProfile", { userId })}
-        />
-      ))}
+  const end = (
+    <View className="gap-2 pb-4">
       <ErrorLine message={problem} />
       {hasMore && <Pill kind="neutral" label={t("leaderboard.more")} busy={loading} onPress={() => void loadMore()} />}
       {scope === "friends" && rows.every(({ userId }) => userId === ownId) && (
@@ -45,5 +34,29 @@ export const Rankings = ({ scope, first }: RankingsProps): ReactNode => {
         </View>
       )}
     </View>
+  );
+  return (
+    <List
+      data={rows}
+      keyExtractor={({ userId }) => userId}
+      ListHeaderComponent={
+        <Text variant="detail" className="pb-2 pt-4">
+          {t("leaderboard.rule")}
+        </Text>
+      }
+      ListFooterComponent={end}
+      renderItem={({ item: { rank, userId, displayName, avatarUrl, stampCount: count } }) => (
+        <View className="pb-2">
+          <NumberedRow
+            ordinal={rank}
+            title={displayName}
+            detail={t(userId === ownId ? "ownStamps" : "stamps", { count })}
+            active={userId === ownId}
+            trailing={<TravelerAvatar avatarUrl={avatarUrl} size={40} />}
+            onPress={() => navigation.navigate("PublicProfile", { userId })}
+          />
+        </View>
+      )}
+    />
   );
 };

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { InPlaceOfList } from "@/component/common/InPlaceOfList";
 import { Loading } from "@/component/common/Loading";
 import { Notice } from "@/component/common/Notice";
 import { useAppSelector } from "@/store/hooks";
@@ -11,7 +12,7 @@ interface RemoteViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** The answer, or the offline, loading or error page in its place. */
+/** The answer, or the offline, loading or error page in its place. Goes in a `Screen` that has `scroll={false}`. */
 export const RemoteView = <Data,>({ remote: { outcome, reload }, children }: RemoteViewProps<Data>): ReactNode => {
   const { t } = useTranslation(["social", "common"]);
   const online = useAppSelector(selectOnline);
@@ -24,14 +25,20 @@ export const RemoteView = <Data,>({ remote: { outcome, reload }, children }: Rem
   };
 
   if (outcome?.ok) return children(outcome.data);
-  if (!online) return <Notice icon="wifi-off" title={t("offline.title")} message={t("offline.message")} />;
-  if (!outcome) return <Loading />;
   return (
-    <Notice
-      icon="alert-circle-outline"
-      title={t("failed")}
-      message={outcome.message}
-      action={{ label: t("common:retry"), busy: retrying, onPress: () => void retry() }}
-    />
+    <InPlaceOfList>
+      {!online ? (
+        <Notice icon="wifi-off" title={t("offline.title")} message={t("offline.message")} />
+      ) : !outcome ? (
+        <Loading />
+      ) : (
+        <Notice
+          icon="alert-circle-outline"
+          title={t("failed")}
+          message={outcome.message}
+          action={{ label: t("common:retry"), busy: retrying, onPress: () => void retry() }}
+        />
+      )}
+    </InPlaceOfList>
   );
 };

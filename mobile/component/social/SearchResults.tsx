@@ -1,11 +1,12 @@
 import { SEARCH_MOST_RESULTS } from "@passport/core/wire/social";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { List } from "@/component/common/List";
 import { Notice } from "@/component/common/Notice";
 import { Text } from "@/component/common/Text";
 import { searchTravelers } from "@/services/social/socialApi";
 import { useRemote } from "@/store/social/useRemote";
+import { GUTTER } from "@/theme/tokens";
 import { FriendPills } from "./FriendPills";
 import { RemoteView } from "./RemoteView";
 import { TravelerRow } from "./TravelerRow";
@@ -19,32 +20,36 @@ export const SearchResults = ({ name }: SearchResultsProps): ReactNode => {
   const remote = useRemote(useMemo(() => searchTravelers(name), [name]));
   return (
     <RemoteView remote={remote}>
-      {({ items }) =>
-        items.length === 0 ? (
-          <Notice
-            icon="account-search-outline"
-            title={t("friends.noMatch.title")}
-            message={t("friends.noMatch.message")}
-          />
-        ) : (
-          <View className="gap-2">
-            {items.map(({ relation, ...traveler }) => (
-              <TravelerRow
-                key={traveler.id}
-                traveler={traveler}
-                detail={relation === "none" ? undefined : t(`friends.relation.${relation}`)}
-              >
-                {(relation === "none" || relation === "requestReceived") && (
-                  <FriendPills traveler={traveler} relation={relation} onChanged={remote.reload} />
-                )}
-              </TravelerRow>
-            ))}
-            {items.length === SEARCH_MOST_RESULTS && (
+      {({ items }) => (
+        <List
+          data={items}
+          keyExtractor={({ id }) => id}
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ flexGrow: 1, paddingVertical: GUTTER / 2 }}
+          ListEmptyComponent={
+            <Notice
+              icon="account-search-outline"
+              title={t("friends.noMatch.title")}
+              message={t("friends.noMatch.message")}
+            />
+          }
+          ListFooterComponent={
+            items.length === SEARCH_MOST_RESULTS ? (
               <Text variant="detail">{t("friends.firstMatches", { count: items.length })}</Text>
-            )}
-          </View>
-        )
-      }
+            ) : null
+          }
+          renderItem={({ item: { relation, ...traveler } }) => (
+            <TravelerRow
+              traveler={traveler}
+              detail={relation === "none" ? undefined : t(`friends.relation.${relation}`)}
+            >
+              {(relation === "none" || relation === "requestReceived") && (
+                <FriendPills key={traveler.id} traveler={traveler} relation={relation} onChanged={remote.reload} />
+              )}
+            </TravelerRow>
+          )}
+        />
+      )}
     </RemoteView>
   );
 };

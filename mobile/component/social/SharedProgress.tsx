@@ -3,6 +3,7 @@ import type { PublicProfile } from "@passport/core/wire/social";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Ornament } from "@/component/common/Ornament";
 import { ProgressRing } from "@/component/common/ProgressRing";
 import { Section } from "@/component/common/Section";
 import { StatTile } from "@/component/common/StatTile";
@@ -19,7 +20,9 @@ export const SharedProgress = ({ progress }: SharedProgressProps): ReactNode => 
   return (
     <Section title={t("traveler.progress")}>
       <View className="flex-row gap-3">
-        <ProgressRing share={progress.share} label={t("traveler.progress")} track="quiet" />
+        <Ornament>
+          <ProgressRing share={progress.share} label={t("traveler.progress")} track="quiet" />
+        </Ornament>
         <StatTile label={t("traveler.stampsLabel")} value={t("traveler.stampsOf", progress)} />
         <StatTile label={t("traveler.covered")} value={routeMilesText(progress.milesCovered, units)} />
       </View>

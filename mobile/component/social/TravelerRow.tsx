@@ -3,6 +3,7 @@ import type { Traveler } from "@passport/core/wire/social";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { IconDisc } from "@/component/common/IconDisc";
+import { Ornament } from "@/component/common/Ornament";
 import { Text } from "@/component/common/Text";
 import { TravelerAvatar } from "./TravelerAvatar";
 
@@ -16,13 +17,15 @@ interface TravelerRowProps {
 export const TravelerRow = ({ traveler, detail, children }: TravelerRowProps): ReactNode => {
   const navigation = useNavigation();
   return (
-    <View className="rounded-tile border border-outline">
+    <View className="mb-2 rounded-tile border border-outline">
       <Pressable
         role="button"
         onPress={() => navigation.navigate("PublicProfile", { userId: traveler.id })}
         className="flex-row items-center gap-3 p-3 active:opacity-60"
       >
-        <TravelerAvatar avatarUrl={traveler.avatarUrl} />
+        <Ornament>
+          <TravelerAvatar avatarUrl={traveler.avatarUrl} />
+        </Ornament>
         <View className="flex-1">
           <Text variant="strong" className="text-left">
             {traveler.displayName}

@@ -6,6 +6,7 @@ import { Icon } from "@/component/common/Icon";
 import { Text } from "@/component/common/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectProfileHeldUp, selectProfileRefusal, selectWaitingPatch } from "@/store/social/profileChanges";
+import { TEXT_GROWTH } from "@/theme/tokens";
 
 /** A screen's footer while a profile change has not applied, and otherwise null. */
 export const useChangeStatus = (): ReactNode => {
@@ -19,7 +20,7 @@ export const useChangeStatus = (): ReactNode => {
   return (
     <View accessible role="status" aria-live="polite" className="flex-row items-center gap-2">
       <Icon name="clock-outline" size={20} />
-      <Text variant="detail" color="title" className="flex-1">
+      <Text variant="detail" color="title" maxFontSizeMultiplier={TEXT_GROWTH.onPicture} className="flex-1">
         {t(heldUp ? "profile.heldUp" : "profile.applying")}
       </Text>
     </View>

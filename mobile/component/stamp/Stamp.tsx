@@ -1,5 +1,6 @@
 import { dateAtStop } from "@passport/core/catalogue/dateAtStop";
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { G } from "react-native-svg";

@@ -3,11 +3,11 @@ import type { Trip } from "@passport/core/wire/trips";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { Navigation } from "@/app/routes";
 import { NumberedRow } from "@/component/common/NumberedRow";
 import { Pill, type PillProps } from "@/component/common/Pill";
 import { Question } from "@/component/common/Question";
+import { SideBySide } from "@/component/common/SideBySide";
 import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnsentWrite } from "@/store/sync/outboxSelectors";
@@ -68,14 +68,14 @@ export const TripRow = ({ trip, ordinal }: TripRowProps): ReactNode => {
       problem={refusal ?? undefined}
       onPress={showPassport}
     >
-      <View className="flex-row gap-2">
+      <SideBySide>
         {status === "active"
           ? pill("end", "neutral", () => setAsking("completed"))
           : pill(startAction, ended ? "neutral" : "primary", () =>
               hasActiveTrip ? setAsking("switch") : void start(),
             )}
         {!ended && pill("abandon", "outline", () => setAsking("abandoned"))}
-      </View>
+      </SideBySide>
       <SwitchQuestion visible={asking === "switch"} onCancel={() => setAsking(null)} onConfirm={() => void start()} />
       {asking && asking !== "switch" && (
         <Question

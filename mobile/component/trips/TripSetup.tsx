@@ -6,13 +6,14 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ScreenProps } from "@/app/routes";
+import { ErrorLine } from "@/component/common/ErrorLine";
 import { LeaveQuestion } from "@/component/common/LeaveQuestion";
 import { Pill } from "@/component/common/Pill";
 import { PillField } from "@/component/common/PillField";
 import { RadioField } from "@/component/common/RadioField";
 import { Screen } from "@/component/common/Screen";
 import { Text } from "@/component/common/Text";
-import { ErrorLine } from "@/component/common/ErrorLine";
+import { useLargeText } from "@/component/common/useLargeText";
 import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { selectStops } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
@@ -27,6 +28,7 @@ type TripPlan = Omit<NewTrip, "id">;
 export const TripSetup = ({ navigation }: ScreenProps<"TripSetup">): ReactNode => {
   const { t } = useTranslation(["trips", "common"]);
   const run = useReportedCommand();
+  const large = useLargeText();
   const stops = useAppSelector(selectStops);
   const hasActiveTrip = useAppSelector(selectActiveTrip) !== null;
   const [switchingTo, setSwitchingTo] = useState<TripPlan | null>(null);
@@ -58,15 +60,18 @@ export const TripSetup = ({ navigation }: ScreenProps<"TripSetup">): ReactNode =
     detail: t("setup.beginsAt", { stop: itineraryOf(stops, value, [], [])[0]?.stop.name }),
   }));
   const editing = progress === "editing";
+  const laterPill = (
+    <Pill
+      className={large ? "" : "flex-1"}
+      kind="outline"
+      label={t("setup.saveForLater")}
+      disabled={!editing}
+      onPress={() => void saveForLater()}
+    />
+  );
   const footer = (
     <View className="flex-row gap-3">
-      <Pill
-        className="flex-1"
-        kind="outline"
-        label={t("setup.saveForLater")}
-        disabled={!editing}
-        onPress={() => void saveForLater()}
-      />
+      {!large && laterPill}
       <Pill
         className="flex-1"
         kind={formState.isValid ? "primary" : "idle"}
@@ -94,6 +99,7 @@ export const TripSetup = ({ navigation }: ScreenProps<"TripSetup">): ReactNode =
           </View>
         )}
       />
+      {large && laterPill}
       <SwitchQuestion
         visible={switchingTo !== null}
         onCancel={() => setSwitchingTo(null)}

@@ -7,6 +7,7 @@ import { Text } from "@/component/common/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectRefusedCount, selectWaitingCount } from "@/store/sync/outboxSelectors";
 import { selectDelayReason, selectOffline } from "@/store/sync/syncSlice";
+import { TEXT_GROWTH } from "@/theme/tokens";
 
 /** One quiet line under every header. With something unsent, it leads to the list. */
 export const OfflineLine = (): ReactNode => {
@@ -27,7 +28,7 @@ export const OfflineLine = (): ReactNode => {
   const line = (
     <>
       <Icon name={refused > 0 ? "alert-circle-outline" : "cloud-off-outline"} size={16} color={color} />
-      <Text variant="tag" color={color} className="shrink pt-0.5">
+      <Text variant="tag" color={color} maxFontSizeMultiplier={TEXT_GROWTH.inColumn} className="shrink pt-0.5">
         {words}
       </Text>
     </>

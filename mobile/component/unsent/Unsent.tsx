@@ -1,22 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { OutboxItem } from "@passport/core/sync/outboxItem";
+import { useStore } from "react-redux";
 import { Animation } from "@/component/art/Animation";
 import { EmptyState } from "@/component/common/EmptyState";
 import { LinkRow } from "@/component/common/LinkRow";
+import { List } from "@/component/common/List";
 import { Pill } from "@/component/common/Pill";
 import { Question } from "@/component/common/Question";
 import { Screen } from "@/component/common/Screen";
 import { useSnackbar } from "@/component/common/Snackbar";
 import { Text } from "@/component/common/Text";
+import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import type { Outcome } from "@/store/outcome";
+import type { RootState } from "@/store/store";
 import { selectUnsent, selectUnsentFileCount } from "@/store/sync/outboxSelectors";
 import { discardRefused, retryRefused, syncNow } from "@/store/sync/syncCommands";
-import { GUTTER } from "@/theme/tokens";
+import { selectOffline } from "@/store/sync/syncSlice";
 import { UnsentRow } from "./UnsentRow";
 import { selectWriteName } from "./writeName";
 
@@ -25,19 +27,25 @@ export const Unsent = (): ReactNode => {
   const { t } = useTranslation("unsent");
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const tell = useSnackbar();
+  const store = useStore<RootState>();
+  const showSnack = useSnackbar();
+  const run = useReportedCommand();
   const unsent = useAppSelector(selectUnsent);
   const files = useAppSelector(selectUnsentFileCount);
+  const [sending, setSending] = useState(false);
   const [doomed, setDoomed] = useState<OutboxItem | null>(null);
   const doomedName = useAppSelector((state) => doomed && selectWriteName(state, doomed.write));
-  const items = useMemo(() => [...unsent].sort((a, b) => a.state.localeCompare(b.state)), [unsent]);
+  const items = useMemo(
+    () => [...unsent].sort((a, b) => Number(b.state === "refused") - Number(a.state === "refused")),
+    [unsent],
+  );
 
-  const report = (outcome: Outcome): void => {
-    if (!outcome.ok) tell({ message: outcome.message, error: true });
-  };
   const sendNow = async (): Promise<void> => {
-    report(await dispatch(retryRefused()));
+    setSending(true);
+    await run(retryRefused());
     await dispatch(syncNow());
+    setSending(false);
+    if (selectOffline(store.getState())) showSnack({ message: t("stillOffline") });
   };
 
   if (items.length + files === 0) {
@@ -55,12 +63,11 @@ export const Unsent = (): ReactNode => {
     <Screen
       title={t("title")}
       scroll={false}
-      footer={<Pill label={t("sendNow")} icon="cloud-upload-outline" onPress={() => void sendNow()} />}
+      footer={<Pill label={t("sendNow")} icon="cloud-upload-outline" busy={sending} onPress={() => void sendNow()} />}
     >
-      <FlashList
+      <List
         data={items}
         keyExtractor={({ key }) => key}
-        contentContainerStyle={{ paddingHorizontal: GUTTER }}
         ListHeaderComponent={
           <View className="gap-2 py-3">
             <Text variant="detail">{t("intro")}</Text>
@@ -84,7 +91,7 @@ export const Unsent = (): ReactNode => {
         danger
         onCancel={() => setDoomed(null)}
         onConfirm={() => {
-          if (doomed) void dispatch(discardRefused(doomed)).then(report);
+          if (doomed) void run(discardRefused(doomed));
           setDoomed(null);
         }}
       />

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import type { OutboxItem } from "@passport/core/sync/outboxItem";
 import { NumberedRow } from "@/component/common/NumberedRow";
 import { Pill, type PillProps } from "@/component/common/Pill";
+import { SideBySide } from "@/component/common/SideBySide";
 import { useAppSelector } from "@/store/hooks";
 import { selectDelayReason, selectOffline } from "@/store/sync/syncSlice";
 import { selectWriteName } from "./writeName";
@@ -38,10 +39,10 @@ export const UnsentRow = ({ item, ordinal, onRemove }: UnsentRowProps): ReactNod
     <View className="pb-3">
       {item.state === "refused" ? (
         <NumberedRow ordinal={ordinal} title={name} problem={t("refused", { reason: item.reason })}>
-          <View className="flex-row gap-2">
-            <Pill label={t("remove")} kind="outline" small onPress={() => onRemove(item)} className="grow" />
-            {fix && <Pill {...fix} small className="grow" />}
-          </View>
+          <SideBySide>
+            <Pill label={t("remove")} kind="outline" small onPress={() => onRemove(item)} className="flex-1" />
+            {fix && <Pill {...fix} small className="flex-1" />}
+          </SideBySide>
         </NumberedRow>
       ) : (
         <NumberedRow ordinal={ordinal} title={name} detail={why} icon="clock-outline" />

@@ -1,10 +1,11 @@
 import { openSettings } from "expo-linking";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Dialog } from "@/component/common/Dialog";
 import { ErrorLine } from "@/component/common/ErrorLine";
-import { LinkRow } from "@/component/common/LinkRow";
+import { Message } from "@/component/common/Message";
 import { Pill } from "@/component/common/Pill";
-import { ResultCard } from "@/component/common/ResultCard";
+import { StopChoice } from "@/component/passport/StopChoice";
 import type { PhotoSource } from "@/services/photos/photoDevice";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -51,34 +52,25 @@ export const AddPhotoDialog = ({ stopId: suggested, anyStop, onClose }: AddPhoto
     />
   );
 
+  const choose = (id: string): void => {
+    setStopId(id);
+    setChoosing(false);
+  };
+
+  // Both steps are one dialog, which iOS need not close and open between them.
   if (isChoosing) {
-    const choose = (id: string): void => {
-      setStopId(id);
-      setChoosing(false);
-    };
+    const back = (): void => setChoosing(false);
     return (
-      <ResultCard visible title={t("add.whichStop")} onDismiss={() => setChoosing(false)}>
-        {stamped.map(({ id, name, town, state }) => (
-          <LinkRow
-            key={id}
-            icon="map-marker-outline"
-            label={name}
-            detail={t("common:place", { town, state })}
-            onPress={() => choose(id)}
-          />
-        ))}
-        <Pill kind="neutral" label={t("common:back")} onPress={() => setChoosing(false)} />
-      </ResultCard>
+      <Dialog visible label={t("add.whichStop")} onDismiss={back}>
+        <StopChoice onlyStamped title={t("add.whichStop")} onChoose={choose} onClose={back} />
+      </Dialog>
     );
   }
 
+  const title = t("add.at", { stop });
   return (
-    <ResultCard
-      visible
-      title={t("add.at", { stop })}
-      message={isStamped ? undefined : t("pick.unstamped")}
-      onDismiss={onClose}
-    >
+    <Dialog visible label={title} onDismiss={onClose}>
+      <Message title={title} message={isStamped ? undefined : t("pick.unstamped")} />
       <ErrorLine message={trouble && t(`pick.${trouble}`)} />
       {trouble === "denied" && (
         <Pill kind="outline" label={t("pick.openSettings")} onPress={() => void openSettings()} />
@@ -89,6 +81,6 @@ export const AddPhotoDialog = ({ stopId: suggested, anyStop, onClose }: AddPhoto
         <Pill kind="plain" label={t("add.otherStop")} onPress={() => setChoosing(true)} />
       )}
       <Pill kind="neutral" label={t(isStamped ? "common:cancel" : "common:close")} onPress={onClose} />
-    </ResultCard>
+    </Dialog>
   );
 };

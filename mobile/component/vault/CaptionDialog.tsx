@@ -30,9 +30,9 @@ export const CaptionDialog = ({ photo, onClose }: CaptionDialogProps): ReactNode
     <Question
       visible
       danger
-      title={t("viewer.discardQuestion")}
-      confirmLabel={t("viewer.discard")}
-      cancelLabel={t("viewer.keepEditing")}
+      title={t("common:leave.title")}
+      confirmLabel={t("common:leave.confirm")}
+      cancelLabel={t("common:leave.stay")}
       onConfirm={onClose}
       onCancel={() => setLeaving(false)}
     />

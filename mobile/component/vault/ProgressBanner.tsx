@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton, type IconButtonProps } from "@/component/common/IconButton";
+import { Ornament } from "@/component/common/Ornament";
 import { ProgressRing } from "@/component/common/ProgressRing";
 import { Text } from "@/component/common/Text";
 
@@ -18,7 +19,9 @@ export const ProgressBanner = ({ title, detail, share, ringLabel, active, action
   <View
     className={`flex-row items-center gap-3 rounded-banner border border-primary p-3 ${active ? "bg-primary" : "bg-faint"}`}
   >
-    <ProgressRing share={share} label={ringLabel} track={active ? "page" : "soft"} />
+    <Ornament>
+      <ProgressRing share={share} label={ringLabel} track={active ? "page" : "soft"} />
+    </Ornament>
     <View className="flex-1">
       <Text variant="strong" aria-live="polite">
         {title}

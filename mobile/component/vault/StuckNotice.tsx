@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Pill } from "@/component/common/Pill";
 import { Text } from "@/component/common/Text";
+import { useLargeText } from "@/component/common/useLargeText";
 import { useReportedCommand } from "@/component/common/useReportedCommand";
 import { useAppSelector } from "@/store/hooks";
 import { retryPhotos } from "@/store/vault/photoCommands";
@@ -17,11 +18,14 @@ interface StuckNoticeProps {
 export const StuckNotice = ({ title, photoIds }: StuckNoticeProps): ReactNode => {
   const { t } = useTranslation(["vault", "common"]);
   const run = useReportedCommand();
+  const large = useLargeText();
   const reason = useAppSelector((state) => selectPhotoProblem(state, photoIds[0] ?? ""));
   if (!reason) return null;
   return (
-    <View className="flex-row items-center gap-2 rounded-tile border border-danger bg-dangerFaint px-3 py-2">
-      <View accessible role="alert" className="flex-1">
+    <View
+      className={`gap-2 rounded-tile border border-danger bg-dangerFaint px-3 py-2 ${large ? "" : "flex-row items-center"}`}
+    >
+      <View accessible role="alert" className={large ? "" : "flex-1"}>
         <Text variant="strong">{title}</Text>
         <Text variant="detail" color="danger">
           {reason}

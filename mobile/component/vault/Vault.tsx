@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import type { ListRenderItem } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Animation } from "@/component/art/Animation";
 import { EmptyState } from "@/component/common/EmptyState";
 import { FLOATING_PLUS_CLEARANCE, FloatingPlus } from "@/component/common/FloatingPlus";
+import { InPlaceOfList } from "@/component/common/InPlaceOfList";
+import { List } from "@/component/common/List";
 import { Screen } from "@/component/common/Screen";
 import { useAppSelector } from "@/store/hooks";
 import { selectStuckPhotoIds } from "@/store/vault/uploadStatus";
@@ -59,24 +61,22 @@ export const Vault = (): ReactNode => {
         <AddingBanner />
       </View>
       {rows.length === 0 ? (
-        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <InPlaceOfList>
           <EmptyState
             picture={<Animation name="vault" size={200} />}
             title={t("empty.title")}
             message={t(latestStop ? "empty.stamped" : "empty.unstamped")}
             action={latestStop ? add : drive}
           />
-        </ScrollView>
+        </InPlaceOfList>
       ) : (
-        <FlashList
+        <List
           data={rows}
           renderItem={renderRow}
           keyExtractor={({ key }) => key}
           getItemType={({ kind }) => kind}
           ListHeaderComponent={QueueState}
-          // Otherwise a stop that is added at the top stays out of view.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ padding: GUTTER, paddingTop: GUTTER / 2, paddingBottom: FLOATING_PLUS_CLEARANCE }}
+          contentContainerStyle={{ paddingTop: GUTTER / 2, paddingBottom: FLOATING_PLUS_CLEARANCE }}
         />
       )}
       {latestStop && rows.length > 0 && <FloatingPlus {...add} />}

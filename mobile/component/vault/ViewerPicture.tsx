@@ -43,7 +43,7 @@ export const ViewerPicture = ({ photo, number, stage, inView }: ViewerPicturePro
         <Icon name="image-outline" size={64} color="sheetMuted" />
       )}
       {inView && full === undefined && (
-        <ActivityIndicator aria-label={t("common:loading")} color={colors.primary} className="absolute" />
+        <ActivityIndicator accessibilityLabel={t("common:loading")} color={colors.primary} className="absolute" />
       )}
       {inView && full === null && photo.uploadState === "done" && (
         <Text

@@ -1,37 +1,39 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Choice } from "@/component/common/Choice";
 import { LinkRow } from "@/component/common/LinkRow";
+import { List } from "@/component/common/List";
 import { SearchBox } from "@/component/common/SearchBox";
 import { Text } from "@/component/common/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectShownItinerary } from "@/store/trips/tripSelectors";
 import { selectStampedStops } from "@/store/vault/vaultSelectors";
 import { stopMatches } from "@/utils/stopMatches";
-import { ChoiceDialog } from "./ChoiceDialog";
 
-export interface ChoiceProps {
-  onChoose: (id: string) => void;
+interface StopChoiceProps {
+  title: string;
+  onlyStamped?: boolean;
+  onChoose: (stopId: string) => void;
   onClose: () => void;
 }
 
-/** The latest stamps first, since an entry is usually about one of them, and then the rest in trip order. */
-export const StopChoice = ({ onChoose, onClose }: ChoiceProps): ReactNode => {
-  const { t } = useTranslation(["journal", "common"]);
+/** The latest stamps first, since the choice is usually one of them, and then the rest in trip order. */
+export const StopChoice = ({ title, onlyStamped, onChoose, onClose }: StopChoiceProps): ReactNode => {
+  const { t } = useTranslation(["passport", "common"]);
   const stamped = useAppSelector(selectStampedStops);
   const itinerary = useAppSelector(selectShownItinerary);
   const [search, setSearch] = useState("");
-  const stops = [...new Set([...stamped, ...itinerary.map(({ stop }) => stop)])];
-  const searchBox = <SearchBox label={t("stop.search")} value={search} onChangeText={setSearch} />;
+  const stops = onlyStamped ? stamped : [...new Set([...stamped, ...itinerary.map(({ stop }) => stop)])];
+  const searchBox = <SearchBox label={t("choice.search")} value={search} onChangeText={setSearch} />;
   return (
-    <ChoiceDialog title={t("stop.link")} onClose={onClose} lead={searchBox}>
-      <FlashList
+    <Choice title={title} onClose={onClose} lead={searchBox}>
+      <List
         key={search}
         nestedScrollEnabled
-        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: 0 }}
         data={stops.filter((stop) => stopMatches(stop, search))}
         keyExtractor={({ id }) => id}
-        ListEmptyComponent={<Text>{t("stop.noMatch")}</Text>}
+        ListEmptyComponent={<Text>{t(onlyStamped ? "choice.noStampedMatch" : "choice.noMatch")}</Text>}
         renderItem={({ item: stop }) => (
           <LinkRow
             icon={stamped.includes(stop) ? "stamper" : "map-marker-outline"}
@@ -41,6 +43,6 @@ export const StopChoice = ({ onChoose, onClose }: ChoiceProps): ReactNode => {
           />
         )}
       />
-    </ChoiceDialog>
+    </Choice>
   );
 };

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { Dialog } from "@/component/common/Dialog";
-import { IconButton } from "@/component/common/IconButton";
-import { Text } from "@/component/common/Text";
+import { TEXT_GROWTH } from "@/theme/tokens";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
 
-interface ChoiceDialogProps {
+interface ChoiceProps {
   title: string;
   onClose: () => void;
   /** Between the title and the list. */
@@ -14,19 +14,20 @@ interface ChoiceDialogProps {
   children?: ReactNode;
 }
 
-export const ChoiceDialog = ({ title, onClose, lead, children }: ChoiceDialogProps): ReactNode => {
+/** Goes in a `Dialog`. */
+export const Choice = ({ title, onClose, lead, children }: ChoiceProps): ReactNode => {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   return (
-    <Dialog visible label={title} onDismiss={onClose}>
+    <>
       <View className="flex-row items-center gap-2">
-        <Text role="heading" variant="title" className="flex-1">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={TEXT_GROWTH.inColumn} className="flex-1">
           {title}
         </Text>
         <IconButton icon="close" label={t("close")} onPress={onClose} />
       </View>
       {lead}
       {children ? <View style={{ height: height / 2 }}>{children}</View> : null}
-    </Dialog>
+    </>
   );
 };
