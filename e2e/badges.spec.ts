@@ -11,7 +11,6 @@ test("acceptance check 11: a first check-in earns the First stamp badge with tod
   await phone.beginTrip();
   await openBadges();
   await expect(badge).toHaveText(/First stamp.*Check in at any stop.*Locked/);
-  await phone.screenshot("badges-none");
   await phone.tap("Back");
 
   await phone.goOffline();
@@ -28,5 +27,4 @@ test("acceptance check 11: a first check-in earns the First stamp badge with tod
   await expect(badge).toContainText(`Earned ${today}`);
   await expect(phone.heading("1 of 16 earned")).toBeVisible();
   await phone.expectAccessible();
-  await phone.screenshot("badges-one");
 });

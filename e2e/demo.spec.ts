@@ -9,7 +9,6 @@ test("the demo signs in with one tap, and its simulator feeds check-in, the queu
     const phone = await newPhone({ permissions: [] }, standIn);
     await phone.page.goto("/");
     await expect(phone.button("Try the demo")).toBeVisible();
-    await phone.screenshot("demo-sign-in");
     await phone.tap("Try the demo");
     await phone.tap("Continue");
     await phone.page.getByLabel("Title").fill("From my desk");
@@ -19,7 +18,6 @@ test("the demo signs in with one tap, and its simulator feeds check-in, the queu
     await phone.tap("1.2 km away");
     await expect(phone.text("Directions unavailable here")).toBeVisible();
     await expect(phone.page.getByTestId("signboard")).toContainText("0.7 mi south");
-    await phone.screenshot("demo-away");
 
     await phone.tap("Go offline");
     await phone.tap("Stand at this stop");
@@ -31,11 +29,9 @@ test("the demo signs in with one tap, and its simulator feeds check-in, the queu
 
     await phone.tap("Drive there");
     await expect(phone.page.getByTestId("signboard")).toContainText("Wacker Drive");
-    await phone.screenshot("demo-turns");
     await phone.tap("Pull over");
 
     await expect(await phone.findCell("route-66-begin-sign")).toContainText("On this phone");
-    await phone.screenshot("demo-passport");
     await phone.tap("Go online");
     await expect(await phone.findCell("route-66-begin-sign")).toContainText("Confirmed");
   } finally {

@@ -19,15 +19,12 @@ test("acceptance check 8: an entry linked to a stop is created, retitled and del
   const onServer = async () => (await account.get("/journal")).items;
   await phone.openTab("Journal");
   await expect(phone.heading("Write your first entry.")).toBeVisible();
-  await phone.screenshot("journal-empty");
 
   await startEntry(phone, "Pie for breakfast", "Doughnut holes while we queued, and then cherry pie.");
   await phone.tap("Link a stop");
-  await phone.screenshot("journal-stops");
   await field(phone, "Search stops or towns").fill("mitchell’s");
   await phone.tap(/Lou Mitchell/);
   await phone.expectAccessible();
-  await phone.screenshot("journal-editor");
   await phone.tap("Save entry");
   await expect(rows(phone)).toHaveText([/Lou Mitchell.*Pie for breakfast/]);
   await expect.poll(onServer).toMatchObject([{ title: "Pie for breakfast", stopId: "lou-mitchells" }]);
@@ -61,14 +58,12 @@ test("a draft outlives the app, and markup and right-to-left text written offlin
   await startEntry(phone, title, body);
   await phone.tap("Back");
   await expect(phone.heading("Keep this as a draft?")).toBeVisible();
-  await phone.screenshot("journal-leave");
   await phone.tap("Keep writing");
   // The Journal under the editor lists the draft once it is on disk.
   await expect(phone.page.getByTestId("draft")).toContainText("&amp;");
 
   await phone.page.reload();
   await phone.openTab("Journal");
-  await phone.screenshot("journal-draft");
   await phone.page.getByTestId("draft").click();
   await expect(field(phone, "Entry")).toHaveValue(body);
   await phone.tap("Save entry");
@@ -110,7 +105,6 @@ test("entries are newest first, can be filtered by trip, and a new one joins the
   await phone.openTab("Journal");
   await expect(rows(phone)).toHaveText([/Second/, /First/]);
   await phone.expectAccessible();
-  await phone.screenshot("journal-list");
 
   await phone.page.getByRole("radio", { name: "Spring 2025" }).click();
   await expect(rows(phone)).toHaveText([/First/]);

@@ -14,7 +14,6 @@ test("a typed code creates the account, and location is explained before it is a
   const phone = await newPhone({ permissions: undefined });
   await phone.page.goto("/");
   await expect(phone.heading("Sign in")).toBeVisible();
-  await phone.screenshot("sign-in");
   await phone.expectAccessible();
   await phone.page.getByLabel("Email address").fill("not an address");
   await phone.tap("Email me a sign-in link");
@@ -24,7 +23,6 @@ test("a typed code creates the account, and location is explained before it is a
   await phone.page.getByLabel("6-digit code").fill(code === "000000" ? "111111" : "000000");
   await phone.tap("Sign in");
   await expect(phone.text("That code is wrong")).toBeVisible();
-  await phone.screenshot("sign-in-code");
   await phone.page.getByLabel("6-digit code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await phone.tap("Sign in");
 
@@ -32,7 +30,6 @@ test("a typed code creates the account, and location is explained before it is a
     phone.text("Your GPS position is never stored with your account. The stops you stamp are."),
   ).toBeVisible();
   await expect(phone.text("To find misplaced pins")).toBeVisible();
-  await phone.screenshot("permissions");
   await phone.expectAccessible();
   await phone.tap("Not now");
   await expect(phone.heading("Plan a trip")).toBeVisible();
@@ -56,7 +53,6 @@ test("a link opened in a second tab signs in the first, and works only once", as
   await other.page.goto(link);
   await expect(other.text("That link has expired or has been used.")).toBeVisible();
   await expect(other.page).toHaveURL("/");
-  await other.screenshot("sign-in-spent-link");
 });
 
 test("ruling 17: signing out warns of an unsent change, which goes up after signing in by password", async ({
@@ -64,24 +60,20 @@ test("ruling 17: signing out warns of an unsent change, which goes up after sign
 }) => {
   const { account, trip } = await phone.beginTrip();
   await phone.openSettings();
-  await phone.screenshot("settings");
   await phone.expectAccessible();
   await phone.tap("Set a password");
   await phone.page.getByLabel("New password").fill("get your kicks");
-  await phone.screenshot("password");
   await phone.tap("Save password");
   await expect(phone.button("Change password")).toBeVisible();
   await phone.tap("Close");
   await phone.tap("Credits");
   await expect(phone.text("GeoNames")).toBeVisible();
-  await phone.screenshot("credits");
   await phone.tap("Back");
 
   await phone.goOffline();
   await phone.page.getByRole("radio", { name: "Kilometers" }).click();
   await phone.tap("Sign out");
   await expect(phone.text("1 change has not reached your account.")).toBeVisible();
-  await phone.screenshot("sign-out");
   await phone.page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
   await phone.tap("Sign in with a password");
   await phone.goOnline();
@@ -91,7 +83,6 @@ test("ruling 17: signing out warns of an unsent change, which goes up after sign
   await phone.page.getByLabel("Password", { exact: true }).fill("get your kick");
   await phone.tap("Sign in");
   await expect(phone.page.getByRole("alert")).toContainText("password");
-  await phone.screenshot("sign-in-password");
   await phone.page.getByLabel("Password", { exact: true }).fill("get your kicks");
   await phone.page.keyboard.press("Enter");
   await expect(phone.text(trip.title)).toBeVisible();

@@ -9,14 +9,12 @@ test("acceptance check 1: a new account starts a trip from Santa Monica, and the
   const email = newAddress();
   await phone.signIn(email);
   await expect(phone.heading("Plan a trip")).toBeVisible();
-  await phone.screenshot("trip-setup-empty");
   await phone.tap("Start trip");
   await expect(phone.text("The title is required.")).toBeVisible();
 
   await phone.page.getByLabel("Title").fill("  Home by the old road ");
   await phone.page.getByRole("radio", { name: "Santa Monica → Chicago" }).click();
   await phone.page.getByLabel("Start date").fill("2027-05-14");
-  await phone.screenshot("trip-setup");
   await phone.expectAccessible();
   await phone.tap("Start trip");
 
@@ -32,7 +30,6 @@ test("acceptance check 1: a new account starts a trip from Santa Monica, and the
   await phone.openTab("Passport");
   await expect(phone.text("No stamps yet — start Road Trip Mode.")).toBeVisible();
   await expect(phone.heading("California")).toBeInViewport();
-  await phone.screenshot("passport-empty");
 });
 
 test("the passport shows progress, stamps and skips, and opens again with no signal", async ({ phone, server }) => {
@@ -43,7 +40,6 @@ test("the passport shows progress, stamps and skips, and opens again with no sig
   await phone.signIn(account.email);
   await expect(phone.text(`2 of ${BUNDLED_STOPS.length} stamps`)).toBeVisible();
   await expect(await phone.findCell("lou-mitchells")).toContainText("Confirmed");
-  await phone.screenshot("passport");
   await phone.expectAccessible();
 
   await phone.goOffline();
@@ -59,11 +55,9 @@ test("the passport shows progress, stamps and skips, and opens again with no sig
 
   await phone.openStop("lou-mitchells");
   await expect(phone.text(/^Stamped /)).toBeVisible();
-  await phone.screenshot("stop-stamped");
   await phone.expectAccessible();
   await phone.tap("Back");
   await phone.openStop("willis-tower");
-  await phone.screenshot("stop-skipped");
   await phone.tap("Undo skip");
   await expect(phone.text("Not stamped yet")).toBeVisible();
   await phone.tap("Back");
@@ -80,12 +74,10 @@ test("ruling 4: starting another trip asks first, and the old one returns to pla
   await phone.page.getByLabel("Title").fill("The way back, with the whole family and the dog, if the weather holds");
   await phone.tap("Save for later");
   await expect(phone.text("Planning • 0 stamps")).toBeVisible();
-  await phone.screenshot("trips");
   await phone.expectAccessible();
 
   await phone.tap(/^Start: The way back/);
   await expect(phone.text(`“${trip.title}” goes back to planning and keeps its stamps.`)).toBeVisible();
-  await phone.screenshot("trips-switch");
   await phone.expectAccessible();
   await phone.tap("Switch");
   await phone.openSettings();

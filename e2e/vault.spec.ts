@@ -6,12 +6,6 @@ import { expect, test } from "./support/test";
 
 const STOP = "willis-tower";
 
-const choose = async (phone: Phone, files: Record<string, Buffer>) => {
-  const chooser = phone.page.waitForEvent("filechooser");
-  await phone.tap("Choose from library");
-  await (await chooser).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: "" })));
-};
-
 const download = async (server: Server, { token }: Account, { storagePath }: { storagePath: string }) => {
   const reply = await fetch(server.url + storagePath, { headers: { authorization: `Bearer ${token}` } });
   return Buffer.from(await reply.arrayBuffer());
@@ -31,21 +25,17 @@ test("acceptance check 7: a photo added offline waits for a connection, outlasts
   await phone.goOffline();
   await phone.openTab("Vault");
   await expect(phone.heading("No photos yet")).toBeVisible();
-  await phone.screenshot("vault-empty");
   await phone.tap("Add photos");
-  await phone.screenshot("vault-add");
-  await choose(phone, {
+  await phone.chooseFromLibrary({
     "IMG_1.jpg": await pictures.geotagged(await pictures.quadrants(3_000, 2_250).jpeg().toBuffer()),
   });
   await expect(phone.heading("1 photo added")).toBeVisible();
   await expect(phone.text("First photo")).toBeVisible();
-  await phone.screenshot("vault-added");
 
   await phone.page.reload();
   await phone.openTab("Vault");
   await expectDrawn(phone.button("Photo 1, Waiting for connection").locator("img"), 480);
   await phone.expectAccessible();
-  await phone.screenshot("vault-waiting");
   expect((await account.get("/photos")).items).toEqual([]);
 
   await phone.goOnline();
@@ -69,7 +59,7 @@ test("the browser's own codecs turn every orientation upright, and take PNG, Web
   const turned = await Promise.all(ORIENTATIONS.map(async (one) => [`turned-${one}.jpg`, await turnedJpeg(one)]));
   await phone.openStop(STOP);
   await phone.tap("Add photo");
-  await choose(phone, {
+  await phone.chooseFromLibrary({
     ...Object.fromEntries(turned),
     "notes.txt": Buffer.from("not a picture"),
     "screen.png": await quadrants(300, 600).png().toBuffer(),
@@ -80,11 +70,9 @@ test("the browser's own codecs turn every orientation upright, and take PNG, Web
   });
   await expect(phone.heading("12 photos added")).toBeVisible();
   await expect(phone.page.getByRole("dialog")).toContainText(/notes\.txtIt is damaged.*again\.jpgIt is already/);
-  await phone.screenshot("vault-problems");
   await phone.tap("Done");
   await expect(phone.button(/^Photo \d+, Uploaded$/)).toHaveCount(12);
   await phone.button("Photo 5, Uploaded").scrollIntoViewIfNeeded();
-  await phone.screenshot("vault-stop");
 
   const sizes = [];
   for (const photo of (await account.get("/photos")).items.reverse()) {
@@ -107,10 +95,9 @@ test.describe("with a small quota", () => {
     await phone.openTab("Vault");
     await phone.tap("Upload settings");
     await phone.page.getByRole("switch", { name: "Pause uploads" }).click();
-    await phone.screenshot("vault-settings");
     await phone.tap("Done");
     await phone.tap("Add photos");
-    await choose(phone, {
+    await phone.chooseFromLibrary({
       "a.jpg": await pictures.quadrants(800, 600).jpeg().toBuffer(),
       "b.jpg": first!,
       "c.jpg": second!,
@@ -120,12 +107,10 @@ test.describe("with a small quota", () => {
     await phone.tap("Resume uploads");
     await expect(phone.button("Photo 3, Upload failed")).toBeVisible();
     await expect(phone.text(/Your vault is full/)).toBeVisible();
-    await phone.screenshot("vault-failed");
 
     await phone.tap("Photo 1, Uploaded");
     await phone.tap(/Add a caption/);
     await phone.page.getByRole("textbox", { name: "Caption" }).fill("From the Skydeck");
-    await phone.screenshot("viewer-caption");
     await phone.tap("Save");
     await phone.page.getByRole("switch", { name: "Public" }).click();
     const edited = expect.objectContaining({ caption: "From the Skydeck", isPublic: true });
@@ -133,7 +118,6 @@ test.describe("with a small quota", () => {
     const picture = phone.page.getByRole("img", { name: "From the Skydeck" });
     await expectDrawn(picture, 800);
     await phone.expectAccessible();
-    await phone.screenshot("viewer");
 
     const { mouse } = phone.page;
     const shownWidth = async () => (await picture.boundingBox())!.width;
@@ -149,10 +133,8 @@ test.describe("with a small quota", () => {
     await expect(phone.text("2 of 3")).toBeVisible();
 
     await phone.tap("Delete photo");
-    await phone.screenshot("viewer-delete");
     await phone.tap("Delete");
     await expect(phone.text("2 of 2")).toBeVisible();
-    await phone.screenshot("viewer-failed");
     await phone.tap("Retry");
     await expect(phone.text(/^Uploaded$/)).toBeVisible();
     expect((await account.get("/photos")).items).toMatchObject([{ uploadState: "done" }, { uploadState: "done" }]);
@@ -185,10 +167,8 @@ test("a second phone shows what waits on the first, and keeps thumbnails for use
   await phone.openTab("Vault");
   await expectDrawn(phone.button("Photo 1, Uploaded").locator("img"), 480);
   await expect(phone.button("Photo 2, Waiting on your other phone")).toBeVisible();
-  await phone.screenshot("vault-second-phone");
   await phone.tap("Photo 1, Uploaded");
   await expect(phone.text("The full photo loads when there is a connection.")).toBeVisible();
-  await phone.screenshot("viewer-offline");
   await phone.goOnline();
   await expectDrawn(phone.page.getByRole("img", { name: "Photo 1" }), 800);
 });
