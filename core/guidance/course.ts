@@ -15,7 +15,7 @@ const RUN_LEAST_M = 40;
 
 /** The device's own heading, when it can be believed. */
 export const headingOf = ({ heading, speedMps }: Fix): number | null =>
-  heading !== null && heading >= 0 && (speedMps ?? 0) >= HEADING_SPEED_LEAST_MPS ? heading % 360 : null;
+  (speedMps ?? 0) >= HEADING_SPEED_LEAST_MPS ? heading : null;
 
 export const courseAfter = (course: Course | null, fix: Fix): Course => {
   const from = { lat: fix.lat, lng: fix.lng };

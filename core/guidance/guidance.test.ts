@@ -168,6 +168,7 @@ describe("odd fixes", () => {
     ["on a later step", { lat: drive[150]!.fix.lat, lng: drive[150]!.fix.lng, heading: 180 }],
     ["at the destination", { ...trackOf(TOWN)!.end, heading: 180 }],
     ["from a cell tower", { accuracyM: 900 }],
+    ["that iOS marks as invalid", { accuracyM: -1 }],
     ["not a number", { lat: NaN }],
     ["delivered late", drive[37]!.fix],
   ])("one fix %s changes nothing", (_, change) => {

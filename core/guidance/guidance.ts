@@ -55,8 +55,9 @@ const NEAR_START_M = 400;
 /** As far as a forecourt or a car park is from its road. */
 const ON_TRACK_WITHIN_M = 120;
 
+/** iOS marks a position as invalid with a negative accuracy. */
 export const isUsable = ({ lat, lng, accuracyM }: Fix): boolean =>
-  Number.isFinite(lat + lng) && (accuracyM ?? 0) <= ACCURACY_WORST_M;
+  Number.isFinite(lat + lng) && (accuracyM === null || (accuracyM >= 0 && accuracyM <= ACCURACY_WORST_M));
 
 export const isNearStart = (track: Track, position: Position): boolean =>
   metresBetween(position, track.start) <= NEAR_START_M;
@@ -83,15 +84,12 @@ const sightingOf = (fix: Fix): Sighting => {
   return { lat: fix.lat, lng: fix.lng, spreadM, toleranceM: ROAD_HALF_WIDTH_M + spreadM, heading: headingOf(fix) };
 };
 
-/** iOS reports an unknown speed as -1. */
-const speedOf = ({ speedMps }: Fix): number | null => (speedMps !== null && speedMps >= 0 ? speedMps : null);
-
 const secondsSince = (place: Place, fix: Fix): number =>
   Math.max(0.1, Math.abs(fix.timestamp - place.timestamp) / 1000);
 
 const expectationAt = (place: Place, fix: Fix): Expectation => {
   const seconds = secondsSince(place, fix);
-  const measuredMps = speedOf(fix);
+  const measuredMps = fix.speedMps;
   const speedErrorMps = measuredMps === null ? 6 : 0.6 + measuredMps / 25;
   // Whatever the speed at both ends of a gap, the car may have braked or sped up within it.
   const driftM = speedErrorMps * seconds + 0.3 * seconds ** 2;
@@ -106,7 +104,7 @@ const placeFollowing = (track: Track, place: Place, fix: Fix, sighting: Sighting
   const expected = expectationAt(place, fix);
   const match = matchNear(track, sighting, expected);
   if (!match || match.alongM < place.farthestM - WRONG_WAY_M - sighting.spreadM) return null;
-  const measuredMps = speedOf(fix);
+  const measuredMps = fix.speedMps;
   // At a red light the position drifts, and must not carry the car round the corner.
   const isStanding = measuredMps !== null && Math.max(measuredMps, place.speedMps) < STANDING_MPS;
   if (isStanding && Math.abs(match.alongM - place.alongM) < sighting.toleranceM) {
@@ -129,7 +127,7 @@ const placeFound = ({ alongM, segment }: Match, fix: Fix, sighting: Sighting, la
   spreadM: sighting.spreadM,
   stepIndex: segment.stepIndex,
   farthestM: alongM,
-  speedMps: speedOf(fix) ?? last?.speedMps ?? 0,
+  speedMps: fix.speedMps ?? last?.speedMps ?? 0,
   timestamp: fix.timestamp,
 });
 

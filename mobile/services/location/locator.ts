@@ -4,8 +4,10 @@ import type { Unsubscribe } from "@/services/device/device";
 /** "approximate" is a grant that can never pass a check-in; "off" is the phone's own location switch. */
 export type LocationAccess = "unasked" | "denied" | "off" | "approximate" | "whileUsing" | "always";
 
-export const givesFixes = (access: LocationAccess | null): boolean =>
-  access === "approximate" || access === "whileUsing" || access === "always";
+export const isPrecise = (access: LocationAccess): access is "whileUsing" | "always" =>
+  access === "whileUsing" || access === "always";
+
+export const givesFixes = (access: LocationAccess): boolean => access === "approximate" || isPrecise(access);
 
 export interface Locator {
   access(): Promise<LocationAccess>;
@@ -14,8 +16,8 @@ export interface Locator {
   askAlways: (() => Promise<void>) | null;
   /** Opens the system page that changes this state. Null where an app cannot, as in a browser. */
   openSettings: ((access: LocationAccess) => Promise<void>) | null;
-  /** High accuracy, every fix. `onTrouble` means that access may have changed. */
-  watch(onFix: (fix: Fix) => void, onTrouble: () => void): Unsubscribe;
+  /** High accuracy, every fix. The first may be one that the system remembers. */
+  watch(onFix: (fix: Fix) => void): Unsubscribe;
   acceptsMocked: boolean;
 }
 
@@ -25,15 +27,13 @@ interface PlatformReading {
   mocked?: boolean;
 }
 
-// iOS reports an unknown heading or speed as -1, and browsers as NaN.
-const known = (value: number | null): number | null => (value !== null && value >= 0 ? value : null);
-
+/** An unknown heading or speed is -1 on iOS and NaN in a browser. On Android it is 0, so no heading is exactly north. */
 export const fixFrom = ({ coords, timestamp, mocked = false }: PlatformReading): Fix => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracyM: coords.accuracy,
-  heading: known(coords.heading),
-  speedMps: known(coords.speed),
+  heading: coords.heading !== null && coords.heading > 0 ? coords.heading : null,
+  speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
   timestamp,
   mocked,
 });

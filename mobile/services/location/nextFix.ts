@@ -10,10 +10,7 @@ export const nextFix = (
   let stop = (): void => undefined;
   return new Promise<Fix | null>((resolve) => {
     const cancelDeadline = clock.after(deadlineMs, () => resolve(null));
-    const stopWatching = locator.watch(
-      (fix) => accept(fix) && resolve(fix),
-      () => undefined,
-    );
+    const stopWatching = locator.watch((fix) => accept(fix) && resolve(fix));
     stop = () => {
       cancelDeadline();
       stopWatching();

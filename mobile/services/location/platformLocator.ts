@@ -1,5 +1,7 @@
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
+import { FIX_AGE_MOST_MS } from "@passport/core/checkin/verification";
+import type { Unsubscribe } from "@/services/device/device";
 import { fixFrom, type Locator } from "./locator";
 
 const WATCH: Location.LocationOptions = {
@@ -9,6 +11,27 @@ const WATCH: Location.LocationOptions = {
   timeInterval: 1000,
   // Without a network, Android's dialog rejects the watch although GPS works.
   mayShowUserSettingsDialog: false,
+};
+
+const RESTART_AFTER_MS = 3000;
+
+/** iOS ends a stream at its first error, so one that fails is started again. */
+const stream = (report: Location.LocationCallback): Unsubscribe => {
+  let isWanted = true;
+  const fail = (): void =>
+    void setTimeout(() => {
+      if (!isWanted) return;
+      end();
+      started = start();
+    }, RESTART_AFTER_MS);
+  const start = (): Promise<Location.LocationSubscription | void> =>
+    Location.watchPositionAsync(WATCH, report, fail).catch(fail);
+  const end = (): void => void started.then((subscription) => subscription?.remove());
+  let started = start();
+  return () => {
+    isWanted = false;
+    end();
+  };
 };
 
 export const platformLocator: Locator = {
@@ -31,11 +54,22 @@ export const platformLocator: Locator = {
     access === "off" && Platform.OS === "android"
       ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
       : Linking.openSettings(),
-  watch: (onFix, onTrouble) => {
-    const started = Location.watchPositionAsync(WATCH, (reading) => onFix(fixFrom(reading)), onTrouble).catch(
-      onTrouble,
+  watch: (onFix) => {
+    let awaitsFirst = true;
+    const report = (reading: Location.LocationObject): void => {
+      awaitsFirst = false;
+      onFix(fixFrom(reading));
+    };
+    // In the background both systems may give a watch nothing, but they remember the fix that crossed the geofence.
+    Location.getLastKnownPositionAsync({ maxAge: FIX_AGE_MOST_MS }).then(
+      (reading) => reading && awaitsFirst && report(reading),
+      () => undefined,
     );
-    return () => void started.then((subscription) => subscription?.remove());
+    const stop = stream(report);
+    return () => {
+      awaitsFirst = false;
+      stop();
+    };
   },
   acceptsMocked: __DEV__,
 };

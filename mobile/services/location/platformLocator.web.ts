@@ -5,7 +5,7 @@ const ACCESS: Record<PermissionState, LocationAccess> = { granted: "whileUsing",
 // Safari goes on answering "prompt" after a grant, so the answer to our own question is remembered.
 let answered: LocationAccess | null = null;
 
-// The browser's own API: expo-location's web watch drops errors, and loses fixes once its ids and the browser's differ.
+// The browser's own API: expo-location's web watch loses fixes once its ids and the browser's differ.
 export const platformLocator: Locator = {
   access: async () => {
     const { state } = await navigator.permissions.query({ name: "geolocation" });
@@ -22,9 +22,9 @@ export const platformLocator: Locator = {
   },
   askAlways: null,
   openSettings: null,
-  watch: (onFix, onTrouble) => {
+  watch: (onFix) => {
     const options = { enableHighAccuracy: true, maximumAge: 0 };
-    const id = navigator.geolocation.watchPosition((reading) => onFix(fixFrom(reading)), onTrouble, options);
+    const id = navigator.geolocation.watchPosition((reading) => onFix(fixFrom(reading)), null, options);
     return () => navigator.geolocation.clearWatch(id);
   },
   acceptsMocked: __DEV__,

@@ -118,8 +118,10 @@ export const fenceCrossed =
 export const turnOnArrivalAlerts = (): AppThunk<Promise<Outcome>> => async (dispatch) => {
   if (!(await dispatch(notifier()).requestPermission()))
     return { ok: false, message: i18n.t("alerts:needsNotifications") };
-  if ((await dispatch(askForAlways())) !== "always") return { ok: false, message: i18n.t("alerts:needsAlways") };
-  return dispatch(arrivalAlerts.set(true));
+  const access = await dispatch(askForAlways());
+  if (access === "always") return dispatch(arrivalAlerts.set(true));
+  const lack = access === "off" ? "needsLocationOn" : access === "approximate" ? "needsPrecise" : "needsAlways";
+  return { ok: false, message: i18n.t(`alerts:${lack}`) };
 };
 
 export const watchOpenedAlerts =

@@ -47,6 +47,15 @@ test("no fence is armed without the toggle, notifications or 'always'", async ()
   expect(phone.state.fences).toEqual([]);
 });
 
+test.each([
+  ["off", "location services"],
+  ["approximate", "precise location"],
+] as const)("with location %s, the toggle names that and not 'always'", async (access, remedy) => {
+  const { phone } = await onTheRoad();
+  phone.state.access = access;
+  expect(await phone.dispatch(turnOnArrivalAlerts())).toEqual({ ok: false, message: expect.stringContaining(remedy) });
+});
+
 test("the window holds 20 fences, moves with the traveller, and drops a stamped stop", async () => {
   const { phone, cross, fenceIds } = await withAlerts();
   expect(await fenceIds()).toHaveLength(20);

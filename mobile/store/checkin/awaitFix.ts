@@ -6,7 +6,7 @@ import { momentOf } from "@/services/device/device";
 import { givesFixes } from "@/services/location/locator";
 import { onChange } from "@/store/listen";
 import { watchLocation } from "@/store/location/locationCommands";
-import { watchRestarted } from "@/store/location/locationSlice";
+import { selectHeldFix, selectLocationAccess, watchRestarted } from "@/store/location/locationSlice";
 import type { AppThunk } from "@/store/store";
 
 /** A cold GPS with no signal to assist it needs about this long. */
@@ -22,7 +22,7 @@ export interface JudgedFix extends FixVerdict {
 export const judgeFixAtHand =
   (stop: Stop): AppThunk<JudgedFix | null> =>
   (_dispatch, getState, { device }) => {
-    const { held } = getState().location;
+    const held = selectHeldFix(getState());
     return (
       held && { fix: held.fix, ...judgeFix(ageFix(held, momentOf(device.clock)), stop, device.locator.acceptsMocked) }
     );
@@ -40,7 +40,7 @@ export const awaitFix =
     if (atHand?.failure === null) return atHand;
 
     // A provider that has gone quiet, as browsers do when still, answers a new watch.
-    const { held } = getState().location;
+    const held = selectHeldFix(getState());
     if (held && clock.monotonicMs() - held.arrivedMs > FIX_AGE_MOST_MS) dispatch(watchRestarted());
 
     const cleanUps: (() => void)[] = [];
@@ -48,7 +48,7 @@ export const awaitFix =
       let [latest, patient] = [atHand, true];
       const consider = (): void => {
         latest = dispatch(judgeFixAtHand(stop)) ?? latest;
-        const lostAccess = !givesFixes(getState().location.access);
+        const lostAccess = !givesFixes(selectLocationAccess(getState()));
         if (lostAccess || latest?.failure === null || (latest && !patient && isHopeless(latest, stop))) resolve(latest);
       };
       const giveUp = (): void => resolve(latest);

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { positionAway } from "@passport/core/geo/position";
 import { stopNamed } from "@passport/core/testing/fixtures";
 import { watchLocation } from "@/store/location/locationCommands";
+import { selectLocationAccess } from "@/store/location/locationSlice";
 import { selectOutbox, selectVisits } from "@/store/records/ledgerSlice";
 import { endTrip, markStops, startTrip } from "@/store/trips/tripCommands";
 import { selectActiveItinerary, selectProgress, selectShownTrip } from "@/store/trips/tripSelectors";
@@ -156,6 +157,30 @@ test("GPS runs only while a screen in the foreground needs it, and no fix is kep
   expect(phone.gpsRunning()).toBe(true);
   leave();
   expect(phone.gpsRunning()).toBe(false);
+});
+
+test("location switched off and on from the quick settings is noticed while the screen stays open", async () => {
+  const { phone } = await atCheckIn();
+  for (const [access, running] of [
+    ["off", false],
+    ["whileUsing", true],
+  ] as const) {
+    await phone.clock.advance(0);
+    phone.state.access = access;
+    await phone.clock.advance(5000);
+    expect([phone.select(selectLocationAccess), phone.gpsRunning()]).toEqual([access, running]);
+  }
+});
+
+test("leaving the screen during the question about location starts no GPS", async () => {
+  const { phone } = await onTheRoad();
+  phone.state.access = "unasked";
+  const leaving = new AbortController();
+  const result = phone.dispatch(checkIn(WHALE, leaving.signal));
+  leaving.abort();
+  await phone.clock.advance(0);
+  expect(phone.gpsRunning()).toBe(false);
+  expect(await result).toEqual({ kind: "cancelled" });
 });
 
 test("leaving the screen ends the wait, and a later fix stamps nothing", async () => {

@@ -4,7 +4,7 @@ import { bearingBetween, type Position } from "@passport/core/geo/position";
 import { stopKey } from "@passport/core/sync/records";
 import type { Stop } from "@passport/core/wire/stops";
 import type { Visit } from "@passport/core/wire/visits";
-import type { LocationAccess } from "@/services/location/locator";
+import { isPrecise, type LocationAccess } from "@/services/location/locator";
 import { askForLocation, checkLocationAccess } from "@/store/location/locationCommands";
 import { selectLocationAccess } from "@/store/location/locationSlice";
 import { commit } from "@/store/records/commit";
@@ -30,8 +30,6 @@ export const checkInAttempted = createAction<{
   failure: FixFailure | null;
 }>("checkIn/attempted");
 
-const canVerify = (access: LocationAccess): boolean => access === "whileUsing" || access === "always";
-
 /** The stamp at this stop on the active trip or, when none is active, on the trip in the Passport. */
 export const selectStampAt = (state: RootState, stopId: string): Visit | null => {
   const trip = selectActiveTrip(state) ?? selectShownTrip(state);
@@ -51,8 +49,8 @@ export const checkIn =
     if (dispatch(judgeFixAtHand(stop))?.failure !== null) {
       if ((await dispatch(checkLocationAccess())) === "unasked") await dispatch(askForLocation());
     }
-    const hasAccess = (): boolean => canVerify(selectLocationAccess(getState()));
-    const judged = hasAccess() ? await dispatch(awaitFix(stop, cancelled)) : null;
+    const hasAccess = (): boolean => isPrecise(selectLocationAccess(getState()));
+    const judged = hasAccess() && !cancelled?.aborted ? await dispatch(awaitFix(stop, cancelled)) : null;
     if (cancelled?.aborted || account.closed.aborted) return { kind: "cancelled" };
     if (!hasAccess()) return { kind: "noAccess", access: selectLocationAccess(getState()) };
     if (!judged) return { kind: "noFix" };

@@ -12,6 +12,8 @@ import {
   watchStopped,
 } from "./locationSlice";
 
+const RECHECK_EVERY_MS = 3000;
+
 type AccessCommand = AppThunk<Promise<LocationAccess>>;
 
 export const checkLocationAccess =
@@ -57,14 +59,15 @@ export const openLocationSettings =
 /** Keeps GPS running until the answer is called. It never asks for permission. */
 export const watchLocation = (): AppThunk<Unsubscribe> => (dispatch) => {
   dispatch(watcherJoined());
-  void dispatch(checkLocationAccess());
   return () => void dispatch(watcherLeft());
 };
 
+const selectIsNeeded = (state: RootState): boolean => state.location.watchers > 0 && selectInForeground(state);
+
 // A change of access restarts the watch, since a precise grant does not sharpen one that is already running.
 const selectWantedWatch = (state: RootState): string | null => {
-  const { watchers, access, restarts } = state.location;
-  return watchers > 0 && selectInForeground(state) && givesFixes(access) ? `${access} ${restarts}` : null;
+  const { access, restarts } = state.location;
+  return selectIsNeeded(state) && givesFixes(access) ? `${access} ${restarts}` : null;
 };
 
 /** Runs GPS exactly while a screen in the foreground needs it. */
@@ -77,12 +80,21 @@ export const startLocation =
       onChange(selectWantedWatch, (wanted) => {
         stopWatching?.();
         stopWatching = wanted
-          ? device.locator.watch((fix) => dispatch(fixArrived({ fix, at: momentOf(device.clock) })), recheck)
+          ? device.locator.watch((fix) => dispatch(fixArrived({ fix, at: momentOf(device.clock) })))
           : null;
         // The monotonic clock stands still while a phone sleeps, so a fix kept across a pause would seem fresh.
         if (!wanted) dispatch(watchStopped());
       }),
     );
+    // Android's quick settings switch location with no event, and leave the app in the foreground.
+    let cancelRecheck: Unsubscribe | null = null;
+    const keepRechecking = (isNeeded: boolean): void => {
+      cancelRecheck?.();
+      if (!isNeeded) return;
+      recheck();
+      cancelRecheck = device.clock.after(RECHECK_EVERY_MS, () => keepRechecking(true));
+    };
+    dispatch(onChange(selectIsNeeded, keepRechecking));
     dispatch(onChange(selectInForeground, (inForeground) => inForeground && recheck()));
     await dispatch(checkLocationAccess());
   };

@@ -13,6 +13,13 @@ interface LocationState {
   held: HeldFix | null;
 }
 
+/** A watch can begin with a position that the phone remembers from far back along the road. */
+const REMEMBERED_AFTER_MS = 120_000;
+
+// An age of Infinity is unknown, as with a wrong clock, and the fix may well be new.
+const isRemembered = ({ ageAtArrivalMs }: HeldFix): boolean =>
+  Number.isFinite(ageAtArrivalMs) && ageAtArrivalMs > REMEMBERED_AFTER_MS;
+
 const initialState: LocationState = { access: "unasked", watchers: 0, restarts: 0, held: null };
 
 export const locationSlice = createSlice({
@@ -28,9 +35,15 @@ export const locationSlice = createSlice({
       state.held = holdFix(state.held, payload.fix, payload.at);
     },
   },
-  selectors: { selectLocationAccess: (state) => state.access, selectFix: (state) => state.held?.fix ?? null },
+  selectors: {
+    selectLocationAccess: (state) => state.access,
+    /** However old it is, for check-in to judge. */
+    selectHeldFix: (state) => state.held,
+    /** Where the traveller is. */
+    selectFix: ({ held }) => (held && !isRemembered(held) ? held.fix : null),
+  },
 });
 
 export const { accessChecked, watcherJoined, watcherLeft, watchRestarted, watchStopped, fixArrived } =
   locationSlice.actions;
-export const { selectLocationAccess, selectFix } = locationSlice.selectors;
+export const { selectLocationAccess, selectHeldFix, selectFix } = locationSlice.selectors;
