@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Notice } from "@/component/common/Notice";
 import { NumberedRow } from "@/component/common/NumberedRow";
-import { PillInput } from "@/component/common/PillInput";
 import { Screen } from "@/component/common/Screen";
+import { SearchBox } from "@/component/common/SearchBox";
 import { headFor } from "@/store/drive/driveCommands";
 import { useDriving } from "@/store/drive/useDriving";
 import { useAppSelector } from "@/store/hooks";
@@ -29,34 +29,24 @@ export const Detour = (): ReactNode => {
   const rows = itinerary
     .map((entry, index) => ({ ...entry, ordinal: index + 1 }))
     .filter(({ stop }) => !stop.retired && stopMatches(stop, search));
+  const targetIndex = rows.findIndex(({ stop }) => stop.id === target?.id);
   const isSearching = search.trim() !== "";
   const goBack = (): void => navigation.goBack();
   return (
     <Screen title={t("detourList.title")} scroll={false}>
-      <View className="gap-2 px-4 pb-2">
-        <PillInput
-          hideLabel
-          icon="magnify"
-          label={t("detourList.search")}
-          placeholder={t("detourList.search")}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
-        {trip && !isSearching && <LeftBehindOffer trip={trip} onSkipped={goBack} />}
+      <View className="max-h-[55%] gap-2 px-4 pb-2">
+        <SearchBox label={t("detourList.search")} value={search} onChangeText={setSearch} />
+        {trip && !isSearching && (
+          <ScrollView>
+            <LeftBehindOffer trip={trip} onSkipped={goBack} />
+          </ScrollView>
+        )}
       </View>
       <FlashList
         // The whole list opens at the target, and each search at its first match.
         key={search}
         data={rows}
-        initialScrollIndex={
-          isSearching
-            ? undefined
-            : Math.max(
-                0,
-                rows.findIndex(({ stop }) => stop.id === target?.id),
-              )
-        }
+        initialScrollIndex={isSearching || targetIndex < 0 ? undefined : targetIndex}
         keyExtractor={({ stop }) => stop.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pill } from "@/component/common/Pill";
 import { useLocationRemedy } from "@/component/common/useLocationRemedy";
+import { isPrecise } from "@/services/location/locator";
 import { useAppSelector } from "@/store/hooks";
 import { selectLocationAccess } from "@/store/location/locationSlice";
 import { Offer } from "./Offer";
@@ -10,7 +11,7 @@ export const LocationOffer = (): ReactNode => {
   const { t } = useTranslation("drive");
   const { remedy, apply } = useLocationRemedy();
   const access = useAppSelector(selectLocationAccess);
-  if (access === "whileUsing" || access === "always") return null;
+  if (isPrecise(access)) return null;
   const label = t(remedy === "openSettings" ? "location.openSettings" : "location.allow");
   return (
     <Offer message={t(remedy === "browserSettings" ? "location.inBrowser" : `location.${access}`)}>

@@ -18,7 +18,7 @@ export const NoSteps = ({ target }: NoStepsProps): ReactNode => {
   const dispatch = useAppDispatch();
   const hasFailed = useAppSelector(selectRouteRequest) === "failed";
   return (
-    <ScrollView contentContainerClassName="py-2">
+    <ScrollView tabIndex={0} contentContainerClassName="py-2">
       <WayBanner target={target} />
       <View className="gap-4 px-4 py-2">
         <LocationOffer />

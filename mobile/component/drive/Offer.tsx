@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/component/common/Text";
+import { TEXT_GROWTH } from "@/theme/tokens";
 
 interface OfferProps {
   title?: string;
@@ -12,7 +13,11 @@ interface OfferProps {
 export const Offer = ({ title, message, children }: OfferProps): ReactNode => (
   <View aria-live="polite" className="gap-2 rounded-banner border border-primary bg-faint p-3">
     <View>
-      {title ? <Text variant="heading">{title}</Text> : null}
+      {title ? (
+        <Text variant="strong" maxFontSizeMultiplier={TEXT_GROWTH.inColumn}>
+          {title}
+        </Text>
+      ) : null}
       {message ? <Text variant="detail">{message}</Text> : null}
     </View>
     <View className="flex-row flex-wrap gap-2">{children}</View>

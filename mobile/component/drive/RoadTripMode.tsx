@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { Notice } from "@/component/common/Notice";
 import { Pill } from "@/component/common/Pill";
 import { Screen } from "@/component/common/Screen";
@@ -13,6 +14,9 @@ import { TargetSheet } from "./TargetSheet";
 import { useTripActions } from "./useTripActions";
 import { WayBanner } from "./WayBanner";
 
+/** In less height than this, at the phone's text size, the words need all of the screen. */
+const ROOM_FOR_MAP = 400;
+
 export const RoadTripMode = (): ReactNode => {
   const { t } = useTranslation("drive");
   const navigation = useNavigation();
@@ -20,6 +24,8 @@ export const RoadTripMode = (): ReactNode => {
   const trip = useAppSelector(selectActiveTrip);
   const target = useAppSelector(selectTarget);
   const hasTrips = useAppSelector((state) => selectTrips(state).length > 0);
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForMap = height / fontScale >= ROOM_FOR_MAP;
   useDriving();
 
   if (!trip) {
@@ -52,8 +58,8 @@ export const RoadTripMode = (): ReactNode => {
   return (
     <Screen scroll={false}>
       <WayBanner target={target} />
-      <DriveMap target={target} />
-      <TargetSheet trip={trip} target={target} />
+      {hasRoomForMap && <DriveMap target={target} />}
+      <TargetSheet trip={trip} target={target} underMap={hasRoomForMap} />
     </Screen>
   );
 };

@@ -52,6 +52,8 @@ export const RouteSteps = (): ReactNode => {
       />
       {route ? (
         <FlashList
+          // No step is a control, and the list must still scroll by keyboard.
+          tabIndex={0}
           data={route.steps}
           contentContainerStyle={{ padding: GUTTER }}
           ListHeaderComponent={

@@ -1,77 +1,51 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import type { Stop } from "@passport/core/wire/stops";
 import type { Trip } from "@passport/core/wire/trips";
-import { Pill } from "@/component/common/Pill";
-import { RoundAction } from "@/component/common/RoundAction";
-import { Text } from "@/component/common/Text";
-import {
-  selectIsDetour,
-  selectIsTargetKept,
-  selectStopsLeftBehind,
-  selectStopToStamp,
-} from "@/store/drive/driveSelectors";
+import { useSmallScreen } from "@/component/common/useSmallScreen";
+import { selectIsTargetKept, selectStopsLeftBehind, selectStopToStamp } from "@/store/drive/driveSelectors";
 import { targetKept } from "@/store/drive/driveSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { setDetour } from "@/store/trips/tripCommands";
-import { GUTTER } from "@/theme/tokens";
 import { ArrivalBanner } from "./ArrivalBanner";
+import { DriveActions } from "./DriveActions";
 import { LeftBehindOffer } from "./LeftBehindOffer";
 import { LocationOffer } from "./LocationOffer";
 import { NextStops } from "./NextStops";
-import { TripTiles } from "./TripTiles";
-import { useTripActions } from "./useTripActions";
+import { TargetName } from "./TargetName";
+import { TargetTiles } from "./TargetTiles";
 
 interface TargetSheetProps {
   trip: Trip;
   target: Stop;
+  /** Under a map the actions are pinned. Without one, large text needs the room, and they scroll with the rest. */
+  underMap: boolean;
 }
 
-export const TargetSheet = ({ trip, target }: TargetSheetProps): ReactNode => {
-  const { t } = useTranslation(["drive", "common"]);
-  const navigation = useNavigation();
+export const TargetSheet = ({ trip, target, underMap }: TargetSheetProps): ReactNode => {
   const dispatch = useAppDispatch();
-  const { run, skip } = useTripActions();
-  const isDetour = useAppSelector(selectIsDetour);
+  const small = useSmallScreen();
   const reached = useAppSelector(selectStopToStamp);
   const offersSkip = useAppSelector((state) => !selectIsTargetKept(state) && selectStopsLeftBehind(state).length > 0);
+  const hasOffer = reached !== null || offersSkip;
 
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => scroller.current?.scrollTo({ y: 0 }), [reached?.id, target.id, offersSkip]);
-
-  const place = t("common:place", { town: target.town, state: target.state });
+  const actions = <DriveActions trip={trip} target={target} />;
+  const height = !underMap ? "flex-1" : hasOffer && small ? "max-h-[60%] shrink" : "max-h-[49%] shrink";
   return (
-    <View className="-mt-4 max-h-[49%] shrink overflow-hidden rounded-t-sheet border border-b-0 border-quiet bg-page">
-      <ScrollView ref={scroller} contentContainerStyle={{ gap: 12, paddingHorizontal: GUTTER, paddingVertical: 12 }}>
+    <View className={`overflow-hidden rounded-t-sheet border border-b-0 border-quiet bg-page ${height}`}>
+      <ScrollView
+        // A new target or offer is shown from the top.
+        key={`${target.id} ${reached?.id} ${offersSkip}`}
+        contentContainerClassName={`px-4 ${small ? "gap-2 py-2" : "gap-3 py-3"}`}
+      >
         <LocationOffer />
         {reached && <ArrivalBanner stop={reached} />}
         {offersSkip && <LeftBehindOffer trip={trip} onKeep={() => dispatch(targetKept(target.id))} />}
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <Text variant="label">{t(isDetour ? "detourIn" : "nextStopIn", { place })}</Text>
-            <Text role="heading" variant="title" testID="drive-target">
-              {target.name}
-            </Text>
-          </View>
-          {isDetour && (
-            <Pill small kind="outline" label={t("endDetour")} onPress={() => run(setDetour(trip.id, null))} />
-          )}
-        </View>
-        <TripTiles />
-        <View className="flex-row">
-          <RoundAction icon="skip-next" label={t("skip")} onPress={() => skip(trip, [target])} />
-          <RoundAction icon="directions-fork" label={t("detour")} onPress={() => navigation.navigate("Detour")} />
-          <RoundAction icon="directions" label={t("route")} onPress={() => navigation.navigate("RouteSteps")} />
-          <RoundAction
-            icon="stamper"
-            label={t("checkIn")}
-            onPress={() => navigation.navigate("CheckIn", { stopId: target.id })}
-          />
-        </View>
+        <TargetName trip={trip} target={target} />
+        <TargetTiles />
+        {!underMap && actions}
         <NextStops target={target} />
       </ScrollView>
+      {underMap && <View className={`border-t border-quiet px-2 pb-1 ${small ? "pt-1" : "pt-2"}`}>{actions}</View>}
     </View>
   );
 };

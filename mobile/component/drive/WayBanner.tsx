@@ -53,14 +53,13 @@ export const WayBanner = ({ target }: WayBannerProps): ReactNode => {
     );
   }
   const isToStart = way.kind === "toStart";
-  const hasArrived = !isToStart && way.reason === "routeEnded" && way.distanceM <= target.radiusM;
   return (
     <Signboard
       idle={warning !== null}
       picture={<CompassArrow bearing={way.bearing} />}
       glance={distanceText(way.distanceM, units)}
       aside={t(`compass.${compassPoint(way.bearing)}`)}
-      words={t(`way.${isToStart ? "toStart" : hasArrived ? "arrived" : way.reason}`)}
+      words={t(`way.${way.kind === "straightLine" ? way.reason : way.kind}`)}
       button={isToStart && <MuteButton />}
       footnote={warning ?? (isToStart ? t("way.then", { instruction: stepText(way.departure, target.name) }) : null)}
     />

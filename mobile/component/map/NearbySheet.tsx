@@ -51,7 +51,7 @@ export const NearbySheet = memo(({ pins }: NearbySheetProps): ReactNode => {
         <IconDisc icon={open ? "chevron-down" : "chevron-up"} size={32} />
       </Pressable>
       {open && (
-        <ScrollView contentContainerClassName="gap-2 px-4 pb-3">
+        <ScrollView tabIndex={0} contentContainerClassName="gap-2 px-4 pb-3">
           {count === null && <NoPosition />}
           {count === 0 && <Text variant="label">{t("nearby.nearest")}</Text>}
           {rows.map((pin, index) => (

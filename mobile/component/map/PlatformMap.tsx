@@ -15,6 +15,7 @@ import { regionOf, viewportOf } from "./region";
 
 const GLIDE_MS = 500;
 const HEADING_STEP = 15;
+const DASHES = [6, 8];
 
 const latLng = ({ lat, lng }: Position): LatLng => ({ latitude: lat, longitude: lng });
 
@@ -35,7 +36,7 @@ const Road = memo(function Road({ coordinates, color, edge, zIndex }: RoadProps)
 });
 
 const TileMap = (canvas: CanvasProps): ReactElement => {
-  const { view, steer, line, groups, here, guidedRoute, padding, onPressGroup } = canvas;
+  const { view, steer, line, groups, here, guidedRoute, straightLineTo, onPressGroup } = canvas;
   const { t } = useTranslation("map");
   const map = useRef<MapView>(null);
   const shown = useRef(view);
@@ -78,7 +79,6 @@ const TileMap = (canvas: CanvasProps): ReactElement => {
       onPanDrag={noteTouch}
       onDoublePress={noteTouch}
       onRegionChangeComplete={settle}
-      legalLabelInsets={{ top: 0, right: 0, left: 8, bottom: (padding?.bottom ?? 0) + 8 }}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -87,6 +87,15 @@ const TileMap = (canvas: CanvasProps): ReactElement => {
     >
       {highway && <Road coordinates={highway} color={colors.primary} edge={colors.title} zIndex={1} />}
       {guided && <Road coordinates={guided} color={mapColors.guided} edge={mapColors.guidedEdge} zIndex={3} />}
+      {here && straightLineTo && (
+        <Polyline
+          coordinates={[here, straightLineTo].map(latLng)}
+          strokeColor={mapColors.guided}
+          strokeWidth={3}
+          lineDashPattern={DASHES}
+          zIndex={5}
+        />
+      )}
       {/* A marker is drawn once, so its key changes with whatever it shows. */}
       {groups.map((group, index) => (
         <Marker

@@ -2,13 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { createSelector } from "@reduxjs/toolkit";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { selectRouteLine } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
 import { selectFix } from "@/store/location/locationSlice";
 import { useLocationWatch } from "@/store/location/useLocationWatch";
 import { selectShownItinerary, selectShownTrip, selectTarget } from "@/store/trips/tripSelectors";
-import { radii } from "@/theme/tokens";
 import type { IconButtonProps } from "../common/IconButton";
 import { Screen } from "../common/Screen";
 import type { MapCamera } from "./mapProps";
@@ -17,7 +15,6 @@ import { pinsOf } from "./pinsOf";
 import { RouteMap } from "./RouteMap";
 
 const NEIGHBOURHOOD_ZOOM = 9;
-const UNDER_THE_SHEET = { bottom: radii.sheet };
 
 const selectPins = createSelector([selectShownItinerary, selectShownTrip, selectTarget], (itinerary, trip, target) =>
   pinsOf(itinerary, trip?.status === "active" && target ? target.id : null),
@@ -47,16 +44,7 @@ export const RouteMapScreen = (): ReactNode => {
 
   return (
     <Screen title={t("title")} scroll={false} action={followed ? showRoute : here ? showMe : undefined}>
-      <View className="flex-1" style={{ marginBottom: -UNDER_THE_SHEET.bottom }}>
-        <RouteMap
-          line={line}
-          pins={pins}
-          here={here}
-          camera={camera}
-          padding={UNDER_THE_SHEET}
-          onPressStop={openStop}
-        />
-      </View>
+      <RouteMap line={line} pins={pins} here={here} camera={camera} onPressStop={openStop} />
       <NearbySheet pins={pins} />
     </Screen>
   );

@@ -4,7 +4,7 @@ import type { Steering } from "./useSteering";
 
 /** What both the platform's map and the drawn atlas are given. Neither decides anything: they draw it. */
 export interface CanvasProps
-  extends Pick<RouteMapProps, "here" | "guidedRoute" | "padding">, Pick<Steering, "view" | "steer"> {
+  extends Pick<RouteMapProps, "here" | "guidedRoute" | "straightLineTo">, Pick<Steering, "view" | "steer"> {
   /** Null where the line would mislead. */
   line: RouteMapProps["line"] | null;
   groups: readonly PinGroup[];

@@ -26,29 +26,29 @@ const PHONE = { width: 390, height: 700 };
 const TULSA = { lat: 36.15, lng: -95.99 };
 const pins = BUNDLED_STOPS.map((stop, index): MapPin => ({ stop, state: index === 1 ? "target" : "pending" }));
 const groupsAt = pinGrouper(pins);
-const over = (at: typeof TULSA, zoom: number) => viewportFor({ kind: "follow", at, zoom }, PHONE, {});
+const over = (at: typeof TULSA, zoom: number) => viewportFor({ kind: "follow", at, zoom }, PHONE);
 
 describe("the viewport", () => {
-  it("fits every stop clear of the overlays", () => {
-    const view = viewportFor({ kind: "fit", around: BUNDLED_STOPS }, PHONE, { top: 120, bottom: 400 });
+  it("fits every stop on a short map clear of the buttons at its side", () => {
+    const view = viewportFor({ kind: "fit", around: BUNDLED_STOPS }, { width: 390, height: 136 });
     const spots = BUNDLED_STOPS.map((stop) => onScreen(view, toWorld(stop)));
-    expect(spots.filter(([x, y]) => x < 22 || x > 368 || y < 174 || y > 246)).toEqual([]);
+    expect(spots.filter(([x, y]) => x < 22 || x > 314 || y < 44 || y > 124)).toEqual([]);
     // Height is the limit here, and the route fills most of the 72 points that are left.
     expect(spots.at(-1)![1] - spots[0]![1]).toBeGreaterThan(64);
   });
 
-  it("leaves room on a short map for the target's pin above and the scale bar below", () => {
+  it("leaves room for the target's pin above and the scale bar below", () => {
     const around = [BUNDLED_STOPS[7]!, TULSA];
-    const view = viewportFor({ kind: "fit", around }, { width: 390, height: 240 }, {});
+    const view = viewportFor({ kind: "fit", around }, { width: 390, height: 240 });
     const [north, south] = around.map((place) => onScreen(view, toWorld(place))[1]);
     expect(north).toBeGreaterThan(44);
     expect(south).toBeLessThan(240 - 50);
   });
 
   it.each([[[]], [[TULSA]], [[TULSA, { lat: -90, lng: 180 }]]])(
-    "stays finite for %j, under overlays that leave no room",
+    "stays finite for %j, on a map with no room",
     (around) => {
-      const { x, y, zoom } = viewportFor({ kind: "fit", around }, PHONE, { top: 500, bottom: 500 });
+      const { x, y, zoom } = viewportFor({ kind: "fit", around }, { width: 40, height: 10 });
       expect([x, y].every(Number.isFinite) && zoom >= ZOOM.least && zoom <= ZOOM.most).toBe(true);
     },
   );
@@ -108,7 +108,7 @@ describe("the atlas", () => {
   });
 
   it("names both ends of the whole route", () => {
-    const view = viewportFor({ kind: "fit", around: BUNDLED_STOPS }, PHONE, {});
+    const view = viewportFor({ kind: "fit", around: BUNDLED_STOPS }, PHONE);
     const labels = labelsOn(sheetFor(view, null, false), groupsAt(groupingLevel(view.zoom)), highway);
     expect(labels.map(({ text }) => text)).toEqual(expect.arrayContaining(["Chicago", "Los Angeles"]));
   });

@@ -13,10 +13,8 @@ export interface Traveller extends Position {
 }
 
 /** Compared by value. Moving the map by hand suspends it, until its `kind` changes or the traveller recentres. */
-export type MapCamera = { kind: "fit"; around: readonly Position[] } | { kind: "follow"; at: Position; zoom: number };
-
-/** Points of each edge that overlays cover. The camera and the map's own buttons keep clear of them. */
-export type MapPadding = Partial<Record<"top" | "right" | "bottom" | "left", number>>;
+export type MapCamera =
+  { kind: "fit"; around: readonly Position[]; closestZoom?: number } | { kind: "follow"; at: Position; zoom: number };
 
 /** `line`, `pins` and `guidedRoute` are redrawn when their identity changes, so memoise them. */
 export interface RouteMapProps {
@@ -24,7 +22,8 @@ export interface RouteMapProps {
   pins: readonly MapPin[];
   here: Traveller | null;
   guidedRoute?: readonly Position[] | null;
+  /** Where there are no turns to follow, a dashed line is drawn from `here` to this place. */
+  straightLineTo?: Position | null;
   camera: MapCamera;
-  padding?: MapPadding;
   onPressStop: (stopId: string) => void;
 }

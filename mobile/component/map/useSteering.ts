@@ -1,6 +1,6 @@
 import { useState } from "react";
-import type { MapCamera, MapPadding } from "./mapProps";
-import { clearMiddle, viewportFor, zoomedAbout, type Size, type Viewport } from "./viewport";
+import type { MapCamera } from "./mapProps";
+import { middleOf, viewportFor, zoomedAbout, type Size, type Viewport } from "./viewport";
 
 export interface Steering {
   view: Viewport;
@@ -18,16 +18,12 @@ interface Wishes {
 }
 
 /** Shares the viewport between the screen's camera and the traveller's hands. */
-export const useSteering = (camera: MapCamera, size: Size, padding: MapPadding): Steering => {
+export const useSteering = (camera: MapCamera, size: Size): Steering => {
   const { kind } = camera;
   const [wishes, setWishes] = useState<Wishes>({ kind });
   if (wishes.kind !== kind) setWishes({ kind });
 
-  const aimed = viewportFor(
-    kind === "follow" ? { ...camera, zoom: wishes.followZoom ?? camera.zoom } : camera,
-    size,
-    padding,
-  );
+  const aimed = viewportFor(kind === "follow" ? { ...camera, zoom: wishes.followZoom ?? camera.zoom } : camera, size);
   const steer: Steering["steer"] = (move) =>
     setWishes((before) => ({ kind, view: move({ ...(before.view ?? aimed), ...size }) }));
 
@@ -36,7 +32,7 @@ export const useSteering = (camera: MapCamera, size: Size, padding: MapPadding):
     byHand: wishes.view !== undefined,
     steer,
     zoomBy: (levels) => {
-      const zoomed = (view: Viewport): Viewport => zoomedAbout(view, levels, clearMiddle(size, padding));
+      const zoomed = (view: Viewport): Viewport => zoomedAbout(view, levels, middleOf(size));
       if (kind === "follow" && !wishes.view) setWishes({ kind, followZoom: zoomed(aimed).zoom });
       else steer(zoomed);
     },

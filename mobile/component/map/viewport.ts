@@ -1,6 +1,6 @@
 import type { Position } from "@passport/core/geo/position";
 import { geoMercator } from "d3-geo";
-import type { MapCamera, MapPadding } from "./mapProps";
+import type { MapCamera } from "./mapProps";
 
 export type Point = [x: number, y: number];
 
@@ -21,9 +21,15 @@ const WORLD = 2 ** 18;
 export const ZOOM = { least: 3, most: 18, closestFit: 16.5, streets: 12.5 } as const;
 
 const EQUATOR_M = 40_075_017;
-/** Deeper above and below, for the height of the target's pin and of the scale bar. */
-const FIT_MARGIN = { across: 32, down: 54 };
+/** They clear the target's pin above and the scale bar below. On a short map the buttons take all of one side. */
+const FIT_MARGINS = {
+  usual: { top: 54, right: 32, bottom: 54, left: 32 },
+  short: { top: 48, right: 80, bottom: 16, left: 32 },
+};
 const LEAST_ROOM = 24;
+
+/** A short map has no scale bar, which would hide too much of it. */
+export const isShort = ({ height }: Size): boolean => height < 200;
 
 export const mercator = geoMercator()
   .scale(WORLD / (2 * Math.PI))
@@ -77,10 +83,7 @@ export const pannedBy = (view: Viewport, [right, down]: Point): Viewport =>
 export const zoomedAbout = (view: Viewport, levels: number, spot: Point): Viewport =>
   holding(view, view.zoom + levels, underScreen(view, spot), spot);
 
-export const clearMiddle = (
-  { width, height }: Size,
-  { top = 0, right = 0, bottom = 0, left = 0 }: MapPadding,
-): Point => [(width + left - right) / 2, (height + top - bottom) / 2];
+export const middleOf = ({ width, height }: Size): Point => [width / 2, height / 2];
 
 export const boundsOf = (points: readonly Point[]): [least: Point, most: Point] => {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
@@ -98,18 +101,18 @@ export const boundsOf = (points: readonly Point[]): [least: Point, most: Point] 
 
 const MIDDLE_OF_THE_ROUTE: MapCamera = { kind: "follow", at: { lat: 37, lng: -103 }, zoom: 4 };
 
-export const viewportFor = (camera: MapCamera, size: Size, padding: MapPadding): Viewport => {
-  const middle = clearMiddle(size, padding);
-  if (camera.kind === "follow") return holding(size, camera.zoom, toWorld(camera.at), middle);
-  if (camera.around.length === 0) return viewportFor(MIDDLE_OF_THE_ROUTE, size, padding);
+export const viewportFor = (camera: MapCamera, size: Size): Viewport => {
+  if (camera.kind === "follow") return holding(size, camera.zoom, toWorld(camera.at), middleOf(size));
+  if (camera.around.length === 0) return viewportFor(MIDDLE_OF_THE_ROUTE, size);
   const [[left, top], [right, bottom]] = boundsOf(camera.around.map(toWorld));
-  const room = (side: number, margin: number, before = 0, after = 0): number =>
-    Math.max(LEAST_ROOM, side - before - after - 2 * margin);
+  const margin = FIT_MARGINS[isShort(size) ? "short" : "usual"];
+  const [across, down] = [size.width - margin.left - margin.right, size.height - margin.top - margin.bottom];
   const zoom = Math.min(
-    ZOOM.closestFit,
-    zoomShowing(right - left, room(size.width, FIT_MARGIN.across, padding.left, padding.right)),
-    zoomShowing(bottom - top, room(size.height, FIT_MARGIN.down, padding.top, padding.bottom)),
+    camera.closestZoom ?? ZOOM.closestFit,
+    zoomShowing(right - left, Math.max(LEAST_ROOM, across)),
+    zoomShowing(bottom - top, Math.max(LEAST_ROOM, down)),
   );
+  const middle: Point = [margin.left + across / 2, margin.top + down / 2];
   // In steps, so that fitting a moving traveller does not change the scale at every fix.
   return holding(size, Math.floor(zoom * 8) / 8, [(left + right) / 2, (top + bottom) / 2], middle);
 };

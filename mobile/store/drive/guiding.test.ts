@@ -7,7 +7,7 @@ import { localDirections } from "@/services/directions/localDirections";
 import { updateProfile } from "@/store/profile/profile";
 import { selectActiveTrip, selectTarget } from "@/store/trips/tripSelectors";
 import { headFor, skipStops, undoSkip } from "./driveCommands";
-import { selectIsDetour, selectNextThree, selectStopsLeftBehind } from "./driveSelectors";
+import { selectIsDetour, selectNextThree, selectStopsLeftBehind, selectStopToStamp } from "./driveSelectors";
 import { routeStyle, routeWanted, selectRoute, selectSignalLost, voiceMuted } from "./driveSlice";
 import { cornerRoute, drivingPhone, ok, refusal, type Reply } from "./testing/drivingPhone";
 
@@ -74,6 +74,28 @@ describe("with no directions", () => {
     expect(phone.way()?.kind).toBe("turn");
   });
 
+  test("inside the target's circle the traveller has arrived, whatever became of the route", async () => {
+    const phone = await settingOff(() => refusal(503, "directions_off"));
+    phone.standAt(SIGN!, { metresAway: SIGN!.radiusM + 21 });
+    expect(phone.way()).toMatchObject({ reason: "unavailable" });
+    phone.standAt(SIGN!, { metresAway: SIGN!.radiusM + 19 });
+    expect(phone.way()).toEqual({ kind: "arrived", bearing: expect.any(Number), distanceM: expect.any(Number) });
+  });
+
+  test("a position that the phone remembers from long ago starts no route and makes no offer", async () => {
+    const phone = await drivingPhone();
+    phone.standAt(stopNamed("wigwam-motel-holbrook"), { timestamp: phone.clock.wallMs() - 40 * 60_000 });
+    await phone.openRoadTripMode();
+    expect([phone.way(), phone.select(selectStopToStamp), phone.select(selectStopsLeftBehind)]).toEqual([
+      null,
+      null,
+      [],
+    ]);
+    phone.standAt(START);
+    await phone.wait();
+    expect(ownRequests(phone).map(({ from }) => from.lat)).toEqual([expect.closeTo(START.lat)]);
+  });
+
   test("an approximate location gives a bearing and asks for no route", async () => {
     const phone = await drivingPhone();
     phone.standAt(START, { accuracyM: 3000 });
@@ -108,7 +130,7 @@ describe("on a route", () => {
     phone.standAt(START);
     await phone.openRoadTripMode();
     await phone.driveThrough(MOMENTS);
-    expect([phone.way(), phone.state.spoken]).toEqual([expect.objectContaining({ reason: "routeEnded" }), []]);
+    expect([phone.way(), phone.state.spoken]).toEqual([expect.objectContaining({ kind: "arrived" }), []]);
   });
 
   test("lost GPS is told once, and guidance goes on when it returns", async () => {
@@ -158,6 +180,13 @@ describe("on a route", () => {
       distanceM: expect.closeTo(90, 0),
     });
     expect(ownRequests(phone)).toHaveLength(1);
+  });
+
+  test("a route that stops short of the stop's circle says so, and points on to the stop", async () => {
+    const roadEnd = positionAway(SIGN!, 500, 0);
+    const phone = await settingOff(({ from }) => ok(cornerRoute({ from, to: roadEnd })));
+    await phone.driveThrough(driveAlong(phone.select(selectRoute)!));
+    expect(phone.way()).toMatchObject({ reason: "routeEnded", bearing: expect.closeTo(180, 0) });
   });
 
   test("the old road is asked for until Fastest is chosen", async () => {

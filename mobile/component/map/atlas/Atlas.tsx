@@ -6,10 +6,11 @@ import { TOUCH_TARGET } from "@/theme/tokens";
 import type { CanvasProps } from "../canvasProps";
 import { DOT_SIZE, HereDot } from "../HereDot";
 import { PinFace, pinFoot, pinLabel } from "../PinFace";
-import { isInside, onScreen, pannedBy, toWorld, zoomedAbout, type Point } from "../viewport";
+import { isInside, isShort, onScreen, pannedBy, toWorld, zoomedAbout, type Point } from "../viewport";
 import { ScaleBar } from "./ScaleBar";
 import { Sheet } from "./Sheet";
 import { sheetFor } from "./sheetFor";
+import { StraightLine } from "./StraightLine";
 import { useWheel } from "./useWheel";
 
 /** A browser ends a drag that began on a pin with a click on it. */
@@ -22,7 +23,7 @@ const at = (x: number, y: number, scale = 1): ViewStyle => ({
 
 /** The map that needs no signal and no key. */
 export const Atlas = (canvas: CanvasProps): ReactElement => {
-  const { view, steer, line, groups, here, guidedRoute, padding, onPressGroup } = canvas;
+  const { view, steer, line, groups, here, guidedRoute, straightLineTo, onPressGroup } = canvas;
   const { t } = useTranslation("map");
   const surface = useRef<View>(null);
   const draggedAt = useRef(-Infinity);
@@ -59,6 +60,7 @@ export const Atlas = (canvas: CanvasProps): ReactElement => {
           >
             <Sheet sheet={sheet} line={line} guidedRoute={guidedRoute} groups={groups} />
           </View>
+          {here && straightLineTo && <StraightLine view={view} from={here} to={straightLineTo} />}
           {groups.map((group) => {
             const [x, y] = onScreen(view, group.point);
             if (!isInside(view, [x, y], TOUCH_TARGET / 4)) return null;
@@ -87,7 +89,7 @@ export const Atlas = (canvas: CanvasProps): ReactElement => {
           )}
         </View>
       </GestureDetector>
-      <ScaleBar view={view} padding={padding} />
+      {!isShort(view) && <ScaleBar view={view} />}
     </>
   );
 };

@@ -5,22 +5,15 @@ import { useAppSelector } from "@/store/hooks";
 import { selectUnits } from "@/store/profile/profile";
 import { TEXT_GROWTH } from "@/theme/tokens";
 import { Text } from "../../common/Text";
-import type { CanvasProps } from "../canvasProps";
-import { metresPerPoint, ZOOM } from "../viewport";
+import { metresPerPoint, ZOOM, type Viewport } from "../viewport";
 import { scaleLength } from "./scaleLength";
 
-export const ScaleBar = ({
-  view,
-  padding: { left = 0, bottom = 0 } = {},
-}: Pick<CanvasProps, "view" | "padding">): ReactElement => {
+export const ScaleBar = ({ view }: { view: Viewport }): ReactElement => {
   const { t } = useTranslation("map");
   const units = useAppSelector(selectUnits);
   const { text, points } = scaleLength(metresPerPoint(view), units);
   return (
-    <View
-      className="absolute rounded-tile bg-page px-2 py-1"
-      style={{ left: left + 8, bottom: bottom + 8, pointerEvents: "none" }}
-    >
+    <View className="absolute bottom-2 left-2 rounded-tile bg-page px-2 py-1" style={{ pointerEvents: "none" }}>
       <View className="flex-row items-center gap-2">
         <View className="h-1.5 border border-title bg-page" style={{ width: points }}>
           <View className="h-full w-1/2 bg-title" />

@@ -61,7 +61,7 @@ const roadBoxes = (sheet: Viewport, roads: readonly Outline[]): Box[] => {
   return [...cells.values()];
 };
 
-/** Names for stops, states and towns, in that order of claim. None touches another, a pin or a road. */
+/** Names for stops, states and towns, in that order of claim. None touches another or a pin, and only a stop's lies on a road. */
 export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: readonly Outline[]): Label[] => {
   const pins = groups
     .map(({ point, pins: [{ stop, state }, ...others] }) => {
@@ -70,7 +70,7 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
     })
     .filter(({ spot }) => isInside(sheet, spot));
   const pinBoxes = pins.map(({ spot }) => boxAt(spot, 2 * PIN_REACH, 2 * PIN_REACH));
-  const taken = [...pinBoxes, ...roadBoxes(sheet, roads)];
+  const [taken, roadway] = [[...pinBoxes], roadBoxes(sheet, roads)];
   const labels: Label[] = [];
   const firstView: Box = [OVERHANG, OVERHANG, sheet.width - OVERHANG, sheet.height - OVERHANG];
   const crossesFirstView = (box: Box): boolean =>
@@ -82,7 +82,9 @@ export const labelsOn = (sheet: Viewport, groups: readonly PinGroup[], roads: re
     const free = middles(width, label.size)
       .map((middle) => boxAt(middle, width, label.size))
       .filter((each) => !taken.some((other) => overlap(each, other, 3)));
-    const box = free.find((each) => !crossesFirstView(each)) ?? (label.kind === "stop" ? free[0] : undefined);
+    const whole = free.filter((each) => !crossesFirstView(each));
+    const best = whole.find((each) => !roadway.some((other) => overlap(each, other, 3)));
+    const box = label.kind === "stop" ? (best ?? whole[0] ?? free[0]) : best;
     if (!box) return false;
     labels.push({ ...label, box });
     taken.push(box, ...(label.dot ? [boxAt(label.dot, 4, 4)] : []));

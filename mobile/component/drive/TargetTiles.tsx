@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { distanceText } from "@passport/core/geo/distanceText";
 import { StatTile } from "@/component/common/StatTile";
+import { useSmallScreen } from "@/component/common/useSmallScreen";
 import { selectRoute, selectWay } from "@/store/drive/driveSlice";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnits } from "@/store/profile/profile";
@@ -19,29 +20,40 @@ const etaText = (seconds: number): string => {
   return format(eta, isToday(eta) ? "p" : "EEE p");
 };
 
-export const TripTiles = (): ReactNode => {
+type Tile = [label: string, value: string];
+
+/** How far the target is, and when the traveller will be there. */
+export const TargetTiles = (): ReactNode => {
   const { t } = useTranslation("drive");
+  const small = useSmallScreen();
   const way = useAppSelector(selectWay);
   const route = useAppSelector(selectRoute);
   const units = useAppSelector(selectUnits);
-  const tiles: [label: string, value: string][] = !way
-    ? [
+
+  const tiles = (): [distance: Tile, eta: Tile] => {
+    if (!way)
+      return [
         [t("tiles.distance"), t("tiles.unknown")],
         [t("tiles.eta"), t("tiles.unknown")],
-      ]
-    : way.kind === "straightLine"
-      ? [
-          [t("tiles.straightLine"), distanceText(way.distanceM, units)],
-          [t("tiles.roughEta"), etaText(way.distanceM / STRAIGHT_LINE_MPS)],
-        ]
-      : [
-          [route ? routeKindText(route) : t("tiles.distance"), distanceText(way.outlook.remainingM, units)],
-          [t("tiles.etaIn", { duration: durationText(way.outlook.remainingS) }), etaText(way.outlook.remainingS)],
-        ];
+      ];
+    if ("outlook" in way) {
+      const { remainingM, remainingS } = way.outlook;
+      return [
+        [route ? routeKindText(route) : t("tiles.distance"), distanceText(remainingM, units)],
+        [t("tiles.etaIn", { duration: durationText(remainingS) }), etaText(remainingS)],
+      ];
+    }
+    return [
+      [t("tiles.straightLine"), distanceText(way.distanceM, units)],
+      way.kind === "arrived"
+        ? [t("tiles.eta"), t("tiles.now")]
+        : [t("tiles.roughEta"), etaText(way.distanceM / STRAIGHT_LINE_MPS)],
+    ];
+  };
   return (
     <View className="flex-row gap-3">
-      {tiles.map(([label, value], index) => (
-        <StatTile key={index} label={label} value={value} />
+      {tiles().map(([label, value], index) => (
+        <StatTile key={index} label={label} value={value} tight={small} />
       ))}
     </View>
   );
