@@ -6,12 +6,10 @@ import type { Stop } from "@passport/core/wire/stops";
 import { Icon } from "@/component/common/Icon";
 import { StatTile } from "@/component/common/StatTile";
 import { Text } from "@/component/common/Text";
-import { Stamp } from "@/component/stamp/Stamp";
 import { judgeFixAtHand } from "@/store/checkin/awaitFix";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectFix, selectLocationAccess } from "@/store/location/locationSlice";
+import { selectHeldFix, selectLocationAccess } from "@/store/location/locationSlice";
 import { selectUnits } from "@/store/profile/profile";
-import { useStampSize } from "./useStampSize";
 
 const AGEING_TICK_MS = 5000;
 
@@ -19,14 +17,13 @@ interface ApproachProps {
   stop: Stop;
 }
 
-/** The stop, with the live distance and accuracy, and what a tap would do now. */
+/** The live distance and accuracy, and what a tap would do now. */
 export const Approach = ({ stop }: ApproachProps): ReactNode => {
-  const { t } = useTranslation(["checkin", "common"]);
+  const { t } = useTranslation("checkin");
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
   const access = useAppSelector(selectLocationAccess);
-  const fix = useAppSelector(selectFix);
-  const stampSize = useStampSize();
+  const fix = useAppSelector(selectHeldFix)?.fix;
 
   // A fix grows old with no event to say so.
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
@@ -41,13 +38,6 @@ export const Approach = ({ stop }: ApproachProps): ReactNode => {
   const accuracy = fix?.accuracyM && fix.accuracyM > 0 ? distanceText(Math.max(5, fix.accuracyM), units) : null;
   return (
     <>
-      <View className="grow items-center justify-center gap-1">
-        <Stamp stop={stop} size={stampSize} stampedAt={null} />
-        <Text variant="title" role="heading" className="text-center">
-          {stop.name}
-        </Text>
-        <Text variant="detail">{t("common:place", { town: stop.town, state: stop.state })}</Text>
-      </View>
       <View className="flex-row gap-3">
         <StatTile label={t("distance")} value={judged ? distanceText(judged.figures.distanceM, units) : t("unknown")} />
         <StatTile label={t("accuracy")} value={accuracy ? t("plusMinus", { distance: accuracy }) : t("unknown")} />

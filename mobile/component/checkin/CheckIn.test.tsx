@@ -34,6 +34,7 @@ test("the screen shows the live distance and accuracy, stamps, shows the new bad
   expect(await screen.findByText("First stamp")).toBeOnTheScreen();
   expect(await screen.findByText(/Confirmed, and safe/)).toBeOnTheScreen();
   expect(phone.gpsRunning()).toBe(false);
+  expect(screen.queryByText("Finding your position", { includeHiddenElements: true })).toBeNull();
 });
 
 test("each refusal has its own message", async () => {

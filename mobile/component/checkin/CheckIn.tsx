@@ -14,6 +14,7 @@ import { AlreadyStamped } from "./AlreadyStamped";
 import { Approach } from "./Approach";
 import { CheckInCard } from "./CheckInCard";
 import { LocationNeeded } from "./LocationNeeded";
+import { StopToStamp } from "./StopToStamp";
 import { useCheckIn } from "./useCheckIn";
 
 interface CheckInAtProps {
@@ -28,10 +29,16 @@ const CheckInAt = ({ stop, onDone }: CheckInAtProps): ReactNode => {
   const { checking, result, attempt, dismiss } = useCheckIn(stop);
   useLocationWatch(stamp === null);
 
-  if (stamp && !checking && result?.kind !== "stamped") {
+  const card = result && (
+    <CheckInCard stop={stop} result={result} onRetry={attempt} onDismiss={dismiss} onDone={onDone} />
+  );
+  if (stamp) {
+    // GPS has stopped, so there is nothing live to show behind the card.
+    const isNew = checking || result?.kind === "stamped";
     return (
       <Screen title={t("title")}>
-        <AlreadyStamped stop={stop} visit={stamp} onDone={onDone} />
+        {isNew ? <StopToStamp stop={stop} /> : <AlreadyStamped stop={stop} visit={stamp} onDone={onDone} />}
+        {isNew && card}
       </Screen>
     );
   }
@@ -47,8 +54,9 @@ const CheckInAt = ({ stop, onDone }: CheckInAtProps): ReactNode => {
       title={t("title")}
       footer={<Pill label={t(checking ? "checking" : "checkIn")} icon="stamper" busy={checking} onPress={attempt} />}
     >
+      <StopToStamp stop={stop} />
       <Approach stop={stop} />
-      {result && <CheckInCard stop={stop} result={result} onRetry={attempt} onDismiss={dismiss} onDone={onDone} />}
+      {result?.kind !== "stamped" && card}
     </Screen>
   );
 };
