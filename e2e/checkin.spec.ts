@@ -24,12 +24,10 @@ test("acceptance check 2: a check-in 120 m from a stop puts its stamp in the pas
   await phone.tap("Check in");
   await expect(phone.text("390 ft").or(phone.text("400 ft"))).toBeVisible();
   await phone.expectAccessible();
-  await phone.screenshot("checkin");
   await phone.standAt(DINER, { metres: 120.5, accuracy: 20 });
   await phone.tap("Check in");
   await expect(phone.heading("Stamp earned")).toBeVisible();
   await expect(phone.text("Confirmed, and safe in your account.")).toBeVisible();
-  await phone.screenshot("checkin-stamped");
   await backToPassport(phone);
   await expect(phone.text("1 of 107 stamps")).toBeVisible();
   await expect(await phone.findCell(DINER)).toContainText("Confirmed");
@@ -48,7 +46,6 @@ test("acceptance check 3: a check-in 1.2 km away is refused with the distance, a
   await expect(phone.heading("Get within 200 m to stamp")).toBeVisible();
   await expect(phone.text("Lou Mitchell's is 1.2 km away, to the west.")).toBeVisible();
   await phone.expectAccessible();
-  await phone.screenshot("checkin-too-far");
   await phone.page.reload();
   await expect(phone.text("0 of 107 stamps")).toBeVisible();
   expect((await account.get("/visits")).items).toEqual([]);
@@ -62,7 +59,6 @@ test("acceptance check 4: a second check-in says Already stamped, and makes no s
   await phone.tap("Check in");
   await expect(phone.heading("Already stamped")).toBeVisible();
   await expect(phone.text("Confirmed, and safe in your account.").last()).toBeVisible();
-  await phone.screenshot("checkin-already");
   expect((await account.get("/visits")).items).toHaveLength(1);
 });
 
@@ -79,17 +75,14 @@ test("acceptance check 6: an offline stamp shows at once, survives a reload, and
 
   await phone.page.reload();
   await expect(await phone.findCell(DINER)).toContainText("On this phone");
-  await phone.screenshot("passport-offline");
   await phone.tap(/1 change on this phone/);
   await expect(phone.text("Stamp: Lou Mitchell's")).toBeVisible();
   await expect(phone.text("Waiting for connection")).toBeVisible();
   await phone.expectAccessible();
-  await phone.screenshot("unsent");
   expect((await account.get("/visits")).items).toEqual([]);
 
   await phone.goOnline();
   await expect(phone.heading("All saved to your account")).toBeVisible();
-  await phone.screenshot("unsent-empty");
   const second = await newPhone();
   await second.signIn(account.email);
   await expect(second.text("1 of 107 stamps")).toBeVisible();
@@ -102,7 +95,6 @@ test("with location denied, Check-in says that it is needed", async ({ newPhone 
   await phone.openStop(DINER);
   await phone.tap("Check in");
   await expect(phone.heading("Location needed to verify")).toBeVisible();
-  await phone.screenshot("checkin-denied");
 });
 
 test("the final stop completes the trip, and a later check-in can continue it", async ({ phone }) => {
@@ -113,7 +105,6 @@ test("the final stop completes the trip, and a later check-in can continue it", 
   await backToPassport(phone);
   await checkInAt(phone, DINER);
   await expect(phone.heading("No trip under way")).toBeVisible();
-  await phone.screenshot("checkin-no-trip");
   await phone.tap(/^Continue/);
   await expect(phone.heading("Stamp earned")).toBeVisible();
 });

@@ -15,14 +15,12 @@ test("acceptance check 12: with directions failing, Road Trip Mode shows the bea
   await expect(phone.text("Directions unavailable here")).toBeVisible();
   await expect(phone.text("2.0 mi southeast")).toBeVisible();
   await expect(phone.page.getByTestId("bearing-arrow")).toHaveAttribute("style", /rotate\(135deg\)/);
-  await phone.screenshot("drive-fallback");
   await phone.expectAccessible();
 
   const askedAgain = phone.page.waitForResponse("**/directions");
   await phone.tap("Route");
   await askedAgain;
   await expect(phone.button("Retry")).toBeVisible();
-  await phone.screenshot("route-fallback");
 });
 
 test("acceptance check 5: Skip marks the target skipped and moves to the next stop", async ({ phone }) => {
@@ -35,7 +33,6 @@ test("acceptance check 5: Skip marks the target skipped and moves to the next st
   await expect(target).toHaveText(TOWER!.name);
   await phone.tap("Skip");
   await expect(target).toHaveText(DINER!.name);
-  await phone.screenshot("drive-skipped");
   await phone.tap("Undo");
   await expect(target).toHaveText(TOWER!.name);
 
@@ -50,14 +47,12 @@ test("a traveller joins in Arizona, takes a detour, and finds it again after a r
   await phone.standAt(motel.id, { metres: 900, bearing: 80 });
   await phone.openTab("Drive");
   await expect(phone.text(/\d+ stops are behind you/)).toBeVisible();
-  await phone.screenshot("drive-start-here");
   await phone.tap("Start from here");
   await expect(target).toHaveText(motel.name);
   await phone.tap("Close");
 
   await phone.tap("Detour");
   await expect(phone.button(/Wigwam.*Holbrook/).last()).toBeInViewport();
-  await phone.screenshot("detour");
   await phone.expectAccessible();
   await phone.page.getByLabel("Find a stop or town").fill(" lou mitchell’s ");
   await phone.tap(new RegExp(DINER!.name));
@@ -65,7 +60,6 @@ test("a traveller joins in Arizona, takes a detour, and finds it again after a r
   await phone.page.reload();
   await phone.openTab("Drive");
   await expect(target).toHaveText(DINER!.name);
-  await phone.screenshot("drive-detour");
   await phone.tap("End detour");
   await expect(target).toHaveText(motel.name);
 
@@ -80,5 +74,4 @@ test("without location, Road Trip Mode names the target and says what is needed"
   await phone.openTab("Drive");
   await expect(phone.text("Location needed to guide you")).toBeVisible();
   await expect(phone.heading(SIGN!.name)).toBeVisible();
-  await phone.screenshot("drive-no-location");
 });

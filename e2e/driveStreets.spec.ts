@@ -70,7 +70,6 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
     .poll(spoken)
     .toEqual([expect.stringMatching(/^Drive west on .*Adams.* In .* turn left onto .*State Street/)]);
   await expect(phone.text(/Routes for the next .* are saved/)).toBeAttached();
-  await phone.screenshot("drive-turn");
   await phone.expectAccessible();
 
   // The driver misses that turn, and carries on along Adams Street.
@@ -87,7 +86,6 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
   await phone.tap("Route");
   await expect(phone.heading(`To ${TOWER!.name}`)).toBeVisible();
   await expect(phone.text("Finding a route")).toBeHidden();
-  await phone.screenshot("route-steps");
   await phone.tap("Back");
 
   await phone.goOffline();
@@ -96,14 +94,12 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
   const saidOffline = (await spoken()).slice(saidBefore).join(" ");
   for (const { roadName } of second.steps.slice(2, -1)) expect(saidOffline).toContain(roadName);
   expect(saidOffline).toMatch(/You are arriving at Willis Tower\.$/);
-  await phone.screenshot("drive-arrived");
 
   await phone.tap(`Check in at ${TOWER!.name}`);
   await page.getByRole("button", { name: "Check in", exact: true }).last().click();
   await expect(phone.text("Stamp earned")).toBeVisible();
   await phone.tap("Done");
   await expect(phone.text("Old road, saved")).toBeVisible();
-  await phone.screenshot("drive-saved");
   await phone.goOnline();
   await expect.poll(async () => (await account.get("/visits")).items.map(({ stopId }) => stopId)).toContain(TOWER!.id);
 });

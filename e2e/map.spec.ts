@@ -22,12 +22,10 @@ test("with location denied and no signal, the map opens its clusters and leads t
   await expect(phone.page.getByTestId("highway")).toBeVisible();
   await expect(phone.page.getByRole("img", { name: "You are here" })).toHaveCount(0);
   await phone.expectAccessible();
-  await phone.screenshot("map-denied");
 
   await openChicago(phone);
   await expect(phone.button("Lou Mitchell's, not stamped yet")).toBeVisible();
   await expect(phone.page.getByTestId("highway")).toHaveCount(0);
-  await phone.screenshot("map-streets");
   await phone.tap("Willis Tower, your next stop");
   await expect(phone.text(/opened as the Sears Tower/)).toBeVisible();
 });
@@ -47,11 +45,9 @@ test("Nearby lists the stops within 50 km by distance, and the dot moves without
     /Totem Pole Park.*Stamped/,
     /Rock Creek Bridge/,
   ]);
-  await phone.screenshot("map-route");
 
   await phone.tap("Show where I am");
   await expect(phone.page.getByTestId("atlas").getByText("Claremore").last()).toBeVisible();
-  await phone.screenshot("map-nearby");
   const highway = phone.page.getByTestId("highway").locator("path").first();
   const drawn = await highway.getAttribute("d");
   await phone.standAt("blue-whale-of-catoosa", { metres: 4800, bearing: 45 });
@@ -60,7 +56,6 @@ test("Nearby lists the stops within 50 km by distance, and the dot moves without
 
   await phone.standAt("santa-monica-pier", { metres: 80_000, bearing: 290 });
   await expect(rows).toHaveText([/No stops within 31 mi/, /Santa Monica Pier50 mi/]);
-  await phone.screenshot("map-far");
   await rows.last().click();
   await expect(phone.text(/only the Pacific/)).toBeVisible();
 });

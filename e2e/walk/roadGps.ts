@@ -1,5 +1,5 @@
 import { type Position, positionAway } from "@passport/core/geo/position";
-import { stopNamed } from "../support/phone";
+import { stopNamed } from "@passport/core/testing/fixtures";
 import type { Walker } from "./walker";
 
 /** Runs in the page. The browser's own simulated location gives each fix once, and no heading, speed or age. */
