@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import type { Stop } from "@passport/core/wire/stops";
 import { Pill } from "@/component/common/Pill";
 import { Text } from "@/component/common/Text";
@@ -18,17 +18,15 @@ export const NoSteps = ({ target }: NoStepsProps): ReactNode => {
   const dispatch = useAppDispatch();
   const hasFailed = useAppSelector(selectRouteRequest) === "failed";
   return (
-    <ScrollView tabIndex={0} contentContainerClassName="py-2">
+    <ScrollView tabIndex={0} contentContainerClassName="gap-4 p-4">
       <WayBanner target={target} />
-      <View className="gap-4 px-4 py-2">
-        <LocationOffer />
-        {hasFailed && (
-          <>
-            <Text>{t("steps.unavailableHint", { stopName: target.name })}</Text>
-            <Pill label={t("common:retry")} onPress={() => dispatch(routeWanted())} />
-          </>
-        )}
-      </View>
+      <LocationOffer />
+      {hasFailed && (
+        <>
+          <Text>{t("steps.unavailableHint", { stopName: target.name })}</Text>
+          <Pill label={t("common:retry")} onPress={() => dispatch(routeWanted())} />
+        </>
+      )}
     </ScrollView>
   );
 };

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Notice } from "@/component/common/Notice";
 import { Pill } from "@/component/common/Pill";
 import { Screen } from "@/component/common/Screen";
+import { useSmallScreen } from "@/component/common/useSmallScreen";
 import { useDriving } from "@/store/drive/useDriving";
 import { useAppSelector } from "@/store/hooks";
 import { endTrip } from "@/store/trips/tripCommands";
@@ -24,6 +25,7 @@ export const RoadTripMode = (): ReactNode => {
   const trip = useAppSelector(selectActiveTrip);
   const target = useAppSelector(selectTarget);
   const hasTrips = useAppSelector((state) => selectTrips(state).length > 0);
+  const small = useSmallScreen();
   const { height, fontScale } = useWindowDimensions();
   const hasRoomForMap = height / fontScale >= ROOM_FOR_MAP;
   useDriving();
@@ -57,7 +59,9 @@ export const RoadTripMode = (): ReactNode => {
   }
   return (
     <Screen scroll={false}>
-      <WayBanner target={target} />
+      <View className={`py-2 ${small ? "px-2" : "px-4"}`}>
+        <WayBanner target={target} />
+      </View>
       {hasRoomForMap && <DriveMap target={target} />}
       <TargetSheet trip={trip} target={target} underMap={hasRoomForMap} />
     </Screen>

@@ -25,7 +25,7 @@ export const Signboard = ({ picture, glance, aside, words, button, footnote, idl
   return (
     <View
       testID="signboard"
-      className={`my-2 overflow-hidden rounded-banner border border-primary ${small ? "mx-2" : "mx-4"} ${idle ? "bg-faint" : "bg-primary"}`}
+      className={`overflow-hidden rounded-banner border border-primary ${idle ? "bg-faint" : "bg-primary"}`}
     >
       <View className="flex-row items-center gap-3 px-3 py-2">
         {picture}

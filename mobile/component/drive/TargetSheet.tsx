@@ -3,9 +3,11 @@ import { ScrollView, View } from "react-native";
 import type { Stop } from "@passport/core/wire/stops";
 import type { Trip } from "@passport/core/wire/trips";
 import { useSmallScreen } from "@/component/common/useSmallScreen";
+import { isPrecise } from "@/services/location/locator";
 import { selectIsTargetKept, selectStopsLeftBehind, selectStopToStamp } from "@/store/drive/driveSelectors";
 import { targetKept } from "@/store/drive/driveSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectLocationAccess } from "@/store/location/locationSlice";
 import { ArrivalBanner } from "./ArrivalBanner";
 import { DriveActions } from "./DriveActions";
 import { LeftBehindOffer } from "./LeftBehindOffer";
@@ -26,7 +28,8 @@ export const TargetSheet = ({ trip, target, underMap }: TargetSheetProps): React
   const small = useSmallScreen();
   const reached = useAppSelector(selectStopToStamp);
   const offersSkip = useAppSelector((state) => !selectIsTargetKept(state) && selectStopsLeftBehind(state).length > 0);
-  const hasOffer = reached !== null || offersSkip;
+  const lacksLocation = !isPrecise(useAppSelector(selectLocationAccess));
+  const hasOffer = lacksLocation || reached !== null || offersSkip;
 
   const actions = <DriveActions trip={trip} target={target} />;
   const height = !underMap ? "flex-1" : hasOffer && small ? "max-h-[60%] shrink" : "max-h-[49%] shrink";
