@@ -20,16 +20,33 @@ const firstStampTimes = (inTimeOrder: readonly Stamp[]): string[] => {
   return [...firstAt.values()];
 };
 
-const whenOneTripHadAll = (inTimeOrder: readonly Stamp[], wanted: readonly Stop[]): string | undefined => {
-  if (inTimeOrder.length < wanted.length) return undefined;
-  const wantedIds = new Set(wanted.map(({ id }) => id));
-  const countByTrip = new Map<string, number>();
-  return inTimeOrder.find(({ tripId, stopId }) => {
-    if (!wantedIds.has(stopId)) return false;
-    const count = (countByTrip.get(tripId) ?? 0) + 1;
-    countByTrip.set(tripId, count);
-    return count === wantedIds.size;
-  })?.checkedInAt;
+const WHOLE_ROUTE = "route";
+
+/** When one trip first held every open stop of each state, and of the whole route. */
+const completionTimes = (inTimeOrder: readonly Stamp[], stops: readonly Stop[]): Map<string, string> => {
+  const stateOf = new Map<string, string>();
+  const stopsIn = new Map<string, number>();
+  for (const { id, state, retired } of stops) {
+    if (retired) continue;
+    stateOf.set(id, state);
+    stopsIn.set(state, (stopsIn.get(state) ?? 0) + 1);
+  }
+  stopsIn.set(WHOLE_ROUTE, stateOf.size);
+
+  const completedAt = new Map<string, string>();
+  const missingByTrip = new Map<string, Map<string, number>>();
+  for (const { tripId, stopId, checkedInAt } of inTimeOrder) {
+    const state = stateOf.get(stopId);
+    if (!state) continue;
+    const missing = missingByTrip.get(tripId) ?? new Map(stopsIn);
+    missingByTrip.set(tripId, missing);
+    for (const stretch of [state, WHOLE_ROUTE]) {
+      const left = (missing.get(stretch) ?? 0) - 1;
+      missing.set(stretch, left);
+      if (left === 0 && !completedAt.has(stretch)) completedAt.set(stretch, checkedInAt);
+    }
+  }
+  return completedAt;
 };
 
 /**
@@ -40,12 +57,12 @@ export const badgesToAward = (deeds: Deeds, stops: readonly Stop[], held: readon
   const stamps = [...(deeds.visits ?? [])].sort(byTime);
   const stampTimes = firstStampTimes(stamps);
   const photoTimes = [...(deeds.photoTimes ?? [])].sort();
-  const openStops = stops.filter(({ retired }) => !retired);
+  const completedAt = completionTimes(stamps, stops);
 
   const earnedAtOf = ({ criteria, threshold, state }: Badge): string | undefined => {
     if (criteria === "photosN") return photoTimes[threshold - 1];
     if (criteria === "firstStamp" || criteria === "stampsN") return stampTimes[threshold - 1];
-    return whenOneTripHadAll(stamps, state ? openStops.filter((stop) => stop.state === state) : openStops);
+    return completedAt.get(state ?? WHOLE_ROUTE);
   };
 
   const heldSince = new Map(held.map(({ badgeId, earnedAt }) => [badgeId, earnedAt]));
