@@ -1,5 +1,4 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import fastify, {
   type FastifyBaseLogger,
   type FastifyError,
@@ -12,6 +11,7 @@ import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import type { Log } from "../log";
 import type { Settings } from "../settings";
 import { refuseUnknownAddress, replyWithError } from "./errorReplies";
+import { addSafeHeaders } from "./safeHeaders";
 import { compileSerializer, compileValidator, noContent } from "./validation";
 
 export type App = FastifyInstance<
@@ -66,35 +66,12 @@ export const createApp = (
   takeJsonOnly(app);
   hangUpWhenClosing(app);
 
+  addSafeHeaders(app, settings.anonymousUrl);
   // No cookie is ever used, so a page on another origin gains nothing that its own token does not give it.
   app.register(cors, {
     methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
     exposedHeaders: ["etag", "retry-after", "content-disposition"],
     maxAge: 86_400,
-  });
-  app.register(helmet, {
-    crossOriginResourcePolicy: { policy: "cross-origin" },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // The web app's SQLite is WebAssembly in a worker, and react-native-web writes its styles into the page.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        workerSrc: ["'self'", "blob:"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", "blob:", "data:"],
-        fontSrc: ["'self'", "data:"],
-        connectSrc: [
-          "'self'",
-          "blob:",
-          "data:",
-          ...(settings.anonymousUrl ? [new URL(settings.anonymousUrl).origin] : []),
-        ],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        frameAncestors: ["'none'"],
-      },
-    },
   });
 
   prepare?.(app);
