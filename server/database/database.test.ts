@@ -70,6 +70,16 @@ test("a database that is down or full gives 503 and loses nothing, and the serve
 });
 
 if (ON_POSTGRES) {
+  test("a connection whose query timed out is not used again, since its transaction may still be open", async () => {
+    const db = await openDatabase({ ...(await newPlace()), migrations: { a: table("one") } });
+    await db.connection().execute(async (connection) => {
+      await sql`begin; set local statement_timeout = 10`.execute(connection);
+      await expect(sql`select pg_sleep(5)`.execute(connection)).rejects.toThrow("database cannot be used");
+    });
+    expect((await sql`select word from one`.execute(db)).rows).toEqual([{ word: "kept" }]);
+    await db.destroy();
+  });
+
   test("every text column has the same bytewise collation, so that joins can use indexes", async () => {
     const { rows } = await sql`
       select distinct collation_name from information_schema.columns where table_schema = 'public' and data_type = 'text'
