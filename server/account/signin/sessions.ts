@@ -1,17 +1,14 @@
 import { ACCOUNT_DELETED } from "@passport/core/wire/account";
 import type { Database } from "../../database/accountDatabase";
-import { precompiled } from "../../database/precompiled";
 import { ApiError } from "../../http/errors";
 import type { Services } from "../../services";
 import { DAY_MS } from "../durations";
 import { hashOfToken, newToken } from "./secrets";
+import type { FindSession, SessionRow } from "./sessionRows";
 
 export const SESSION_MS = 90 * DAY_MS;
 
-export interface Session {
-  userId: string;
-  tokenHash: string;
-}
+export type Session = Omit<SessionRow, "expiresAt">;
 
 export const accountDeleted = (): ApiError => new ApiError(401, ACCOUNT_DELETED, "This account has been deleted.");
 const signedOut = (): ApiError => new ApiError(401, "signed_out", "Sign in to continue.");
@@ -26,15 +23,15 @@ export const startSession = async (db: Database, userId: string, now: number): P
   return token;
 };
 
-const sessionQuery = precompiled((db: Database, { tokenHash }: Pick<Session, "tokenHash">) =>
-  db.selectFrom("sessions").select(["userId", "expiresAt"]).where("tokenHash", "=", tokenHash),
-);
-
-export const sessionOf = async ({ db, now }: Services, authorization: string | undefined): Promise<Session> => {
+export const sessionOf = async (
+  { db, now }: Services,
+  findSession: FindSession,
+  authorization: string | undefined,
+): Promise<Session> => {
   const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
   if (!token) throw signedOut();
   const tokenHash = hashOfToken(token);
-  const [session] = (await db.executeQuery(sessionQuery(db, { tokenHash }))).rows;
+  const session = await findSession(tokenHash);
   if (!session) {
     const ended = await db
       .selectFrom("endedSessions")
@@ -49,5 +46,5 @@ export const sessionOf = async ({ db, now }: Services, authorization: string | u
   if (expiresAt - session.expiresAt >= DAY_MS) {
     await db.updateTable("sessions").set({ expiresAt }).where("tokenHash", "=", tokenHash).execute();
   }
-  return { userId: session.userId, tokenHash };
+  return session;
 };

@@ -161,3 +161,11 @@ test("ruling 16: a session slides for 90 days, and signing out ends only that on
   }
   expect((await idle.get("/me")).status).toBe(401);
 });
+
+test("requests that arrive together each get their own session's account, or their own refusal", async () => {
+  const travelers = await Promise.all(Array.from({ length: 20 }, () => server.signIn()));
+  await travelers[3]!.post("/auth/sign-out");
+  const replies = await Promise.all([...travelers, ...travelers].map((traveler) => traveler.get("/me")));
+  const expected = travelers.map(({ user }, at) => (at === 3 ? "signed_out" : user.id));
+  expect(replies.map(({ body }) => body.id ?? body.error.code)).toEqual([...expected, ...expected]);
+});

@@ -7,7 +7,7 @@ import { photoOf } from "../photos/photoRows";
 import { userOf } from "../profile/users";
 import { accountDeleted } from "../signin/sessions";
 import type { UserRow } from "../tables";
-import { visitOf } from "../visits/recordVisit";
+import { visitOf } from "../visits/visitRows";
 
 /** A page is a run of whole writes, so it never parts the records that one write changed. */
 export const WRITES_PER_PAGE = 500;

@@ -1,22 +1,16 @@
-import { badgesToAward } from "@passport/core/badges/earning";
 import { ACCURACY_WORST_M, failureOf, type FigureFailure } from "@passport/core/checkin/verification";
-import { tripAfterStamp } from "@passport/core/trips/lifecycle";
-import type { Stop } from "@passport/core/wire/stops";
 import type { NewVisit, Visit } from "@passport/core/wire/visits";
-import { type CompiledQuery, sql } from "kysely";
 import { knownStop } from "../../catalogue/catalogue";
 import type { Database } from "../../database/accountDatabase";
-import { precompiled } from "../../database/precompiled";
 import { runAtomically } from "../../database/runAtomically";
 import { ApiError, notFound, Outage } from "../../http/errors";
 import type { Services } from "../../services";
-import { badgeUpsert } from "../badges/awardBadges";
+import type { Session } from "../signin/sessions";
 import { clampedTime, type Created } from "../sync/userWrite";
-import type { AccountTables } from "../tables";
-import { tripUpdate } from "../trips/tripRows";
-import { readStampHistory, type StampHistory, type VisitKeys } from "./stampHistory";
-
-type VisitRow = AccountTables["visits"];
+import type { RecentHistories } from "./recentHistories";
+import { readStampHistory } from "./stampHistory";
+import { stampWrites } from "./stampWrites";
+import { visitOf, type VisitRow } from "./visitRows";
 
 /** A try fails only because another write of the same user succeeded. */
 const TRIES_MOST = 100;
@@ -27,68 +21,35 @@ const REFUSALS: Record<FigureFailure, [code: string, message: string]> = {
   tooFar: ["too_far", "The location was too far from the stop to verify this stamp."],
 };
 
-/** Only a visit that passed the re-check is ever stored. */
-export const visitOf = (row: VisitRow): Visit => ({ ...row, verified: true });
-
-const storedVisit = async (db: Database, userId: string, keys: Partial<VisitKeys>): Promise<Created<Visit>> => {
-  const row = await db
+const findVisit = (db: Database, keys: Partial<VisitRow>): Promise<VisitRow | undefined> =>
+  db
     .selectFrom("visits")
     .selectAll()
-    .where((eb) => eb.and({ ...keys, userId }))
-    .executeTakeFirstOrThrow(() => notFound("visit"));
-  return { status: 200, record: visitOf(row) };
-};
+    .where((eb) => eb.and(keys))
+    .executeTakeFirst();
 
-// When another write has raised the counter since it was read, this sets it to null, which the column refuses.
-const counterUpdate = precompiled(
-  (db: Database, values: { userId: string; seq: number; added: number; at: string | null }) =>
-    db
-      .updateTable("users")
-      .set({
-        seq: sql`case when seq + 1 = ${values.seq} then seq + 1 end`,
-        stampCount: sql`"stampCount" + ${values.added}`,
-        stampCountAt: sql`coalesce(${values.at}, "stampCountAt")`,
-      })
-      .where("id", "=", values.userId),
-);
-
-const visitInsert = precompiled((db: Database, row: VisitRow) => db.insertInto("visits").values(row));
-
-const writesFor = (
-  db: Database,
-  row: VisitRow,
-  history: StampHistory,
-  stops: readonly Stop[],
-  now: string,
-): CompiledQuery[] => {
-  const { userId, tripId, stopId, checkedInAt, seq } = row;
-  const { trip, stamps, badges, wasMarked } = history;
-  const isNewStop = stamps.every((stamp) => stamp.stopId !== stopId);
-  const writes: CompiledQuery[] = [
-    counterUpdate(db, { userId, seq, added: isNewStop ? 1 : 0, at: isNewStop ? now : null }),
-    visitInsert(db, row),
-  ];
-  if (wasMarked) {
-    const marks = db.updateTable("stopStates").set({ state: "visited", updatedAt: checkedInAt, seq });
-    writes.push(marks.where((eb) => eb.and({ tripId, stopId })).compile());
-  }
-  const stamped = tripAfterStamp(trip, stops, stopId, checkedInAt);
-  if (stamped !== trip) writes.push(tripUpdate({ db, seq }, stamped));
-  const earned = badgesToAward({ visits: [...stamps, row] }, stops, badges);
-  return [...writes, ...earned.map((badge) => badgeUpsert({ db, userId, seq }, badge))];
+const asRepeat = (stored: VisitRow | undefined, userId: string): Created<Visit> => {
+  if (stored?.userId !== userId) throw notFound("visit");
+  return { status: 200, record: visitOf(stored) };
 };
 
 /**
- * The busiest write, so it takes two round trips where `userWrite` would take nine, with the same guarantee: it reads
- * once, commits all that follows only if the user's counter has not moved meanwhile, and otherwise starts again.
+ * The busiest write, so it takes one or two round trips where `userWrite` would take nine, with the same guarantee: it
+ * commits all that follows from the history only if the user's counter has not moved, and otherwise starts again.
  */
-export const recordVisit = async (services: Services, userId: string, body: NewVisit): Promise<Created<Visit>> => {
+export const recordVisit = async (
+  services: Services,
+  recent: RecentHistories,
+  session: Session,
+  body: NewVisit,
+): Promise<Created<Visit>> => {
   const { db, readCatalogue } = services;
-  const { id, tripId, stopId } = body;
+  const [{ userId }, { id, tripId, stopId }] = [session, body];
   for (let tries = 0; tries < TRIES_MOST; tries++) {
-    const history = await readStampHistory(db, { id, userId, tripId, stopId });
-    const isStamped = history.stamps.some((stamp) => stamp.stopId === stopId && stamp.tripId === tripId);
-    if (isStamped || history.isIdTaken) return storedVisit(db, userId, isStamped ? { tripId, stopId } : { id });
+    const history = (tries === 0 && recent.find(session, tripId)) || (await readStampHistory(db, userId, tripId));
+    if (history.stamps.some((stamp) => stamp.stopId === stopId && stamp.tripId === tripId)) {
+      return asRepeat(await findVisit(db, { tripId, stopId }), userId);
+    }
 
     const catalogue = await readCatalogue(db, history.catalogueRevision);
     const failure = failureOf(body, knownStop(catalogue, stopId).widestRadiusM);
@@ -96,8 +57,13 @@ export const recordVisit = async (services: Services, userId: string, body: NewV
 
     const now = new Date(services.now()).toISOString();
     const row = { ...body, userId, checkedInAt: clampedTime({ now }, body.checkedInAt), seq: history.seq + 1 };
-    if (await runAtomically(db, writesFor(db, row, history, catalogue.stops, now)))
+    const { writes, after } = stampWrites(db, row, history, { stops: catalogue.stops, now });
+    if (await runAtomically(db, writes)) {
+      recent.keep(after);
       return { status: 201, record: visitOf(row) };
+    }
+    const withSameId = await findVisit(db, { id });
+    if (withSameId) return asRepeat(withSameId, userId);
   }
   throw new Outage("database", new Error("Too many writes of one user raced."));
 };

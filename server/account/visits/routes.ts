@@ -3,9 +3,13 @@ import { newVisit, visit } from "@passport/core/wire/visits";
 import type { App } from "../../http/createApp";
 import type { Services } from "../../services";
 import { newestFirst } from "../paging";
-import { recordVisit, visitOf } from "./recordVisit";
+import { createRecentHistories } from "./recentHistories";
+import { recordVisit } from "./recordVisit";
+import { visitOf } from "./visitRows";
 
 export const visitRoutes = (app: App, services: Services): void => {
+  const recent = createRecentHistories();
+
   app.get(
     "/visits",
     { schema: { summary: "Stamps, newest first", querystring: pageQuery, response: { 200: pageOf(visit) } } },
@@ -26,7 +30,7 @@ export const visitRoutes = (app: App, services: Services): void => {
       },
     },
     async ({ session, body }, reply) => {
-      const { status, record } = await recordVisit(services, session.userId, body);
+      const { status, record } = await recordVisit(services, recent, session, body);
       return reply.code(status).send(record);
     },
   );

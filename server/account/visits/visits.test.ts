@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { shareServer } from "../../testing/suiteServer";
+import { ownServer, shareServer } from "../../testing/suiteServer";
 import type { TestServer, Traveler } from "../../testing/testServer";
-import { stamp, startTrip, STOPS, stopAt, visitBody } from "../../testing/travel";
+import { allPages, stamp, startTrip, STOPS, stopAt, visitBody } from "../../testing/travel";
 import { DAY_MS } from "../durations";
 
 let server: TestServer;
@@ -136,4 +136,40 @@ test("racing check-ins on two trips count each stop once, and earn the badge tha
   await traveler.put("/me", { onLeaderboard: true });
   expect((await traveler.get("/leaderboard?scope=friends")).body.items[0].stampCount).toBe(10);
   expect(await earned(traveler)).toHaveProperty("stamps-10");
+});
+
+test("stamps sent in a row each see what was written between them", async () => {
+  const { traveler, tripId } = await onTheRoad();
+  await stamp(traveler, tripId, stopAt(0));
+  await traveler.put(`/trips/${tripId}/stops/${stopAt(1)}`, { state: "skipped" });
+  await traveler.patch(`/trips/${tripId}`, { title: "Renamed", currentTargetStopId: stopAt(2) });
+  await stamp(traveler, tripId, stopAt(1), { checkedInAt: daysAgo(2) });
+  const earliest = daysAgo(3);
+  await stamp(traveler, tripId, stopAt(2), { checkedInAt: earliest });
+  await stamp(traveler, tripId, stopAt(3), { checkedInAt: daysAgo(2.5) });
+  const { items } = await allPages(traveler, "/changes");
+  const recordOf = (wanted: string) => items.find(({ kind }) => kind === wanted).record;
+  expect(recordOf("stopState")).toMatchObject({ stopId: stopAt(1), state: "visited" });
+  expect(recordOf("trip")).toMatchObject({ title: "Renamed", currentTargetStopId: null });
+  expect(await earned(traveler)).toEqual({ "first-stamp": earliest });
+});
+
+test("a radius that is widened between two stamps counts for the second", async () => {
+  const own = await ownServer();
+  const traveler = await own.signIn();
+  const tripId = await startTrip(traveler);
+  await stamp(traveler, tripId, stopAt(1));
+  await own.db
+    .updateTable("stops")
+    .set({ radiusM: radiusM + 500 })
+    .where("id", "=", stopAt(0))
+    .execute();
+  expect((await stamp(traveler, tripId, stopAt(0), { distanceM: radiusM + 400 })).status).toBe(201);
+});
+
+test("a visit's id that comes again with another stop answers with the stored visit", async () => {
+  const { traveler, tripId } = await onTheRoad();
+  const { body } = await stamp(traveler, tripId, stopAt(0));
+  expect(await stamp(traveler, tripId, stopAt(1), { id: body.id })).toMatchObject({ status: 200, body });
+  expect((await stamp(traveler, tripId, stopAt(1))).status).toBe(201);
 });
