@@ -1,7 +1,7 @@
 import { ApiError } from "../http/errors";
 import type { UserWrite } from "./sync/userWrite";
 
-export const RECORDS_MOST = { trips: 500, entries: 10_000 };
+export const RECORDS_MOST = { trips: 500, entries: 10_000, photos: 20_000 };
 
 /** Call it after the insert, which the refusal rolls back. */
 export const refuseIfOverfull = async ({ db, userId }: UserWrite, table: keyof typeof RECORDS_MOST): Promise<void> => {

@@ -5,8 +5,9 @@ import { ApiError, badRequest, Outage } from "./errors";
 
 const NOT_JSON = new ApiError(400, "bad_request", "The request's body is not valid JSON.");
 const UNREADABLE = new ApiError(400, "bad_request", "The request could not be read.");
+const NOTHING_HERE = new ApiError(404, "not_found", "There is nothing at this address.");
 const BY_STATUS: Record<number, ApiError> = {
-  404: new ApiError(404, "not_found", "There is nothing at this address."),
+  404: NOTHING_HERE,
   413: new ApiError(413, "too_large", "That is too large to send."),
   415: new ApiError(415, "wrong_content_type", "This address does not take that Content-Type."),
 };
@@ -41,5 +42,5 @@ export const replyWithError = (log: Log, error: FastifyError, request: FastifyRe
 };
 
 export const refuseUnknownAddress = (): never => {
-  throw BY_STATUS[404] ?? UNREADABLE;
+  throw NOTHING_HERE;
 };

@@ -27,3 +27,8 @@ export class Outage extends Error {
     super(`The ${part} cannot be used: ${cause instanceof Error ? cause.message : String(cause)}`, { cause });
   }
 }
+
+/** A file store that fails is a 503, on which phones keep the photo and try again. */
+export const asStoreOutage = (error: unknown): never => {
+  throw error instanceof ApiError || error instanceof Outage ? error : new Outage("file store", error);
+};

@@ -1,9 +1,9 @@
 import { badgesToAward, type Deeds } from "@passport/core/badges/earning";
 import type { UserBadge } from "@passport/core/wire/badges";
 import type { CompiledQuery } from "kysely";
-import type { UserWrite } from "../sync/userWrite";
+import type { Owner, UserWrite } from "../sync/userWrite";
 
-export const heldBadges = ({ db, userId }: Pick<UserWrite, "db" | "userId">): Promise<UserBadge[]> =>
+export const heldBadges = ({ db, userId }: Owner): Promise<UserBadge[]> =>
   db.selectFrom("badges").select(["badgeId", "earnedAt"]).where("userId", "=", userId).execute();
 
 export const badgeUpsert = (

@@ -1,6 +1,6 @@
 import type { App } from "../../http/createApp";
+import { asStoreOutage } from "../../http/errors";
 import type { Services } from "../../services";
-import { asStoreOutage } from "../photos/photoKeys";
 import { countAttempts } from "../signin/attempts";
 import { streamArchive } from "./archive";
 import { exportContents } from "./contents";

@@ -1,5 +1,4 @@
 import { userFolder, userPartsFolder } from "../../files/userFiles";
-import { ApiError, Outage } from "../../http/errors";
 
 interface Owned {
   userId: string;
@@ -21,9 +20,4 @@ export const avatarKeyOf = (userId: string, version: string): string =>
 export const ownerOf = (key: string): Owned => {
   const [, userId = "", id = ""] = key.split(/[/.]/);
   return { userId, id };
-};
-
-/** A store that fails is a 503, on which phones keep the photo and try again. */
-export const asStoreOutage = (error: unknown): never => {
-  throw error instanceof ApiError || error instanceof Outage ? error : new Outage("file store", error);
 };

@@ -1,12 +1,9 @@
 import type { JpegFault } from "@passport/core/photos/jpeg";
 import { DIGEST_MISMATCH, PHOTO_MOST_BYTES, PHOTO_MOST_PIXELS, WRONG_OFFSET } from "@passport/core/wire/photos";
 import { ApiError } from "../../http/errors";
-import type { UserWrite } from "../sync/userWrite";
+import type { Owner } from "../sync/userWrite";
 
 const MEGABYTE = 1024 * 1024;
-const ACCOUNT_MOST_PHOTOS = 20_000;
-
-type Owner = Pick<UserWrite, "db" | "userId">;
 
 export const tooLarge = (): ApiError =>
   new ApiError(413, "too_large", `A photo can be at most ${PHOTO_MOST_BYTES / MEGABYTE} MB.`);
@@ -25,8 +22,12 @@ const JPEG_REFUSALS: Record<JpegFault, [status: number, code: string, message: s
 
 export const jpegRefusal = (fault: JpegFault): ApiError => new ApiError(...JPEG_REFUSALS[fault]);
 
-const overQuota = (limit: string): ApiError =>
-  new ApiError(413, "over_quota", `Your vault is full: it holds ${limit}. Delete some photos to make room.`);
+const overQuota = (quotaMb: number): ApiError =>
+  new ApiError(
+    413,
+    "over_quota",
+    `Your vault is full: it holds ${quotaMb.toLocaleString("en-US")} MB. Delete some photos to make room.`,
+  );
 
 /** An unfinished upload counts at its whole size. */
 export const refuseOverQuota = async ({ db, userId }: Owner, quotaMb: number, addedBytes: number): Promise<void> => {
@@ -36,14 +37,5 @@ export const refuseOverQuota = async ({ db, userId }: Owner, quotaMb: number, ad
     .select((eb) => eb.fn.sum<number | null>("sizeBytes").as("used"))
     .where("userId", "=", userId)
     .executeTakeFirstOrThrow();
-  if ((used ?? 0) + addedBytes > quotaMb * MEGABYTE) throw overQuota(`${quotaMb.toLocaleString("en-US")} MB`);
-};
-
-export const refuseOneTooMany = async ({ db, userId }: Owner): Promise<void> => {
-  const { count } = await db
-    .selectFrom("photos")
-    .select((eb) => eb.fn.countAll<number>().as("count"))
-    .where("userId", "=", userId)
-    .executeTakeFirstOrThrow();
-  if (count >= ACCOUNT_MOST_PHOTOS) throw overQuota(`${ACCOUNT_MOST_PHOTOS.toLocaleString("en-US")} photos`);
+  if ((used ?? 0) + addedBytes > quotaMb * MEGABYTE) throw overQuota(quotaMb);
 };

@@ -1,8 +1,8 @@
-import type { Photo } from "@passport/core/wire/photos";
+import { type Photo, photoFilePath } from "@passport/core/wire/photos";
 import type { Stored } from "../../database/columns";
 import { notFound } from "../../http/errors";
 import { refuseIfDeleted } from "../sync/tombstones";
-import type { UserWrite } from "../sync/userWrite";
+import type { Owner, UserWrite } from "../sync/userWrite";
 import type { Synced } from "../tables";
 
 export interface PhotoRow extends Stored<Omit<Photo, "storagePath">>, Synced {
@@ -23,10 +23,8 @@ export const NO_UPLOAD = { uploadState: "queued", receivedBytes: 0, sizeBytes: 0
 export const photoOf = ({ sizeBytes, fileKey, upload, seq, ...row }: PhotoRow): Photo => ({
   ...row,
   isPublic: row.isPublic === 1,
-  storagePath: `/photos/${row.id}/file`,
+  storagePath: photoFilePath(row.id),
 });
-
-type Owner = Pick<UserWrite, "db" | "userId">;
 
 export const findPhoto = ({ db, userId }: Owner, id: string): Promise<PhotoRow | undefined> =>
   db.selectFrom("photos").selectAll().where("id", "=", id).where("userId", "=", userId).executeTakeFirst();

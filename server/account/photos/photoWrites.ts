@@ -5,10 +5,10 @@ import { flag } from "../../database/columns";
 import { ApiError, notFound } from "../../http/errors";
 import { awardBadges } from "../badges/awardBadges";
 import { dropPhotoLinks } from "../journal/entryWrites";
+import { refuseIfOverfull } from "../recordLimits";
 import { markDeleted, refuseIfDeleted, wasDeleted } from "../sync/tombstones";
 import { clampedTime, type Created, type UserWrite } from "../sync/userWrite";
 import { ownTrip } from "../trips/tripRows";
-import { refuseOneTooMany } from "./photoLimits";
 import { findPhoto, NO_UPLOAD, ownPhoto, photoOf, updatePhoto } from "./photoRows";
 
 const PHOTOS_FOR_LAST_BADGE = Math.max(
@@ -43,7 +43,6 @@ export const createPhoto = async (write: UserWrite, body: NewPhoto): Promise<Cre
   await refuseIfDeleted(write, "photo", body.id);
   await ownTrip(write, body.tripId);
   await refuseUnvisited(write, body.stopId);
-  await refuseOneTooMany(write);
   const { db, userId, seq } = write;
   const row = await db
     .insertInto("photos")
@@ -62,6 +61,7 @@ export const createPhoto = async (write: UserWrite, body: NewPhoto): Promise<Cre
     .onConflict((conflict) => conflict.column("id").doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound("photo"));
+  await refuseIfOverfull(write, "photos");
   await awardPhotoBadges(write);
   return { status: 201, record: photoOf(row) };
 };

@@ -3,12 +3,11 @@ import type { App } from "../../http/createApp";
 import type { Services } from "../../services";
 import { countAttempts } from "../signin/attempts";
 import { hashPassword } from "../signin/passwords";
-import { keyedWrite, type UserWrite } from "../sync/userWrite";
+import { keyedWrite, type Owner, type UserWrite } from "../sync/userWrite";
 import { patchProfile, updateProfile } from "./editProfile";
 import { ownRow, userOf } from "./users";
 
-const currentUser = async ({ db, userId }: Pick<UserWrite, "db" | "userId">): Promise<User> =>
-  userOf(await ownRow(db, userId));
+const currentUser = async ({ db, userId }: Owner): Promise<User> => userOf(await ownRow(db, userId));
 
 export const profileRoutes = (app: App, services: Services): void => {
   app.get("/me", { schema: { summary: "The account", response: { 200: user } } }, ({ session }) =>

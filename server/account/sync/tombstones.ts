@@ -1,6 +1,6 @@
 import { ApiError } from "../../http/errors";
 import type { AccountTables } from "../tables";
-import type { UserWrite } from "./userWrite";
+import type { Owner, UserWrite } from "./userWrite";
 
 type Kind = AccountTables["tombstones"]["kind"];
 
@@ -9,11 +9,7 @@ export const markDeleted = async ({ db, userId, seq }: UserWrite, kind: Kind, id
   await db.insertInto("tombstones").values({ userId, id, kind, seq }).execute();
 };
 
-export const wasDeleted = async (
-  { db, userId }: Pick<UserWrite, "db" | "userId">,
-  kind: Kind,
-  id: string,
-): Promise<boolean> => {
+export const wasDeleted = async ({ db, userId }: Owner, kind: Kind, id: string): Promise<boolean> => {
   const tombstone = await db
     .selectFrom("tombstones")
     .select("id")
@@ -22,10 +18,6 @@ export const wasDeleted = async (
   return tombstone !== undefined;
 };
 
-export const refuseIfDeleted = async (
-  owner: Pick<UserWrite, "db" | "userId">,
-  kind: Kind,
-  id: string,
-): Promise<void> => {
+export const refuseIfDeleted = async (owner: Owner, kind: Kind, id: string): Promise<void> => {
   if (await wasDeleted(owner, kind, id)) throw new ApiError(410, "deleted", `That ${kind} has been deleted.`);
 };

@@ -20,6 +20,9 @@ export interface UserWrite {
   catalogue: Catalogue;
 }
 
+/** Enough to read a user's rows, inside a write or outside one. */
+export type Owner = Pick<UserWrite, "db" | "userId">;
+
 /** A time from a phone, in UTC with milliseconds, no later than now. A wrong clock must never cost a record. */
 export const clampedTime = ({ now }: Pick<UserWrite, "now">, given: string | undefined): string =>
   given === undefined ? now : new Date(Math.max(0, Math.min(Date.parse(given), Date.parse(now)))).toISOString();

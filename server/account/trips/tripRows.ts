@@ -1,9 +1,9 @@
 import type { Trip } from "@passport/core/wire/trips";
 import type { CompiledQuery } from "kysely";
 import { notFound } from "../../http/errors";
-import type { UserWrite } from "../sync/userWrite";
+import type { Owner, UserWrite } from "../sync/userWrite";
 
-export const ownTrip = ({ db, userId }: Pick<UserWrite, "db" | "userId">, id: string): Promise<Trip> =>
+export const ownTrip = ({ db, userId }: Owner, id: string): Promise<Trip> =>
   db
     .selectFrom("trips")
     .selectAll()
