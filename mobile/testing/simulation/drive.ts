@@ -118,17 +118,14 @@ export const drive = async (server: TestServer, steps: readonly Step[], { sabota
     app.setConnection({ online: true });
     await link.arriveAllLate();
     await rest(seat);
-    for (let round = 0; round < 3; round++) {
+    const isSettled = () =>
+      seatedAs(seat) === account &&
+      app.select(({ ledger, sync }) => !sync.trouble && ledger.outbox.length + unsentPhotoIds(ledger).length === 0);
+    // Two polls at the least, and at most three of the longest backoffs. Each request is answered before it times out.
+    for (let minutes = 0; minutes < 18 && (minutes < 2 || !isSettled()); minutes++) {
       if (seatedAs(seat) !== account) await signIn(seat);
-      await app.clock.advance(6 * MINUTE_MS);
       void app.dispatch(retryPhotos(app.select((state) => unsentPhotoIds(state.ledger))));
-      await deliverAll(seat);
-      if (
-        seatedAs(seat) === account &&
-        app.select((state) => state.ledger.outbox.length + unsentPhotoIds(state.ledger).length) === 0 &&
-        round > 0
-      )
-        break;
+      await app.clock.advance(MINUTE_MS, () => rest(seat).then(() => deliverAll(seat)));
     }
     // The one honest refusal: an edit of an entry that the other phone deleted. Its text is still shown.
     for (const item of app.select(selectOutbox)) {
