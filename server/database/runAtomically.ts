@@ -1,6 +1,7 @@
 import { CompiledQuery, type Kysely } from "kysely";
 import { codeOf } from "../log";
 import { engineOf } from "./openDatabase";
+import { inTransaction } from "./sharedCommit";
 
 const BROKEN_CONSTRAINT = /^(SQLITE_CONSTRAINT|23\d{3}$)/;
 
@@ -24,7 +25,7 @@ export const runAtomically = async <Tables>(db: Kysely<Tables>, writes: readonly
   try {
     if (engineOf(db) === "postgres") await db.executeQuery(asOneStatement(writes));
     else {
-      await db.transaction().execute(async (transaction) => {
+      await inTransaction(db, async (transaction) => {
         for (const write of writes) await transaction.executeQuery(write);
       });
     }
