@@ -1,7 +1,6 @@
 import { CompiledQuery, type Kysely } from "kysely";
 import { codeOf } from "../log";
 import { engineOf } from "./openDatabase";
-import { inTransaction } from "./sharedCommit";
 
 const BROKEN_CONSTRAINT = /^(SQLITE_CONSTRAINT|23\d{3}$)/;
 
@@ -25,7 +24,7 @@ export const runAtomically = async <Tables>(db: Kysely<Tables>, writes: readonly
   try {
     if (engineOf(db) === "postgres") await db.executeQuery(asOneStatement(writes));
     else {
-      await inTransaction(db, async (transaction) => {
+      await db.transaction().execute(async (transaction) => {
         for (const write of writes) await transaction.executeQuery(write);
       });
     }

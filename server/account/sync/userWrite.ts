@@ -3,7 +3,6 @@ import { recordId } from "@passport/core/wire/fields";
 import type { FastifyRequest } from "fastify";
 import type { Catalogue } from "../../catalogue/catalogue";
 import type { Database } from "../../database/accountDatabase";
-import { inTransaction } from "../../database/sharedCommit";
 import { badRequest } from "../../http/errors";
 import type { Services } from "../../services";
 import { DAY_MS } from "../durations";
@@ -37,7 +36,7 @@ export const userWrite = <Result>(
   userId: string,
   work: (write: UserWrite) => Promise<Result>,
 ): Promise<Result> =>
-  inTransaction(db, async (transaction) => {
+  db.transaction().execute(async (transaction) => {
     const { seq, revision } = await transaction
       .updateTable("users")
       .set((eb) => ({ seq: eb("seq", "+", 1) }))
