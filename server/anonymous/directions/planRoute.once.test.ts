@@ -14,7 +14,7 @@ import {
   type Spot,
 } from "../testing/madeUpRoads";
 import { cachedRoads, lacksRoads, lacksValhalla } from "../testing/roads";
-import type { RoutingEngine } from "../valhalla/engine";
+import { type RoutingEngine, RoutingFailure } from "../valhalla/engine";
 import { localEngine } from "../valhalla/localEngine";
 import { planRoute } from "./planRoute";
 
@@ -124,6 +124,15 @@ describe.skipIf(lacksValhalla())("on made-up roads", () => {
     expect(route.distanceM).toBeCloseTo(20_000, -3);
   });
 
+  test("an engine that fails on every route through waypoints still gives one off the motorways", async () => {
+    const ask: RoutingEngine["ask"] = (action, query) =>
+      action === "route" && JSON.stringify(query).includes("through")
+        ? Promise.reject(new RoutingFailure("directions_off"))
+        : engine.ask(action, query);
+    const route = await planRoute({ ...engine, ask }, across(45), lineThrough(eastward(0, 40_000, 45)));
+    expect([route.followsLine, shareAlong(route, 45)]).toEqual([undefined, 1]);
+  });
+
   test("a line far from every road is ignored", async () => {
     const route = await planRoute(engine, across(45), lineThrough(eastward(0, 40_000, 3000)));
     expect(route.followsLine).toBeUndefined();
@@ -163,7 +172,7 @@ describe.skipIf(lacksRoads())("on the outside data", () => {
     expect(overRiver.distanceM).toBeLessThan(2100);
   });
 
-  test("a long leg follows the real line in both directions", async () => {
+  test("a long leg follows the real line in both directions, as does one whose markers Valhalla fails on", async () => {
     const engine = localEngine(await cachedRoads("wholeLine"));
     const file = JSON.parse(await readFile(outsideData("route66-line.geojson"), "utf8"));
     const line = { ...lineThrough([]), geometry: (file.features?.[0] ?? file).geometry };
@@ -175,7 +184,11 @@ describe.skipIf(lacksRoads())("on the outside data", () => {
       await planRoute(engine, { from: joliet, to: dwight }, line),
       await planRoute(engine, { from: dwight, to: joliet }, line),
     ];
-    engine.close();
+    const inTheOzarks = {
+      from: { lat: 38.17147837236131, lng: -91.21453689138785 },
+      to: { lat: 38.03696689353566, lng: -91.51663366828376 },
+    };
+    expect((await planRoute(engine, inTheOzarks, line).finally(engine.close)).followsLine).toBe(true);
     for (const route of routes) {
       expect(route.followsLine).toBe(true);
       expect(route.distanceM / 1609.344).toBeCloseTo(81.5 - 41.4, 0);

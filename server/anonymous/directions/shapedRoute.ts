@@ -1,6 +1,6 @@
 import type { DirectionsRequest, Route } from "@passport/core/wire/directions";
 import { z } from "zod";
-import { type RoutingEngine, RoutingFailure } from "../valhalla/engine";
+import type { RoutingEngine } from "../valhalla/engine";
 import { routeFromOsrm, type RouteSection, sectionsFromOsrm } from "../valhalla/osrmReply";
 import type { LineStretch, Marker } from "./lineStretch";
 import { AVOID_MOTORWAYS, routeQuery } from "./routeQuery";
@@ -43,7 +43,8 @@ const locateReply = z.array(z.object({ edges: z.array(z.unknown()).nullish() }))
 /** Each marker goes to an ordinary road if one is near, else to the motorway, else nowhere. */
 const waypointsOnRoads = async (engine: RoutingEngine, markers: Marker[]): Promise<Waypoint[]> => {
   const candidates = markers.flatMap(waypointsAt);
-  const reply = await engine.ask("locate", { costing: "auto", locations: candidates.map(({ location }) => location) });
+  const query = { costing: "auto", locations: candidates.map(({ location }) => location) };
+  const reply = await engine.ask("locate", query).catch(() => null);
   const located = locateReply.safeParse(reply).data ?? [];
   return candidates
     .filter((_, index) => located[index]?.edges?.length)
@@ -75,35 +76,27 @@ const insideLoops = (sections: RouteSection[]): number[] => {
   return [...looped];
 };
 
-const shape = async (
-  engine: RoutingEngine,
-  request: DirectionsRequest,
-  stretch: LineStretch,
-): Promise<Route | null> => {
-  let waypoints = await waypointsOnRoads(engine, stretch.markers);
-  // With most of its markers gone, a route could not be said to follow the line.
-  for (let tries = 0; tries < TRIES && waypoints.length * 2 >= stretch.markers.length; tries += 1) {
-    const through = waypoints.map(({ location }) => location);
-    const reply = await engine.ask("route", routeQuery(request, AVOID_MOTORWAYS, through));
-    const sections = sectionsFromOsrm(reply);
-    const suspects = new Set([...endingOverlongSections(sections, waypoints, stretch), ...insideLoops(sections)]);
-    if (suspects.size === 0) return { ...routeFromOsrm(reply, "oldRoad"), followsLine: true };
-    waypoints = waypoints.filter((_, index) => !suspects.has(index));
-  }
-  return null;
-};
-
-/** A route along the line, or null when every such route loops or is much longer than the line. */
+/** A route along the line, or null when every such route fails, loops or is much longer than the line. */
 export const shapedRoute = async (
   engine: RoutingEngine,
   request: DirectionsRequest,
   stretch: LineStretch,
 ): Promise<Route | null> => {
   if (stretch.markers.length === 0) return null;
-  try {
-    return await shape(engine, request, stretch);
-  } catch (error) {
-    if (error instanceof RoutingFailure && error.reason === "no_route") return null;
-    throw error;
+  let waypoints = await waypointsOnRoads(engine, stretch.markers);
+  // With most of its markers gone, a route could not be said to follow the line.
+  for (let tries = 0; tries < TRIES && waypoints.length * 2 >= stretch.markers.length; tries += 1) {
+    const through = waypoints.map(({ location }) => location);
+    const reply = await engine.ask("route", routeQuery(request, AVOID_MOTORWAYS, through)).catch(() => null);
+    if (reply === null) {
+      // Valhalla fails on some pairs of neighbouring waypoints, and does not say which.
+      waypoints = waypoints.filter((_, index) => index % 2 === 0);
+      continue;
+    }
+    const sections = sectionsFromOsrm(reply);
+    const suspects = new Set([...endingOverlongSections(sections, waypoints, stretch), ...insideLoops(sections)]);
+    if (suspects.size === 0) return { ...routeFromOsrm(reply, "oldRoad"), followsLine: true };
+    waypoints = waypoints.filter((_, index) => !suspects.has(index));
   }
+  return null;
 };
