@@ -172,7 +172,7 @@ describe.skipIf(lacksRoads())("on the outside data", () => {
     expect(overRiver.distanceM).toBeLessThan(2100);
   });
 
-  test("a long leg follows the real line in both directions, as does one whose markers Valhalla fails on", async () => {
+  test("a long leg follows the real line in both directions, as does one with a marker at a junction", async () => {
     const engine = localEngine(await cachedRoads("wholeLine"));
     const file = JSON.parse(await readFile(outsideData("route66-line.geojson"), "utf8"));
     const line = { ...lineThrough([]), geometry: (file.features?.[0] ?? file).geometry };

@@ -35,6 +35,8 @@ const waypointsAt = ({ lat, lng, heading, alongM }: Marker): Waypoint[] =>
       radius: LINE_ERROR_M,
       search_cutoff: LINE_ERROR_M,
       search_filter: filter,
+      // Through a waypoint that it has snapped to a junction, Valhalla fails or gives wrong distances.
+      node_snap_tolerance: 0,
     },
   }));
 
@@ -88,11 +90,7 @@ export const shapedRoute = async (
   for (let tries = 0; tries < TRIES && waypoints.length * 2 >= stretch.markers.length; tries += 1) {
     const through = waypoints.map(({ location }) => location);
     const reply = await engine.ask("route", routeQuery(request, AVOID_MOTORWAYS, through)).catch(() => null);
-    if (reply === null) {
-      // Valhalla fails on some pairs of neighbouring waypoints, and does not say which.
-      waypoints = waypoints.filter((_, index) => index % 2 === 0);
-      continue;
-    }
+    if (reply === null) return null;
     const sections = sectionsFromOsrm(reply);
     const suspects = new Set([...endingOverlongSections(sections, waypoints, stretch), ...insideLoops(sections)]);
     if (suspects.size === 0) return { ...routeFromOsrm(reply, "oldRoad"), followsLine: true };
