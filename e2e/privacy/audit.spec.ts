@@ -71,18 +71,15 @@ const audit = async (phone: Phone, server: Server, urls: Urls) => {
       phone.text("Your GPS position is never stored with your account. The stops you stamp are."),
     ).toBeVisible();
     await phone.expectAccessible();
-    await phone.screenshot("your-data");
     const download = phone.page.waitForEvent("download");
     await phone.tap(/Export my data/);
     const archive = unzipSync(await readFile(await (await download).path()));
     const exported = Object.entries(archive).map(([name, bytes]) => ({ name, bytes: strFromU8(bytes, true) }));
     expect([secrets.address, ...secrets.belongings].filter((one) => !textOf(exported).includes(one))).toEqual([]);
-    await phone.screenshot("your-data-choices");
   });
 
   await test.step("after deletion the address, the name, the text and the photo are nowhere", async () => {
     await phone.tap("Delete account");
-    await phone.screenshot("delete-account");
     await phone.tap("Delete");
     await expect(phone.text("Your account has been deleted.")).toBeVisible();
     await expect.poll(async () => remainsIn(await gather(), secrets)).toEqual([]);
