@@ -23,6 +23,24 @@ test("acceptance check 12: with directions failing, Road Trip Mode shows the bea
   await expect(phone.button("Retry")).toBeVisible();
 });
 
+test("on a small phone with no signal or route, the actions are in reach and the map shows the way", async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ viewport: { width: 320, height: 568 } });
+  await phone.beginTrip();
+  await phone.goOffline();
+  await phone.standAt(SIGN!.id, { metres: 1000, bearing: 315 });
+  await phone.openTab("Drive");
+  await expect(phone.text("Directions unavailable here")).toBeVisible();
+  for (const action of ["Skip", "Detour", "Route", "Check in"])
+    await expect(phone.button(action)).toBeInViewport({ ratio: 1 });
+  for (const line of ["straight-line", "highway"]) await expect(phone.page.getByTestId(line)).toBeInViewport();
+
+  await phone.standAt(SIGN!.id, { metres: 50 });
+  await expect(phone.page.getByTestId("signboard")).toContainText("You have arrived");
+  await expect(phone.button(`Check in at ${SIGN!.name}`)).toBeInViewport({ ratio: 1 });
+});
+
 test("acceptance check 5: Skip marks the target skipped and moves to the next stop", async ({ phone }) => {
   const target = phone.page.getByTestId("drive-target");
   await phone.beginTrip();

@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { ACCURACY_WORST_M } from "@passport/core/checkin/verification";
 import { distanceText } from "@passport/core/geo/distanceText";
 import { compassPoint } from "@passport/core/geo/position";
 import type { Stop } from "@passport/core/wire/stops";
 import { Animation } from "@/component/art/Animation";
+import { Ornament } from "@/component/common/Ornament";
 import { Pill } from "@/component/common/Pill";
 import { ResultCard } from "@/component/common/ResultCard";
+import { SideBySide } from "@/component/common/SideBySide";
 import type { CheckInResult } from "@/store/checkin/checkIn";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnits } from "@/store/profile/profile";
@@ -30,15 +31,19 @@ export const CheckInCard = ({ stop, result, onRetry, onDismiss, onDone }: CheckI
   const refusal = (title: string, message: string): ReactNode => (
     <ResultCard
       visible
-      picture={<Animation name="refusal" size={120} />}
+      picture={
+        <Ornament>
+          <Animation name="refusal" size={120} />
+        </Ornament>
+      }
       title={title}
       message={message}
       onDismiss={onDismiss}
     >
-      <View className="mt-2 flex-row gap-3">
+      <SideBySide>
         <Pill label={t("common:close")} kind="neutral" onPress={onDismiss} className="flex-1" />
         {!stop.retired && <Pill label={t("tryAgain")} onPress={onRetry} className="flex-1" />}
-      </View>
+      </SideBySide>
     </ResultCard>
   );
 

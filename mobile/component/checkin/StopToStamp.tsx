@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Stop } from "@passport/core/wire/stops";
+import { Ornament } from "@/component/common/Ornament";
 import { Text } from "@/component/common/Text";
 import { Stamp } from "@/component/stamp/Stamp";
 import { TEXT_GROWTH } from "@/theme/tokens";
@@ -15,7 +16,9 @@ export const StopToStamp = ({ stop }: StopToStampProps): ReactNode => {
   const { t } = useTranslation();
   return (
     <View className="grow items-center justify-center gap-1">
-      <Stamp stop={stop} size={useStampSize()} stampedAt={null} />
+      <Ornament>
+        <Stamp stop={stop} size={useStampSize()} stampedAt={null} />
+      </Ornament>
       <Text variant="title" role="heading" maxFontSizeMultiplier={TEXT_GROWTH.inColumn} className="text-center">
         {stop.name}
       </Text>

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { List } from "@/component/common/List";
 import { Notice } from "@/component/common/Notice";
 import { NumberedRow } from "@/component/common/NumberedRow";
 import { Screen } from "@/component/common/Screen";
@@ -42,15 +42,14 @@ export const Detour = (): ReactNode => {
           </ScrollView>
         )}
       </View>
-      <FlashList
+      <List
         // The whole list opens at the target, and each search at its first match.
         key={search}
         data={rows}
         initialScrollIndex={isSearching || targetIndex < 0 ? undefined : targetIndex}
         keyExtractor={({ stop }) => stop.id}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
+        contentContainerStyle={{ paddingBottom: GUTTER }}
         ListEmptyComponent={
           <Notice icon="magnify" title={t("detourList.noMatch")} message={t("detourList.noMatchHint")} />
         }

@@ -10,6 +10,7 @@ interface OfferProps {
   children: ReactNode;
 }
 
+/** It shares a screen with the map or a list, so its text grows only so far. */
 export const Offer = ({ title, message, children }: OfferProps): ReactNode => (
   <View aria-live="polite" className="gap-2 rounded-banner border border-primary bg-faint p-3">
     <View>
@@ -18,7 +19,11 @@ export const Offer = ({ title, message, children }: OfferProps): ReactNode => (
           {title}
         </Text>
       ) : null}
-      {message ? <Text variant="detail">{message}</Text> : null}
+      {message ? (
+        <Text variant="detail" maxFontSizeMultiplier={TEXT_GROWTH.inColumn}>
+          {message}
+        </Text>
+      ) : null}
     </View>
     <View className="flex-row flex-wrap gap-2">{children}</View>
   </View>

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { distanceText } from "@passport/core/geo/distanceText";
+import { List } from "@/component/common/List";
 import { NumberedRow } from "@/component/common/NumberedRow";
 import { Screen } from "@/component/common/Screen";
 import { Segments } from "@/component/common/Segments";
@@ -51,11 +51,9 @@ export const RouteSteps = (): ReactNode => {
         onChange={(value) => run(routeStyle.set(value))}
       />
       {route ? (
-        <FlashList
-          // No step is a control, and the list must still scroll by keyboard.
-          tabIndex={0}
+        <List
           data={route.steps}
-          contentContainerStyle={{ padding: GUTTER }}
+          contentContainerStyle={{ paddingVertical: GUTTER }}
           ListHeaderComponent={
             <View className="pb-3">
               <Text role="heading" variant="heading">

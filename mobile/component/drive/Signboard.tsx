@@ -31,17 +31,14 @@ export const Signboard = ({ picture, glance, aside, words, button, footnote, idl
         {picture}
         <View className="flex-1 pt-1">
           {glance ? (
-            <View className="flex-row items-center">
-              <Text
-                className="flex-1"
-                variant={small ? "headline" : "display"}
-                maxFontSizeMultiplier={TEXT_GROWTH.onPicture}
-              >
-                {glance}
-                {aside ? <Text variant={wordsVariant}>{` ${aside}`}</Text> : null}
-              </Text>
-              <View className="-my-1 -mr-1">{button}</View>
-            </View>
+            <Text
+              className={button ? "min-h-9 pr-10" : ""}
+              variant={small ? "headline" : "display"}
+              maxFontSizeMultiplier={TEXT_GROWTH.onPicture}
+            >
+              {glance}
+              {aside ? <Text variant={wordsVariant}>{` ${aside}`}</Text> : null}
+            </Text>
           ) : null}
           <Text
             aria-live="polite"
@@ -64,6 +61,8 @@ export const Signboard = ({ picture, glance, aside, words, button, footnote, idl
           {footnote}
         </Text>
       ) : null}
+      {/* Last, so that a screen reader does not read it between the distance and the turn. */}
+      {button ? <View className="absolute right-2 top-1">{button}</View> : null}
     </View>
   );
 };

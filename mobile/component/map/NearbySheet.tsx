@@ -9,8 +9,10 @@ import { useAppSelector } from "@/store/hooks";
 import { selectFix } from "@/store/location/locationSlice";
 import { selectUnits } from "@/store/profile/profile";
 import type { RootState } from "@/store/store";
+import { TEXT_GROWTH } from "@/theme/tokens";
 import { IconDisc } from "../common/IconDisc";
 import { Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
 import type { RouteMapProps } from "./mapProps";
 import { NearbyRow } from "./NearbyRow";
 import { NoPosition } from "./NoPosition";
@@ -31,23 +33,33 @@ interface NearbySheetProps {
 export const NearbySheet = memo(({ pins }: NearbySheetProps): ReactNode => {
   const { t } = useTranslation("map");
   const units = useAppSelector(selectUnits);
+  const largeText = useLargeText();
   const [open, setOpen] = useState(true);
   const count = useAppSelector((state) => selectNearby(state, pins).count);
   const rows = useAppSelector((state) => selectNearby(state, pins).rows, shallowEqual);
   const reach = distanceText(NEARBY_M, units);
 
   return (
-    <View testID="nearby" className="max-h-[42%] rounded-t-sheet border border-b-0 border-quiet bg-page">
+    <View
+      testID="nearby"
+      className={`rounded-t-sheet border border-b-0 border-quiet bg-page ${largeText ? "max-h-[65%]" : "max-h-[42%]"}`}
+    >
       <Pressable
         role="button"
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         className="flex-row items-center gap-3 px-4 py-3 active:opacity-60"
       >
-        <Text variant="heading">{t("nearby.title")}</Text>
-        <Text variant="detail" className="flex-1">
-          {count !== null && (count === 0 ? t("nearby.none", { reach }) : t("nearby.within", { count, reach }))}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+          <Text variant="heading" maxFontSizeMultiplier={TEXT_GROWTH.inColumn}>
+            {t("nearby.title")}
+          </Text>
+          {count !== null && (
+            <Text variant="detail" maxFontSizeMultiplier={TEXT_GROWTH.inColumn}>
+              {count === 0 ? t("nearby.none", { reach }) : t("nearby.within", { count, reach })}
+            </Text>
+          )}
+        </View>
         <IconDisc icon={open ? "chevron-down" : "chevron-up"} size={32} />
       </Pressable>
       {open && (

@@ -21,9 +21,9 @@ const WORLD = 2 ** 18;
 export const ZOOM = { least: 3, most: 18, closestFit: 16.5, streets: 12.5 } as const;
 
 const EQUATOR_M = 40_075_017;
-/** They clear the target's pin above and the scale bar below. On a short map the buttons take all of one side. */
+/** They clear the target's pin above and the scale bar and buttons below. A short map has its buttons at the side. */
 const FIT_MARGINS = {
-  usual: { top: 54, right: 32, bottom: 54, left: 32 },
+  usual: { top: 54, right: 32, bottom: 76, left: 32 },
   short: { top: 48, right: 80, bottom: 16, left: 32 },
 };
 const LEAST_ROOM = 24;
