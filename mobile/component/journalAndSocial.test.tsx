@@ -81,6 +81,20 @@ describe("the journal", () => {
     expect(phone.select(selectDrafts)).toEqual([]);
   });
 
+  test("a draft whose write falls due just as the entry is saved does not come back", async () => {
+    const { phone } = await renderApp();
+    await openTab("Journal");
+    await tap("Write an entry");
+    const save = await screen.findByRole("button", { name: "Save entry" });
+    await type("Title", "In a hurry");
+    // A busy phone: the draft's timer runs out while the thread is held.
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 350);
+    fireEvent.press(save);
+    await screen.findByTestId("entry");
+    await phone.sync();
+    expect(phone.select(selectDrafts)).toEqual([]);
+  });
+
   test("the sign-out question counts drafts, which the account does not hold", async () => {
     const { phone, trip } = await renderApp();
     const values = { tripId: trip.id, title: "Half a thought", body: "", stopId: null, photoId: null };

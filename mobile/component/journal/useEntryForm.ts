@@ -8,9 +8,9 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import type { EntryValues } from "@/store/journal/drafts";
 import { deleteEntry, dropDraft, keepDraft, saveEntry, type EditorStart } from "@/store/journal/journalCommands";
 import { selectEntry, selectEntryRefusal } from "@/store/journal/journalSelectors";
-import { useDraftKeeper } from "@/store/journal/useDraftKeeper";
 import type { Outcome } from "@/store/outcome";
 import type { AppThunk } from "@/store/store";
+import { useDraftKeeper } from "./useDraftKeeper";
 
 const entryValues = journalEntry
   .pick({ tripId: true, stopId: true, photoId: true })
@@ -46,7 +46,7 @@ export const useEntryForm = ({ draft: start, untouched }: EditorStart): EntryFor
   const typed = useWatch({ control });
   const draft = useMemo(() => ({ ...start, values: { ...start.values, ...typed } }), [start, typed]);
   const changed = !dequal(draft.values, untouched);
-  const draftProblem = useDraftKeeper(draft, { unsaved: changed, active: stage === "writing" });
+  const keeper = useDraftKeeper(draft, { unsaved: changed, active: stage === "writing" });
 
   // Leaving waits for a render, in which the question about the draft stands down.
   useEffect(() => {
@@ -54,6 +54,7 @@ export const useEntryForm = ({ draft: start, untouched }: EditorStart): EntryFor
   }, [navigation, stage]);
 
   const closeWith = async (command: AppThunk<Promise<Outcome>>): Promise<void> => {
+    keeper.dropPendingWrite();
     setStage("closing");
     const outcome = await dispatch(command);
     setFailure(outcome.ok ? null : outcome.message);
@@ -69,7 +70,7 @@ export const useEntryForm = ({ draft: start, untouched }: EditorStart): EntryFor
     valid: formState.isValid,
     unsaved: changed && stage !== "closed",
     busy: formState.isSubmitting || stage !== "writing",
-    problem: failure ?? draftProblem,
+    problem: failure ?? keeper.problem,
     save: () => void save(),
     keep: () => void closeWith(keepDraft(draft)),
     discard: () => void closeWith(dropDraft(opening)),

@@ -1,9 +1,9 @@
 import debounce from "lodash.debounce";
 import { useEffect, useMemo, useState } from "react";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import type { EntryDraft } from "@/store/journal/drafts";
+import { dropDraft, keepDraft } from "@/store/journal/journalCommands";
 import { selectInForeground } from "@/store/sync/phoneSlice";
-import type { EntryDraft } from "./drafts";
-import { dropDraft, keepDraft } from "./journalCommands";
 
 const PAUSE_MS = 300;
 const LONGEST_WAIT_MS = 1000;
@@ -11,12 +11,19 @@ const LONGEST_WAIT_MS = 1000;
 interface Keeping {
   /** The draft has something to lose. Otherwise it is removed. */
   unsaved: boolean;
-  /** Off while a save or a deletion is on its way, and after it, since a late write would bring the draft back. */
+  /** Off while a save or a deletion is on its way, and after it. */
   active: boolean;
 }
 
-/** Writes the draft to disk as it is typed, and at once when the app is put away. Answers with why it could not. */
-export const useDraftKeeper = (draft: EntryDraft, { unsaved, active }: Keeping): string | null => {
+interface DraftKeeper {
+  /** Why the draft could not be written. */
+  problem: string | null;
+  /** Call before a save or a deletion: a write that came after it, ahead of the next render, would revive the draft. */
+  dropPendingWrite: () => void;
+}
+
+/** Writes the draft to disk as it is typed, and at once when the app is put away. */
+export const useDraftKeeper = (draft: EntryDraft, { unsaved, active }: Keeping): DraftKeeper => {
   const dispatch = useAppDispatch();
   const inForeground = useAppSelector(selectInForeground);
   const [problem, setProblem] = useState<string | null>(null);
@@ -42,5 +49,5 @@ export const useDraftKeeper = (draft: EntryDraft, { unsaved, active }: Keeping):
 
   useEffect(() => () => void write.flush(), [write]);
 
-  return problem;
+  return { problem, dropPendingWrite: write.cancel };
 };
