@@ -43,6 +43,7 @@ whenTakingPictures(() => {
     await tap("Write entry");
     await field("Title").fill("A night under the neon");
     await tap("Save entry");
+    await button("Check in").waitFor();
     await tap("Back");
     await walker.openTab("Journal");
     await see("Journal.refused", text(/^Not saved to your account/));

@@ -14,6 +14,8 @@ export interface PillInputProps extends TextInputProps {
   /** For a search box, whose placeholder says the same. */
   hideLabel?: boolean;
   icon?: IconName;
+  /** Under the field, until an error takes its place. */
+  hint?: string;
   error?: string;
   /** On the dark sign-in sheet. */
   onSheet?: boolean;
@@ -21,7 +23,7 @@ export interface PillInputProps extends TextInputProps {
 }
 
 export const PillInput = (props: PillInputProps): ReactNode => {
-  const { label, hideLabel, placeholder, icon, error, onSheet, secureTextEntry, onBlur, ...input } = props;
+  const { label, hideLabel, placeholder, icon, hint, error, onSheet, secureTextEntry, onBlur, ...input } = props;
   const { t } = useTranslation();
   // A placeholder cannot wrap, so large text would cut an example short.
   const large = useLargeText();
@@ -79,6 +81,11 @@ export const PillInput = (props: PillInputProps): ReactNode => {
           />
         )}
       </View>
+      {hint && !error && (
+        <Text variant="detail" className="px-1">
+          {hint}
+        </Text>
+      )}
       <ErrorLine message={error} onSheet={onSheet} />
     </View>
   );

@@ -43,8 +43,8 @@ export const TextAreaField = <Values extends FieldValues, Parsed>(
         onBlur={field.onBlur}
         placeholder={placeholder}
         placeholderTextColor={colors.label}
-        className={`rounded-tile border p-3 font-regular text-base text-title web:placeholder:text-label ${fieldState.error ? "border-danger" : "border-outline"}`}
-        style={{ minHeight }}
+        className={`rounded-tile border p-3 font-regular text-base ${fieldState.error ? "border-danger" : "border-outline"}`}
+        style={{ minHeight, color: colors.title }}
       />
       <ErrorLine message={fieldState.error?.message} />
     </View>

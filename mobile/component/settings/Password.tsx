@@ -36,13 +36,11 @@ export const Password = ({ navigation }: ScreenProps<"Password">): ReactNode => 
         name="password"
         icon="lock-outline"
         label={t("password.label")}
+        hint={t("password.hint", { least: PASSWORD_LEAST })}
         secureTextEntry
         autoComplete="new-password"
         onSubmitEditing={submit}
       />
-      <Text variant="detail" className="-mt-2 px-1">
-        {t("password.hint", { least: PASSWORD_LEAST })}
-      </Text>
       <Text>{t("password.reason")}</Text>
     </Screen>
   );
