@@ -105,6 +105,8 @@ test.each(["expires", "is signed out"] as const)(
   "a camera shot that Android hands over late, after killing the app, is kept when the account %s",
   async (ending) => {
     const { phone, endings, signInAgain, expectUploaded } = await tripWithEndings();
+    // A reply that is still on its way would reach the killed app, which a test cannot really stop.
+    await uploadsAtRest(phone);
     const opened = phone.photos.willBeKilledPicking([{ name: "camera.jpg", bytes: await noiseJpeg(1) }]);
     void phone.dispatch(addPhotos(STOP.id, "camera"));
     await opened;
