@@ -11,7 +11,7 @@ export interface AnonymousClient {
   isReachable(): Promise<boolean>;
 }
 
-export const anonymousClient = (device: Pick<Device, "anonymousUrl" | "httpAdapter">): AnonymousClient => {
+export const anonymousClient = (device: Pick<Device, "anonymousUrl" | "httpAdapter" | "clock">): AnonymousClient => {
   const ask = httpClient(device.anonymousUrl, device);
   // Bodies are built field by field, because a whole fix (with its time) or a whole stop also fits the types.
   return {

@@ -6,15 +6,8 @@ const forget = (): void => URL.revokeObjectURL(offeredUrl);
 export const platformArchive: ArchiveSaver = {
   forget,
   save: async ({ client, closed }) => {
-    const answer = await client.ask(
-      {
-        url: ARCHIVE_PATH,
-        responseType: "blob",
-        // A trip's photos can take far longer than an ordinary request is allowed.
-        timeout: 0,
-        signal: closed,
-      },
-      ({ data }) => (data instanceof Blob && data.type === ARCHIVE_TYPE ? data : undefined),
+    const answer = await client.ask({ url: ARCHIVE_PATH, responseType: "blob", signal: closed }, ({ data }) =>
+      data instanceof Blob && data.type === ARCHIVE_TYPE ? data : undefined,
     );
     if (answer.kind !== "ok") return answer;
     forget();

@@ -1,6 +1,5 @@
-import type { AxiosRequestConfig } from "axios";
 import { type Answer, UNREACHABLE } from "./answer";
-import type { Ask, Expected } from "./httpClient";
+import type { ApiRequest, Ask, Expected } from "./httpClient";
 
 type CoordinateName = "lat" | "lng" | "latitude" | "longitude" | "coords" | "coordinates" | "polyline";
 
@@ -11,7 +10,7 @@ export type WithoutCoordinates<Value> = Value extends ArrayBuffer | Blob
     ? { [Key in keyof Value]: Key extends CoordinateName ? never : WithoutCoordinates<Value[Key]> }
     : Value;
 
-type AccountRequest<Body, Query> = Omit<AxiosRequestConfig, "data" | "params" | "baseURL"> & {
+type AccountRequest<Body, Query> = Omit<ApiRequest, "data" | "params" | "baseURL"> & {
   data?: Body & WithoutCoordinates<Body>;
   params?: Query & WithoutCoordinates<Query>;
 };

@@ -9,9 +9,6 @@ import { isKeptPicture } from "./keptPictures";
 import type { FileBytes, PhotoDevice } from "./photoDevice";
 import { digestOf } from "./preparePhoto";
 
-/** A whole photo on one bar of signal. */
-const DOWNLOAD_MS = 3 * 60_000;
-
 /** The account's photo files on this phone: those that were added here, and those fetched from the server. */
 export interface PhotoCopies {
   /** Pictures are added one at a time: a decoded one is large, and two alike must not both pass for new. */
@@ -68,7 +65,7 @@ export const openPhotoCopies = ({ userId, client, ledger, closed }: OpenAccount,
   };
 
   const download = async (photoId: string, size: PhotoSize): Promise<Answer<FileBytes>> => {
-    const request = { url: photoFilePath(photoId), params: { size }, timeout: DOWNLOAD_MS, signal: closed };
+    const request = { url: photoFilePath(photoId), params: { size }, signal: closed };
     const answer = await client.ask({ ...request, responseType: "arraybuffer" }, wholeJpeg);
     if (answer.kind !== "ok") return answer;
     await save(photoId, size, answer.data);

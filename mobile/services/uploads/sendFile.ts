@@ -1,7 +1,6 @@
 import { DIGEST_MISMATCH, type Photo, photo, photoFilePath, WRONG_OFFSET } from "@passport/core/wire/photos";
 import type { AccountClient } from "@/services/backend/accountClient";
 import type { Answer, Failure } from "@/services/backend/answer";
-import type { Clock } from "@/services/device/device";
 import type { UploadFailure } from "@/services/photos/fileNotes";
 import type { FileBytes } from "@/services/photos/photoDevice";
 import type { PartSize } from "./partSize";
@@ -18,7 +17,6 @@ export type TryEnd =
 
 interface Sending {
   client: AccountClient;
-  clock: Clock;
   partSize: PartSize;
   photoId: string;
   digest: string;
@@ -42,7 +40,7 @@ const endFor = (failure: Failure): TryEnd => {
 
 /** Asks what the server holds and sends the rest. A drop ends the try only if it brought the upload no further. */
 export const sendFile = async (sending: Sending): Promise<TryEnd> => {
-  const { client, clock, partSize, photoId, digest, signal } = sending;
+  const { client, partSize, photoId, digest, signal } = sending;
   const ask = (): Promise<Answer<Photo>> => client.ask({ url: `/photos/${photoId}`, signal }, photo);
   let answer = await ask();
   let file: FileBytes | null = null;
@@ -58,7 +56,7 @@ export const sendFile = async (sending: Sending): Promise<TryEnd> => {
     const put = (bytes: FileBytes, from: number): Promise<Answer<Photo>> => {
       const end = Math.min(bytes.length, from + partSize.bytes());
       const part = { url: photoFilePath(photoId), file: bytes, digest, start: from, end, signal };
-      return putJpeg(client, clock, { ...part, onProgress: (position) => sending.onProgress(position) }, photo);
+      return putJpeg(client, { ...part, onProgress: (position) => sending.onProgress(position) }, photo);
     };
     if (start >= file.length) start = 0;
     answer = await put(file, start);

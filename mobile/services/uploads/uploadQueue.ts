@@ -86,7 +86,6 @@ export const uploadQueue = (parts: QueueParts): UploadQueue => {
     const onProgress = (bytes: number): void => parts.onProgress(photoId, bytes / note.size);
     const end = await sendFile({
       client,
-      clock,
       partSize,
       photoId,
       digest: note.digest,

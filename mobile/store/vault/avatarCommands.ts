@@ -11,7 +11,7 @@ import { pickingNote, problemOf } from "./addPhotos";
 /** Picks a picture and makes it the avatar, which needs a connection. Backing out of the picker is no failure. */
 export const changeAvatar =
   (source: PhotoSource): AppThunk<Promise<Outcome>> =>
-  async (dispatch, _getState, { account, device: { photos, clock } }) => {
+  async (dispatch, _getState, { account, device: { photos } }) => {
     // Or, if Android kills the app now, the picture would be recovered as a photo of the stop last picked for.
     await dispatch(commit(() => ({ notes: [pickingNote(undefined)] })));
     const picked = await photos.picker.pick(source, false).catch(() => "unavailable" as const);
@@ -26,7 +26,7 @@ export const changeAvatar =
 
     const { thumb: file } = prepared;
     const upload = { url: "/me/avatar", file, digest: await digestOf(photos, file), signal: account.closed };
-    const answer = await putJpeg(account.client, clock, upload, user);
+    const answer = await putJpeg(account.client, upload, user);
     await account.sync.wake();
     return outcomeOf(answer);
   };
