@@ -4,37 +4,24 @@ import type { Route } from "@passport/core/wire/directions";
 import { installRoads, lacksRoads } from "../server/anonymous/testing/roads";
 import type { Phone } from "./support/phone";
 import { expect, test } from "./support/test";
+import { fitGps, type Gps } from "./walk/roadGps";
 
 const [SIGN, TOWER] = ["route-66-begin-sign", "willis-tower"].map(stopNamed);
 
 test.use({ serverEnv: {} });
 test.skip(lacksRoads(), "Valhalla or the street extracts are missing");
 
-/** The browser's own simulated location has no heading or speed, and its voice cannot be heard. */
-const fakeHardware = () => {
-  const watchers = new Map();
-  let [latest, nextId] = [null, 1];
-  const report = (watcher) => latest && watcher({ coords: latest, timestamp: Date.now() });
-  navigator.geolocation.watchPosition = (watcher) => {
-    watchers.set(nextId, watcher);
-    setTimeout(() => report(watcher));
-    return nextId++;
-  };
-  navigator.geolocation.clearWatch = (id) => void watchers.delete(id);
-  window.giveFix = (coords) => {
-    latest = coords;
-    watchers.forEach(report);
-  };
+/** Runs in the page, whose voice cannot be heard. */
+const noteSpeech = () => {
   window.spoken = [];
   speechSynthesis.speak = ({ text }) => window.spoken.push(text);
 };
 
 /** One noisy fix for each two seconds of the drive, on a clock that is wound on to match. */
-const driveThrough = async ({ page }: Phone, moments: Moment[]) => {
+const driveThrough = async ({ page }: Phone, gps: Gps, moments: Moment[]) => {
   for (const { fix } of fixesOf(moments, { noiseM: 4, drift: 0.8 }).filter((_, index) => index % 2 === 0)) {
     await page.clock.fastForward(2000);
-    const coords = { latitude: fix.lat, longitude: fix.lng, accuracy: 8, heading: fix.heading, speed: fix.speedMps };
-    await page.evaluate((reading) => window.giveFix(reading), coords);
+    await gps.moveTo(fix, { accuracy: 8, heading: fix.heading, speed: fix.speedMps });
   }
 };
 
@@ -51,18 +38,13 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
     );
   await installRoads(server.dataDir);
   await page.clock.install();
-  await page.addInitScript(fakeHardware);
+  await page.addInitScript(noteSpeech);
+  const gps = await fitGps(phone, { repeats: false });
   const { account } = await phone.beginTrip({ stamps: [SIGN!.id] });
 
   const asked = routeToTower();
   await phone.openTab("Drive");
-  await page.evaluate((coords) => window.giveFix(coords), {
-    latitude: SIGN!.lat,
-    longitude: SIGN!.lng,
-    accuracy: 8,
-    heading: 270,
-    speed: 3,
-  });
+  await gps.moveTo(SIGN!, { accuracy: 8, heading: 270, speed: 3 });
   const first: Route = await (await asked).json();
   await expect(signboard).toContainText(/Turn left onto .*State Street/);
   await expect(phone.text("Old road")).toBeVisible();
@@ -76,7 +58,7 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
   const planned = driveAlong(first);
   const atTheTurn = planned.findLastIndex(({ stepIndex }) => stepIndex === 0);
   const rerouted = routeToTower();
-  await driveThrough(phone, leavingAt(planned, atTheTurn, 269, 16));
+  await driveThrough(phone, gps, leavingAt(planned, atTheTurn, 269, 16));
   const reply = await rerouted;
   expect(Math.abs(reply.request().postDataJSON().from.heading - 269)).toBeLessThan(45);
   const second: Route = await reply.json();
@@ -90,7 +72,7 @@ test("from the Begin Sign to Willis Tower: named turns, a reroute, no network, a
 
   await phone.goOffline();
   const saidBefore = (await spoken()).length;
-  await driveThrough(phone, driveAlong(second));
+  await driveThrough(phone, gps, driveAlong(second));
   const saidOffline = (await spoken()).slice(saidBefore).join(" ");
   for (const { roadName } of second.steps.slice(2, -1)) expect(saidOffline).toContain(roadName);
   expect(saidOffline).toMatch(/You are arriving at Willis Tower\.$/);

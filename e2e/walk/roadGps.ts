@@ -1,15 +1,15 @@
 import { type Position, positionAway } from "@passport/core/geo/position";
 import { stopNamed } from "@passport/core/testing/fixtures";
-import type { Walker } from "./walker";
+import type { Phone } from "../support/phone";
 
 /** Runs in the page. The browser's own simulated location gives each fix once, and no heading, speed or age. */
-const fakeReceiver = () => {
+const fakeReceiver = (repeats: boolean) => {
   const watchers = new Map();
   let [latest, nextId, access] = [null, 1, "granted"];
   const report = () => {
     if (latest) watchers.forEach((watcher) => watcher({ timestamp: Date.now(), ...latest }));
   };
-  setInterval(report, 1000);
+  if (repeats) setInterval(report, 1000);
   navigator.geolocation.watchPosition = (watcher) => {
     watchers.set(nextId, watcher);
     setTimeout(report);
@@ -35,8 +35,8 @@ const ACCESS_STATES = {
 };
 
 /** A phone's GPS, which repeats its position each second. Fit it before the first page opens. */
-export const fitGps = async ({ page }: Walker) => {
-  await page.addInitScript(fakeReceiver);
+export const fitGps = async ({ page }: Phone, { repeats = true } = {}) => {
+  await page.addInitScript(fakeReceiver, repeats);
   const give = (reading: object | null) => page.evaluate((next) => window.giveFix(next), reading);
   const moveTo = ({ lat, lng }: Position, { accuracy = 10, heading = null, speed = null, ...reading } = {}) =>
     give({ coords: { latitude: lat, longitude: lng, accuracy, heading, speed }, ...reading });
@@ -49,3 +49,5 @@ export const fitGps = async ({ page }: Walker) => {
       page.evaluate((state) => window.setAccess(state), ACCESS_STATES[access]),
   };
 };
+
+export type Gps = Awaited<ReturnType<typeof fitGps>>;

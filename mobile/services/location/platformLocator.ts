@@ -18,13 +18,13 @@ const RESTART_AFTER_MS = 3000;
 /** iOS ends a stream at its first error, so one that fails is started again. */
 const stream = (report: Location.LocationCallback): Unsubscribe => {
   let isWanted = true;
-  const fail = (): void =>
+  const fail = (): undefined =>
     void setTimeout(() => {
       if (!isWanted) return;
       end();
       started = start();
     }, RESTART_AFTER_MS);
-  const start = (): Promise<Location.LocationSubscription | void> =>
+  const start = (): Promise<Location.LocationSubscription | undefined> =>
     Location.watchPositionAsync(WATCH, report, fail).catch(fail);
   const end = (): void => void started.then((subscription) => subscription?.remove());
   let started = start();
