@@ -1,24 +1,26 @@
-import { readFile, writeFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { strFromU8, unzipSync } from "fflate";
 import { geotagged, noiseJpeg } from "../../server/account/photos/testing/pictures";
 import { installRoads, lacksRoads } from "../../server/anonymous/testing/roads";
+import { saveFile } from "../../server/files/fileStore";
+import { openFileStore } from "../../server/files/openFileStore";
+import { lacksS3, startS3Server } from "../../server/files/testing/s3Server";
+import { readSettings, type Settings } from "../../server/settings";
 import { lacks } from "../../server/testing/needs";
 import { createDatabase, postgresPrograms, runSql, startPostgres } from "../../server/testing/postgres";
 import type { Phone } from "../support/phone";
 import { type Server, startServer } from "../support/server";
 import { expect, test } from "../support/test";
 import { type Evidence, leaksIn, remainsIn } from "./audit";
-import { type Exhibit, filesIn, recordRequests, rowsAt, storedOnPhone } from "./evidence";
+import { type Exhibit, filesIn, objectsIn, recordRequests, rowsAt, storedOnPhone } from "./evidence";
 import { ENTRY, takeFullTrip } from "./fullTrip";
-
-type Urls = { DATABASE_URL?: string; READINGS_DATABASE_URL?: string };
 
 const textOf = (exhibits: Exhibit[]) => exhibits.map(({ bytes }) => bytes).join("\n");
 
 /** Whatever is not known to be anonymous counts as the account's, so a new file or table is covered unlisted. */
-const evidenceFrom = (phone: Phone, server: Server, urls: Urls) => {
+const evidenceFrom = (phone: Phone, server: Server, settings: Settings) => {
   const requests = recordRequests(phone.context);
   return async (): Promise<Evidence> => {
     const [files, onPhone] = [await filesIn(server.dataDir), await storedOnPhone(phone.page)];
@@ -31,18 +33,19 @@ const evidenceFrom = (phone: Phone, server: Server, urls: Urls) => {
       accountSide: [
         ...files.filter((file) => !isAnonymous(file)),
         ...onPhone.filter((file) => !isPlaces(file)),
-        ...(await rows(urls.DATABASE_URL)),
+        ...(await rows(settings.databaseUrl)),
+        ...(settings.s3 ? await objectsIn(openFileStore(settings)) : []),
       ],
-      anonymousSide: [...files.filter(isAnonymous), ...(await rows(urls.READINGS_DATABASE_URL))],
+      anonymousSide: [...files.filter(isAnonymous), ...(await rows(settings.readingsDatabaseUrl))],
       phonePlaces: onPhone.filter(isPlaces),
       logs: [{ name: "the server's output", bytes: server.output() }],
     };
   };
 };
 
-const audit = async (phone: Phone, server: Server, urls: Urls) => {
+const audit = async (phone: Phone, server: Server, settings: Settings) => {
   await installRoads(server.dataDir);
-  const gather = evidenceFrom(phone, server, urls);
+  const gather = evidenceFrom(phone, server, settings);
   const { secrets, token, sendReadings } = await takeFullTrip(phone, server);
 
   await test.step("nothing leaks while readings wait, or after they are sent", async () => {
@@ -93,9 +96,9 @@ const audit = async (phone: Phone, server: Server, urls: Urls) => {
       if (url) await runSql(url, statements);
       else new Sqlite(join(server.dataDir, file)).exec(statements).close();
     };
-    await plant(urls.DATABASE_URL, "accounts.sqlite", "double precision", lng);
-    await plant(urls.READINGS_DATABASE_URL, "readings.sqlite", "text", secrets.address);
-    await writeFile(join(server.dataDir, "planted.jpg"), await geotagged(await noiseJpeg(1)));
+    await plant(settings.databaseUrl, "accounts.sqlite", "double precision", lng);
+    await plant(settings.readingsDatabaseUrl, "readings.sqlite", "text", secrets.address);
+    await saveFile(openFileStore(settings), "planted.jpg", [await geotagged(await noiseJpeg(1))]);
     await phone.page.evaluate(
       async ([bearer, place]) => {
         await fetch(`/health?near=${place}`, { headers: { authorization: `Bearer ${bearer}` } });
@@ -109,14 +112,14 @@ const audit = async (phone: Phone, server: Server, urls: Urls) => {
     const planted = await gather();
     planted.logs[0]!.bytes += `${lat},${lng} ${secrets.address.toUpperCase()}`;
 
-    const database = (half: string) => (urls.DATABASE_URL ? "public.planted" : `${half}.sqlite`);
+    const database = (half: string) => (settings.databaseUrl ? "public.planted" : `${half}.sqlite`);
     expect([...leaksIn(planted, secrets), ...remainsIn(planted, secrets)]).toEqual(
       expect.arrayContaining(
         [
           "a request with both: GET /health",
           "a request to another host: GET /route-line",
           `a position on the account side: ${database("accounts")}`,
-          "a position on the account side: planted.jpg",
+          `a position on the account side: ${settings.s3 ? "" : "photos/"}planted.jpg`,
           "a position on the account side: planted on the phone",
           `an identity on the anonymous side: ${database("readings")}`,
           "a position in the logs",
@@ -128,25 +131,32 @@ const audit = async (phone: Phone, server: Server, urls: Urls) => {
   });
 };
 
-for (const engine of ["SQLite", "PostgreSQL"]) {
-  test(`on ${engine}, a whole trip links no position to the account, and deletion leaves nothing`, async ({
-    newPhone,
-  }) => {
-    test.skip(
-      lacksRoads() || (engine === "PostgreSQL" && lacks(engine, postgresPrograms())),
-      "a needed part is missing",
-    );
-    test.slow();
-    const cluster = engine === "PostgreSQL" ? await startPostgres() : undefined;
-    const urls = cluster
-      ? { DATABASE_URL: await createDatabase(cluster.url), READINGS_DATABASE_URL: await createDatabase(cluster.url) }
-      : {};
-    const server = await startServer(urls as Record<string, string>);
-    try {
-      await audit(await newPhone({}, server), server, urls);
-    } finally {
-      await server.close();
-      await cluster?.stop();
-    }
-  });
-}
+const auditWith = async (env: Record<string, string>, newPhone) => {
+  const server = await startServer(env);
+  try {
+    await audit(await newPhone({}, server), server, readSettings({ ...env, DATA_DIR: server.dataDir }));
+  } finally {
+    await server.close();
+  }
+};
+
+const PROMISE = "a whole trip links no position to the account, and deletion leaves nothing";
+
+test.skip(lacksRoads(), "Valhalla or the street extracts are missing");
+test.slow();
+
+test(`on SQLite and a disk, ${PROMISE}`, ({ newPhone }) => auditWith({}, newPhone));
+
+test(`on PostgreSQL and S3, ${PROMISE}`, async ({ newPhone }) => {
+  test.skip(lacks("PostgreSQL", postgresPrograms()) || lacksS3(), "PostgreSQL or SeaweedFS is missing");
+  const [s3, cluster] = await Promise.all([startS3Server(), startPostgres()]);
+  try {
+    const [DATABASE_URL, READINGS_DATABASE_URL] = [
+      await createDatabase(cluster.url),
+      await createDatabase(cluster.url),
+    ];
+    await auditWith({ ...s3.env, DATABASE_URL, READINGS_DATABASE_URL }, newPhone);
+  } finally {
+    await Promise.all([s3.stop(), cluster.stop()]);
+  }
+});

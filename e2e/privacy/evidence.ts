@@ -1,7 +1,9 @@
 import { readdir, readFile } from "node:fs/promises";
 import { join, relative } from "node:path";
+import { buffer } from "node:stream/consumers";
 import type { BrowserContext, Page } from "@playwright/test";
 import pg from "pg";
+import type { FileStore } from "../../server/files/fileStore";
 
 /** Raw bytes, one character each. */
 export interface Exhibit {
@@ -36,6 +38,16 @@ export const filesIn = async (folder: string): Promise<Exhibit[]> => {
   return Promise.all(
     paths.map(async (path) => ({ name: relative(folder, path), bytes: await readFile(path, "latin1") })),
   );
+};
+
+/** Every object in a bucket, with its key, which the store's operator can read too. */
+export const objectsIn = async (bucket: FileStore): Promise<Exhibit[]> => {
+  const exhibits = [];
+  for await (const { key } of bucket.list("")) {
+    const file = await bucket.open(key);
+    if (file) exhibits.push({ name: key, bytes: `${key}\n${(await buffer(file.bytes)).toString("latin1")}` });
+  }
+  return exhibits;
 };
 
 /** Every row of every table, found through the database's own list of them. */
