@@ -56,6 +56,8 @@ test("the passport shows progress, stamps and skips, and opens again with no sig
   await phone.openStop("lou-mitchells");
   await expect(phone.text(/^Stamped /)).toBeVisible();
   await phone.expectAccessible();
+  const cellsBehind = await phone.page.getByTestId(/^cell-/).count();
+  expect(cellsBehind, "a covered list still draws only a few rows").toBeLessThan(BUNDLED_STOPS.length / 2);
   await phone.tap("Back");
   await phone.openStop("willis-tower");
   await phone.tap("Undo skip");
