@@ -191,6 +191,24 @@ describe("other travelers", () => {
     expect(await screen.findByText("No friends yet")).toBeOnTheScreen();
   });
 
+  test("of hundreds of friends or rankings, only those near the screen are drawn", async () => {
+    const items = Array.from({ length: 300 }, (_, index) => {
+      const [id, displayName] = [randomUUID(), `Driver ${index}`];
+      return { id, userId: id, displayName, avatarUrl: null, rank: 1, stampCount: 0, updatedAt: "2027-05-14" };
+    });
+    const data = { items, next: null, incoming: [], outgoing: [] };
+    await renderApp({
+      device: meddling(({ url }) => ["/friends", "/leaderboard"].includes(url) && { data }),
+      arrange: (phone) => phone.dispatch(updateProfile({ onLeaderboard: true })),
+    });
+    await tap("Settings");
+    for (const page of ["Friends", "Leaderboard"]) {
+      await tap(page);
+      expect((await screen.findAllByText(/^Driver \d+$/)).length).toBeLessThan(20);
+      await tap("Back");
+    }
+  });
+
   test("the leaderboard counts stamps that reach the server after the joining does", async () => {
     let letThrough: (() => void) | undefined;
     const device = meddling(

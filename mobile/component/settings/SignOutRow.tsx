@@ -24,7 +24,7 @@ export const SignOutRow = (): ReactNode => {
         visible={asking}
         danger={unsent > 0}
         title={t("signOut.question")}
-        message={leftHere.join(" ") || t("signOut.allSent")}
+        message={leftHere.join("\n\n") || t("signOut.allSent")}
         confirmLabel={t("signOut.label")}
         onCancel={() => setAsking(false)}
         onConfirm={() => {

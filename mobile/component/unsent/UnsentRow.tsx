@@ -33,6 +33,7 @@ export const UnsentRow = ({ item, ordinal, onRemove }: UnsentRowProps): ReactNod
     return { label: t("edit"), onPress: () => navigation.navigate("EntryEditor", { entryId }) };
   };
   const fix = remedy();
+  const spoken = (action: string): string => t("onWrite", { action, name });
   const why = offline ? t("why.offline") : reason ? t("why.delayed", { reason }) : t("why.sending");
 
   return (
@@ -40,8 +41,15 @@ export const UnsentRow = ({ item, ordinal, onRemove }: UnsentRowProps): ReactNod
       {item.state === "refused" ? (
         <NumberedRow ordinal={ordinal} title={name} problem={t("refused", { reason: item.reason })}>
           <SideBySide>
-            <Pill label={t("remove")} kind="outline" small onPress={() => onRemove(item)} className="flex-1" />
-            {fix && <Pill {...fix} small className="flex-1" />}
+            <Pill
+              label={t("remove")}
+              spokenLabel={spoken(t("remove"))}
+              kind="outline"
+              small
+              onPress={() => onRemove(item)}
+              className="flex-1"
+            />
+            {fix && <Pill {...fix} spokenLabel={spoken(fix.label)} small className="flex-1" />}
           </SideBySide>
         </NumberedRow>
       ) : (
