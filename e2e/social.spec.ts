@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { quadrants } from "../server/account/photos/testing/pictures";
-import { jpegHeaders } from "../server/account/photos/testing/uploading";
 import type { Phone } from "./support/phone";
 import type { Server } from "./support/server";
 import { expect, test } from "./support/test";
@@ -137,7 +136,6 @@ test("a privacy change made offline says that it has not applied, and a name ful
 test("a traveler links a photo to an entry and sets an avatar, and a stranger sees the pictures but not the entry", async ({
   phone,
   newPhone,
-  server,
 }) => {
   const picture = await quadrants(800, 600).jpeg().toBuffer();
   const drawn = (viewer: Phone) =>
@@ -148,9 +146,7 @@ test("a traveler links a photo to an entry and sets an avatar, and a stranger se
   const { account, trip } = await phone.beginTrip({ stamps: ["willis-tower"] });
   await account.put("/me", { displayName: "Shutter Bug", isPublic: true, sharePhotos: true });
   const photo = { id: randomUUID(), tripId: trip.id, stopId: "willis-tower", width: 800, height: 600 };
-  const { storagePath } = await account.post("/photos", { ...photo, caption: "From the ledge", isPublic: true });
-  const headers = { ...jpegHeaders(picture), authorization: `Bearer ${account.token}` };
-  await fetch(server.url + storagePath, { method: "PUT", headers, body: new Uint8Array(picture) });
+  await account.upload(await account.post("/photos", { ...photo, caption: "From the ledge", isPublic: true }), picture);
 
   await open(phone, "Profile & Privacy");
   await phone.tap("Change your picture");

@@ -150,14 +150,8 @@ test("a second phone shows what waits on the first, and keeps thumbnails for use
   await account.stamp(trip.id, STOP);
   const create = () =>
     account.post("/photos", { id: crypto.randomUUID(), tripId: trip.id, stopId: STOP, width: 800, height: 600 });
-  const [sent, file] = [await create(), await pictures.quadrants(800, 600).jpeg().toBuffer()];
+  await account.upload(await create(), await pictures.quadrants(800, 600).jpeg().toBuffer());
   await create();
-  const headers = { authorization: `Bearer ${account.token}`, "content-type": "image/jpeg" };
-  await fetch(server.url + sent.storagePath, {
-    method: "PUT",
-    headers: { ...headers, "content-digest": pictures.contentDigest(file) },
-    body: new Uint8Array(file),
-  });
 
   await phone.signIn(account.email);
   await phone.openTab("Vault");

@@ -1,14 +1,8 @@
-import { join } from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
 import { positionAway } from "@passport/core/geo/position";
 import { expect, type BrowserContext } from "@playwright/test";
 import { stopNamed } from "@passport/core/testing/fixtures";
 import type { Server } from "./server";
-
-const SCREEN_SIZES = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
 
 /** One browser profile, used as a traveller uses a phone. */
 export const phoneIn = async (context: BrowserContext, server: Server) => {
@@ -107,19 +101,6 @@ export const phoneIn = async (context: BrowserContext, server: Server) => {
         nodes.map(({ html, failureSummary }) => `${html}\n${failureSummary}`),
       );
       expect.soft(faults).toEqual([]);
-    },
-
-    /** With SCREENSHOTS set to a folder, saves the screen there at both phone sizes. */
-    screenshot: async (name: string) => {
-      const folder = process.env.SCREENSHOTS;
-      if (!folder) return;
-      const original = page.viewportSize()!;
-      for (const size of SCREEN_SIZES) {
-        await page.setViewportSize(size);
-        await page.waitForTimeout(600);
-        await page.screenshot({ path: join(folder, `${name}-${size.width}.png`) });
-      }
-      await page.setViewportSize(original);
     },
   };
 };

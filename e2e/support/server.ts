@@ -6,6 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect } from "@playwright/test";
 import { fromRoot } from "../../scripts/fromRoot";
+import { jpegHeaders } from "../../server/account/photos/testing/uploading";
 
 const PROGRAMS = { real: ["server/cli/main.ts", "serve"], demo: ["server/demo/main.ts"] };
 
@@ -76,7 +77,11 @@ export const startServer = async (env: Record<string, string> = {}, program: key
     };
     const stamp = (tripId: string, stopId: string, checkedInAt = new Date().toISOString()) =>
       post("/visits", { id: randomUUID(), tripId, stopId, checkedInAt, distanceM: 20, accuracyM: 10, fixAgeMs: 500 });
-    return { email, token, user, get, post, put, patch, delete: verb("DELETE"), startTrip, stamp };
+    const upload = async ({ storagePath }: { storagePath: string }, jpeg: Buffer) => {
+      const headers = { ...jpegHeaders(jpeg), authorization: `Bearer ${token}` };
+      expect((await fetch(url + storagePath, { method: "PUT", headers, body: new Uint8Array(jpeg) })).status).toBe(200);
+    };
+    return { email, token, user, get, post, put, patch, delete: verb("DELETE"), startTrip, stamp, upload };
   };
 
   return {

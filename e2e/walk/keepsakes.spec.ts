@@ -48,8 +48,8 @@ whenTakingPictures(() => {
     await walker.openTab("Journal");
     await see("Journal.refused", text(/^Not saved to your account/));
     await tap(/1 change not saved/);
-    await see("Unsent.refused", button("Edit"));
-    await tap("Remove");
+    await see("Unsent.refused", button(/^Edit: /));
+    await tap(/^Remove: /);
     await see("Unsent.remove", heading("Remove this from your phone?"));
     await tap("Cancel");
     await tap("Back");
@@ -91,7 +91,11 @@ whenTakingPictures(() => {
       await see("Vault.added", heading("3 photos added"));
       await tap("Done");
       await see("Vault.waiting", button("Photo 1, Waiting for connection"));
-      await walker.visit("Unsent.photos", /changes on this phone/, text("3 photos to upload"));
+      await tap(/changes on this phone/);
+      await see("Unsent.photos", text("3 photos to upload"));
+      await tap("Send now");
+      await see("Unsent.stillOffline", text("The server cannot be reached yet."));
+      await tap("Back");
 
       const busy = { status: 503, json: { error: { code: "busy", message: "The server is busy." } } };
       await context.route("**/photos/*/file", (route) => route.fulfill(busy));
