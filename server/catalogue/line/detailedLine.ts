@@ -39,13 +39,24 @@ const rounded = (line: Point[]): Point[] =>
     .map(([lng, lat]): Point => [Math.round(lng * 1e5) / 1e5, Math.round(lat * 1e5) / 1e5])
     .filter(([lng, lat], index, all) => lng !== all[index - 1]?.[0] || lat !== all[index - 1]?.[1]);
 
+/** Simplifying takes longer for each point the longer the line is, so a long one goes a run at a time. */
+const RUN_POINTS = 500;
+
+const simplified = (line: Point[], toleranceM: number): Point[] => {
+  const kept = line.slice(0, 1);
+  for (let start = 0; start < line.length - 1; start += RUN_POINTS) {
+    const run = line.slice(start, start + RUN_POINTS + 1).map((point) => Object.assign(flattened(point), { point }));
+    for (const { point } of (simplify(run, toleranceM, true) as typeof run).slice(1)) kept.push(point);
+  }
+  return kept;
+};
+
 const thinned = (line: Point[]): { points: Point[]; notes: string[] } => {
   if (line.length <= POINTS_MOST) return { points: line, notes: [] };
-  const all = line.map((point) => ({ ...flattened(point), point }));
   for (let toleranceM = 5; ; toleranceM *= 2) {
-    const kept = simplify(all, toleranceM, true) as typeof all;
+    const points = simplified(line, toleranceM);
     const notes = [`Its ${line.length} points were thinned, to within about ${toleranceM} m.`];
-    if (kept.length <= POINTS_MOST) return { points: kept.map(({ point }) => point), notes };
+    if (points.length <= POINTS_MOST) return { points, notes };
   }
 };
 
