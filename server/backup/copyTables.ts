@@ -5,7 +5,7 @@ type Row = Record<string, unknown>;
 /** Any database, whose tables are learnt by asking it. */
 export type AnyDatabase = Kysely<Record<string, Row>>;
 
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 1000;
 
 const parentsFirst = async (sqlite: AnyDatabase): Promise<string[]> => {
   const [seen, order] = [new Set<string>(), [] as string[]];
@@ -20,17 +20,27 @@ const parentsFirst = async (sqlite: AnyDatabase): Promise<string[]> => {
   return order;
 };
 
+/** Plain SQL can leave bytes in one of SQLite's text columns. No column is meant for bytes. */
+const asText = (row: Row): Row => {
+  for (const column in row) if (Buffer.isBuffer(row[column])) row[column] = String(row[column]);
+  return row;
+};
+
 const copyRows = async (sqlite: AnyDatabase, postgres: AnyDatabase, table: string): Promise<number> => {
+  const name = sql.table(table);
+  // As one JSON parameter, which costs far less to build and to parse than a parameter for each value.
+  const insert = (rows: Row[]): Promise<unknown> =>
+    sql`insert into ${name} select * from json_populate_recordset(null::${name}, ${JSON.stringify(rows)})`.execute(
+      postgres,
+    );
   let [batch, count] = [[] as Row[], 0];
-  const insert = async (): Promise<void> => {
-    if (batch.length > 0) await postgres.insertInto(table).values(batch).execute();
-    count += batch.length;
-    batch = [];
-  };
   for await (const row of sqlite.selectFrom(table).selectAll().stream()) {
-    if (batch.push(row) === ROWS_AT_ONCE) await insert();
+    count++;
+    if (batch.push(asText(row)) < ROWS_AT_ONCE) continue;
+    await insert(batch);
+    batch = [];
   }
-  await insert();
+  await insert(batch);
   return count;
 };
 

@@ -177,7 +177,9 @@ describe.skipIf(lacksS3() || lacks("PostgreSQL", postgresPrograms()))("on Postgr
     await (await openAccountDatabase(readSettings(env))).destroy();
     await runSql(env.DATABASE_URL, newTable);
     const { cursor } = (await traveler.get("/changes")).body;
-    const rowsBefore = await databaseRows(server.db);
+    const { stops } = await databaseRows(server.db);
+    await sql`update stops set town = cast(town as blob) where id = ${stopAt(2)}`.execute(server.db);
+    const rowsBefore = { ...(await databaseRows(server.db)), stops };
 
     const move = (changes = {}) => runTool(moveCommand, [], { ...env, ...changes });
     await expect(move()).rejects.toThrow("Stop the server first");
