@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 import sharp from "sharp";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { startTestServer, type TestServer } from "../../testing/testServer";
 import { stopAt } from "../../testing/travel";
+import { RECORDS_MOST } from "../recordLimits";
 import { sweepPhotos } from "./sweepPhotos";
 import { geotagged, noise, noiseJpeg, quadrants } from "./testing/pictures";
 import { jpegHeaders, keysNaming, type Photographer, photographerOn } from "./testing/uploading";
@@ -15,6 +17,21 @@ beforeEach(async () => void (me = await photographerOn(server)));
 afterAll(() => server.close());
 
 describe("a photo's record", () => {
+  test("is refused in an account that holds the most photos, until one is deleted", async () => {
+    const id = await me.create();
+    await sql`
+      with recursive copies (n) as (select 2 union all select n + 1 from copies where n < ${RECORDS_MOST.photos})
+      insert into photos (id, "userId", "tripId", "stopId", width, height, caption, "isPublic", "uploadState",
+        "receivedBytes", "sizeBytes", "createdAt", seq)
+      select id || n, "userId", "tripId", "stopId", 1, 1, '', 0, 'queued', 0, 0, "createdAt", seq
+      from photos, copies where id = ${id}
+    `.execute(server.db);
+    expect((await me.post("/photos", me.photoBody())).body.error.code).toBe("over_quota");
+    await me.delete(`/photos/${id}`);
+    expect((await me.post("/photos", me.photoBody())).status).toBe(201);
+    await me.delete("/me");
+  });
+
   test("is created once, private and queued, however often the request is repeated", async () => {
     const body = me.photoBody({ takenAt: "2026-05-14T09:30:00-05:00" });
     const replies = await Promise.all([1, 2, 3].map(() => me.post("/photos", body)));
