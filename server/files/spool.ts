@@ -10,20 +10,26 @@ const writeBatch = async (file: FileHandle, batch: Uint8Array[], size: number): 
   if (bytesWritten !== size) throw new Error(`The disk took ${bytesWritten} of ${size} bytes. It may be full.`);
 };
 
-/** Writes the bytes to an open file, and gives their number. */
+/** Writes the bytes to an open file, and gives their number. The next batch arrives while the last is written. */
 export const spool = async (file: FileHandle, bytes: Bytes): Promise<number> => {
+  let writing = Promise.resolve();
   let batch: Uint8Array[] = [];
-  let written = 0;
-  let size = 0;
+  let [size, batched] = [0, 0];
+  const writeNext = async (): Promise<void> => {
+    await writing;
+    writing = writeBatch(file, batch, batched);
+    // Its failure is thrown where it is next awaited.
+    writing.catch(() => undefined);
+    [batch, batched] = [[], 0];
+  };
   for await (const chunk of bytes) {
     batch.push(chunk);
     size += chunk.length;
-    if (size - written < BATCH_BYTES) continue;
-    await writeBatch(file, batch, size - written);
-    batch = [];
-    written = size;
+    batched += chunk.length;
+    if (batched >= BATCH_BYTES) await writeNext();
   }
-  if (size > written) await writeBatch(file, batch, size - written);
+  if (batched > 0) await writeNext();
+  await writing;
   return size;
 };
 
