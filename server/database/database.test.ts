@@ -10,6 +10,7 @@ import { ownServer } from "../testing/suiteServer";
 import { ON_POSTGRES, testDatabaseUrl } from "../testing/testDatabase";
 import { stamp, startTrip, stopAt, writeEntry } from "../testing/travel";
 import { openAccountDatabase } from "./accountDatabase";
+import { inTransaction } from "./inTransaction";
 import { type Migration, openDatabase } from "./openDatabase";
 
 const newPlace = async () => {
@@ -67,6 +68,25 @@ test("a database that is down or full gives 503 and loses nothing, and the serve
     (await traveler.get("/journal")).body.items.length,
     (await traveler.get("/visits")).body.items.length,
   ]).toEqual([1, 1]);
+});
+
+test("writes that arrive together succeed or fail alone, and none answers before another process can read it", async () => {
+  const place = { ...(await newPlace()), migrations: { a: table("one") } };
+  const [db, other] = [await openDatabase<never>(place), await openDatabase<never>(place)];
+  const write = async (word: string) => {
+    await inTransaction(db, async (transaction) => {
+      await sql`insert into one values (${word})`.execute(transaction);
+      if (word === "refused") throw new Error(word);
+    });
+    return (await sql`select word from one where word = ${word}`.execute(other)).rows;
+  };
+  expect(await Promise.allSettled(["first", "refused", "last"].map(write))).toMatchObject([
+    { value: [{ word: "first" }] },
+    { reason: { message: "refused" } },
+    { value: [{ word: "last" }] },
+  ]);
+  expect(String((await databaseRows(other)).one)).not.toContain("refused");
+  await Promise.all([db.destroy(), other.destroy()]);
 });
 
 if (ON_POSTGRES) {

@@ -25,3 +25,11 @@ export const precompiled = <Tables, Values extends object, Row>(
     return { ...template, parameters };
   };
 };
+
+/** A precompiled query that is run for its first row. */
+export const firstRowOf = <Tables, Values extends object, Row>(
+  build: (db: Kysely<Tables>, values: Values) => Compilable<Row>,
+): ((db: Kysely<Tables>, values: Values) => Promise<Row | undefined>) => {
+  const compile = precompiled(build);
+  return async (db, values) => (await db.executeQuery(compile(db, values))).rows[0];
+};

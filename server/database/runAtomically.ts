@@ -1,5 +1,7 @@
-import { CompiledQuery, type Kysely } from "kysely";
+import { CompiledQuery } from "kysely";
 import { codeOf } from "../log";
+import type { Database } from "./accountDatabase";
+import { inTransaction } from "./inTransaction";
 import { engineOf } from "./openDatabase";
 
 const BROKEN_CONSTRAINT = /^(SQLITE_CONSTRAINT|23\d{3}$)/;
@@ -20,11 +22,11 @@ const asOneStatement = (queries: readonly CompiledQuery[]): CompiledQuery => {
  * Commits all of the writes, or none and gives false when one breaks a constraint. It takes one round trip to
  * PostgreSQL, so no write may depend on another's result, and no two may change the same row.
  */
-export const runAtomically = async <Tables>(db: Kysely<Tables>, writes: readonly CompiledQuery[]): Promise<boolean> => {
+export const runAtomically = async (db: Database, writes: readonly CompiledQuery[]): Promise<boolean> => {
   try {
     if (engineOf(db) === "postgres") await db.executeQuery(asOneStatement(writes));
     else {
-      await db.transaction().execute(async (transaction) => {
+      await inTransaction(db, async (transaction) => {
         for (const write of writes) await transaction.executeQuery(write);
       });
     }

@@ -1,5 +1,7 @@
 import { type Photo, photoFilePath } from "@passport/core/wire/photos";
+import type { Database } from "../../database/accountDatabase";
 import type { Stored } from "../../database/columns";
+import { firstRowOf } from "../../database/precompiled";
 import { notFound } from "../../http/errors";
 import { refuseIfDeleted } from "../sync/tombstones";
 import type { Owner, UserWrite } from "../sync/userWrite";
@@ -26,8 +28,15 @@ export const photoOf = ({ sizeBytes, fileKey, upload, seq, ...row }: PhotoRow): 
   storagePath: photoFilePath(row.id),
 });
 
+const photoRow = firstRowOf((db: Database, keys: Pick<PhotoRow, "id" | "userId">) =>
+  db
+    .selectFrom("photos")
+    .selectAll()
+    .where((eb) => eb.and(keys)),
+);
+
 export const findPhoto = ({ db, userId }: Owner, id: string): Promise<PhotoRow | undefined> =>
-  db.selectFrom("photos").selectAll().where("id", "=", id).where("userId", "=", userId).executeTakeFirst();
+  photoRow(db, { id, userId });
 
 export const ownPhoto = async (owner: Owner, id: string): Promise<PhotoRow> => {
   const row = await findPhoto(owner, id);

@@ -3,6 +3,8 @@ import { recordId } from "@passport/core/wire/fields";
 import type { FastifyRequest } from "fastify";
 import type { Catalogue } from "../../catalogue/catalogue";
 import type { Database } from "../../database/accountDatabase";
+import { inTransaction } from "../../database/inTransaction";
+import { firstRowOf } from "../../database/precompiled";
 import { badRequest } from "../../http/errors";
 import type { Services } from "../../services";
 import { DAY_MS } from "../durations";
@@ -27,6 +29,14 @@ export type Owner = Pick<UserWrite, "db" | "userId">;
 export const clampedTime = ({ now }: Pick<UserWrite, "now">, given: string | undefined): string =>
   given === undefined ? now : new Date(Math.max(0, Math.min(Date.parse(given), Date.parse(now)))).toISOString();
 
+const raiseCounter = firstRowOf((db: Database, { userId }: { userId: string }) =>
+  db
+    .updateTable("users")
+    .set((eb) => ({ seq: eb("seq", "+", 1) }))
+    .where("id", "=", userId)
+    .returning((eb) => ["seq", eb.selectFrom("catalogueRevision").select("revision").as("revision")]),
+);
+
 /**
  * One transaction that starts by raising the user's counter. That locks their row, so a check followed by an insert
  * cannot race, and their writes commit in the counter's order, so a cursor cannot pass one that commits late.
@@ -36,13 +46,10 @@ export const userWrite = <Result>(
   userId: string,
   work: (write: UserWrite) => Promise<Result>,
 ): Promise<Result> =>
-  db.transaction().execute(async (transaction) => {
-    const { seq, revision } = await transaction
-      .updateTable("users")
-      .set((eb) => ({ seq: eb("seq", "+", 1) }))
-      .where("id", "=", userId)
-      .returning((eb) => ["seq", eb.selectFrom("catalogueRevision").select("revision").as("revision")])
-      .executeTakeFirstOrThrow(accountDeleted);
+  inTransaction(db, async (transaction) => {
+    const counted = await raiseCounter(transaction, { userId });
+    if (!counted) throw accountDeleted();
+    const { seq, revision } = counted;
     const catalogue = await readCatalogue(transaction, revision ?? undefined);
     return work({ db: transaction, userId, seq, now: new Date(now()).toISOString(), catalogue });
   });

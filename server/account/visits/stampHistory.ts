@@ -3,7 +3,7 @@ import type { Trip } from "@passport/core/wire/trips";
 import type { NewVisit } from "@passport/core/wire/visits";
 import { sql } from "kysely";
 import type { Database } from "../../database/accountDatabase";
-import { precompiled } from "../../database/precompiled";
+import { firstRowOf } from "../../database/precompiled";
 import { notFound } from "../../http/errors";
 import { ownRow } from "../profile/users";
 
@@ -29,7 +29,7 @@ const stampList = sql<List>`(
 const badgeList = sql<List>`(select string_agg("badgeId" || ' ' || "earnedAt", ',') from badges where "userId" = users.id)`;
 const markList = sql<List>`(select string_agg("stopId", ',') from "stopStates" where "tripId" = trips.id)`;
 
-const historyQuery = precompiled((db: Database, { userId, tripId }: { userId: string; tripId: string }) =>
+const historyRow = firstRowOf((db: Database, { userId, tripId }: { userId: string; tripId: string }) =>
   db
     .selectFrom("trips")
     .innerJoin("users", "users.id", "trips.userId")
@@ -48,7 +48,7 @@ const historyQuery = precompiled((db: Database, { userId, tripId }: { userId: st
 const rowsIn = (list: List): string[][] => list?.split(",").map((row) => row.split(" ")) ?? [];
 
 export const readStampHistory = async (db: Database, userId: string, tripId: string): Promise<StampHistory> => {
-  const [row] = (await db.executeQuery(historyQuery(db, { userId, tripId }))).rows;
+  const row = await historyRow(db, { userId, tripId });
   if (!row) {
     // A trip that went with its account is a 401, on which the phone wipes its copy.
     await ownRow(db, userId);
