@@ -37,7 +37,7 @@ export const Detour = (): ReactNode => {
       <View className="max-h-[55%] gap-2 px-4 pb-2">
         <SearchBox label={t("detourList.search")} value={search} onChangeText={setSearch} />
         {trip && !isSearching && (
-          <ScrollView>
+          <ScrollView className="grow-0">
             <LeftBehindOffer trip={trip} onSkipped={goBack} />
           </ScrollView>
         )}

@@ -63,7 +63,8 @@ export const NearbySheet = memo(({ pins }: NearbySheetProps): ReactNode => {
         <IconDisc icon={open ? "chevron-down" : "chevron-up"} size={32} />
       </Pressable>
       {open && (
-        <ScrollView tabIndex={0} contentContainerClassName="gap-2 px-4 pb-3">
+        // On a phone a scroll view that may grow stretches its sheet to the limit, however little it holds.
+        <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-2 px-4 pb-3">
           {count === null && <NoPosition />}
           {count === 0 && <Text variant="label">{t("nearby.nearest")}</Text>}
           {rows.map((pin, index) => (

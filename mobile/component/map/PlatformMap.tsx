@@ -1,23 +1,20 @@
-import type { Position } from "@passport/core/geo/position";
+import { useIsFocused } from "@react-navigation/native";
 import { dequal } from "dequal";
 import Constants from "expo-constants";
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
-import MapView, { Marker, Polyline, type Details, type LatLng, type Region } from "react-native-maps";
+import MapView, { Polyline, type Details, type LatLng, type Region } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
-import { colors, TOUCH_TARGET } from "@/theme/tokens";
+import { useAppSelector } from "@/store/hooks";
+import { selectInForeground } from "@/store/sync/phoneSlice";
+import { colors } from "@/theme/tokens";
 import type { CanvasProps } from "./canvasProps";
-import { HereDot } from "./HereDot";
 import { mapColors } from "./mapColors";
-import { PinFace, pinFoot, pinLabel } from "./PinFace";
-import { regionOf, viewportOf } from "./region";
+import { Markers } from "./Markers";
+import { latLng, regionOf, viewportOf } from "./region";
 
 const GLIDE_MS = 500;
-const HEADING_STEP = 15;
 const DASHES = [6, 8];
-
-const latLng = ({ lat, lng }: Position): LatLng => ({ latitude: lat, longitude: lng });
 
 interface RoadProps {
   coordinates: LatLng[];
@@ -37,7 +34,6 @@ const Road = memo(function Road({ coordinates, color, edge, zIndex }: RoadProps)
 
 const TileMap = (canvas: CanvasProps): ReactElement => {
   const { view, steer, line, groups, here, guidedRoute, straightLineTo, onPressGroup } = canvas;
-  const { t } = useTranslation("map");
   const map = useRef<MapView>(null);
   const shown = useRef(view);
   const touched = useRef(false);
@@ -65,9 +61,9 @@ const TileMap = (canvas: CanvasProps): ReactElement => {
     steer(() => moved);
   };
 
-  const highway = useMemo(() => line?.geometry.coordinates.map(([lng, lat]) => latLng({ lat, lng })), [line]);
-  const guided = useMemo(() => guidedRoute?.map(latLng), [guidedRoute]);
-  const heading = here?.heading == null ? null : Math.round(here.heading / HEADING_STEP) * HEADING_STEP;
+  const highway = useMemo(() => line?.geometry.coordinates.map(([lng, lat]) => latLng({ lat, lng })) ?? [], [line]);
+  const guided = useMemo(() => guidedRoute?.map(latLng) ?? [], [guidedRoute]);
+  const pinsKey = useMemo(() => groups.map(({ key }) => key).join(" "), [groups]);
 
   return (
     <MapView
@@ -85,47 +81,31 @@ const TileMap = (canvas: CanvasProps): ReactElement => {
       moveOnMarkerPress={false}
       userInterfaceStyle="light"
     >
-      {highway && <Road coordinates={highway} color={colors.primary} edge={colors.title} zIndex={1} />}
-      {guided && <Road coordinates={guided} color={mapColors.guided} edge={mapColors.guidedEdge} zIndex={3} />}
-      {here && straightLineTo && (
-        <Polyline
-          coordinates={[here, straightLineTo].map(latLng)}
-          strokeColor={mapColors.guided}
-          strokeWidth={3}
-          lineDashPattern={DASHES}
-          zIndex={5}
-        />
-      )}
-      {/* A marker is drawn once, so its key changes with whatever it shows. */}
-      {groups.map((group, index) => (
-        <Marker
-          key={group.key}
-          coordinate={latLng(group.position)}
-          anchor={{ x: 0.5, y: pinFoot(group) }}
-          centerOffset={{ x: 0, y: (0.5 - pinFoot(group)) * TOUCH_TARGET }}
-          zIndex={index}
-          tracksViewChanges={false}
-          accessibilityLabel={pinLabel(group, t)}
-          onPress={() => onPressGroup(group)}
-        >
-          <PinFace group={group} />
-        </Marker>
-      ))}
-      {here && (
-        <Marker
-          key={`here ${heading}`}
-          coordinate={latLng(here)}
-          anchor={{ x: 0.5, y: 0.5 }}
-          zIndex={groups.length}
-          tracksViewChanges={false}
-          accessibilityLabel={t("here")}
-        >
-          <HereDot heading={heading} />
-        </Marker>
-      )}
+      {/*
+        On Android a child that is inserted before another overwrites it in the library's list, and a ghost stays on the
+        map. So the lines are always there, even empty, and a change of pins replaces every marker.
+      */}
+      <Road coordinates={highway} color={colors.primary} edge={colors.title} zIndex={1} />
+      <Road coordinates={guided} color={mapColors.guided} edge={mapColors.guidedEdge} zIndex={3} />
+      <Polyline
+        coordinates={here && straightLineTo ? [here, straightLineTo].map(latLng) : []}
+        strokeColor={mapColors.guided}
+        strokeWidth={3}
+        lineDashPattern={DASHES}
+        zIndex={5}
+      />
+      <Markers key={pinsKey} groups={groups} here={here} onPressGroup={onPressGroup} />
     </MapView>
   );
 };
 
+/** Android's map loses track of children that change while it is out of sight, so it is made afresh on each return. */
+const AndroidTileMap = (canvas: CanvasProps): ReactElement | null => {
+  const [isFocused, inForeground] = [useIsFocused(), useAppSelector(selectInForeground)];
+  return isFocused && inForeground ? <TileMap {...canvas} /> : null;
+};
+
+const hasAndroidMapKey = Boolean(Constants.expoConfig?.extra?.hasAndroidMapKey);
+
 /** Null on an Android build with no map key, where react-native-maps would crash. */
-export const PlatformMap = Platform.OS === "android" && !Constants.expoConfig?.extra?.hasAndroidMapKey ? null : TileMap;
+export const PlatformMap = Platform.OS !== "android" ? TileMap : hasAndroidMapKey ? AndroidTileMap : null;

@@ -21,7 +21,12 @@ jest.mock("react-native-maps", () => {
     animateToRegion = mockAnimateToRegion;
     render = () => <View {...this.props} />;
   }
-  return { __esModule: true, default: MapView, Marker: "Marker", Polyline: "Polyline" };
+  let mounted = 0;
+  class Feature extends Component {
+    order = mounted++;
+    render = () => <View {...this.props} testID="feature" order={this.order} />;
+  }
+  return { __esModule: true, default: MapView, Marker: Feature, Polyline: Feature };
 });
 
 const WHALE = stopNamed("blue-whale-of-catoosa");
@@ -41,7 +46,7 @@ describe("the Map tab", () => {
       expect(screen.queryByTestId("platform-map")).toBeNull();
     });
   } else {
-    it("follows on the platform's map, yields to a hand, and gives way to the atlas when the signal goes", async () => {
+    it("follows on the platform's map, only ever appends to it, yields to a hand, and gives way to the atlas when the signal goes", async () => {
       const { phone } = await renderApp({ arrange: ({ standAt }) => standAt(WHALE) });
       await openMap();
       const map = await screen.findByTestId("platform-map");
@@ -53,6 +58,17 @@ describe("the Map tab", () => {
         mockAnimateToRegion.mockClear();
       };
       await expectMovedToWhale();
+
+      const expectOnlyAppended = () => {
+        const orders = screen.getAllByTestId("feature").map(({ props }) => props.order);
+        expect(orders).toEqual(orders.toSorted((a, b) => a - b));
+      };
+      // Closer in, the clusters part. Closer still, the overview line goes, and then it comes back.
+      for (const zoom of ["in", "in", "in", "in", "out", "out", "out", "out"]) {
+        await tap(`Zoom ${zoom}`);
+        expectOnlyAppended();
+      }
+      mockAnimateToRegion.mockClear();
 
       fireEvent(map, "panDrag");
       act(() => phone.standAt(WHALE, { metresAway: 3200 }));

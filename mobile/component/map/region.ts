@@ -1,5 +1,8 @@
-import type { Region } from "react-native-maps";
+import type { Position } from "@passport/core/geo/position";
+import type { LatLng, Region } from "react-native-maps";
 import { toPosition, toWorld, underScreen, zoomShowing, type Size, type Viewport } from "./viewport";
+
+export const latLng = ({ lat, lng }: Position): LatLng => ({ latitude: lat, longitude: lng });
 
 // A region's latitude is halfway between its edges in degrees, which on a Mercator map is not its visible middle.
 
