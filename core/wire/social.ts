@@ -58,7 +58,6 @@ export type FriendAnswer = z.infer<typeof friendAnswer>;
 
 /** `id` is the request's, and `traveler` is the other person. */
 const friendRequest = z.object({ id: recordId, traveler });
-export type FriendRequest = z.infer<typeof friendRequest>;
 
 /** `items` are the friends, by name. The requests are the pending ones, newest first. */
 export const friendList = pageOf(traveler).extend({
