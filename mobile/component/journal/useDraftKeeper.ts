@@ -49,5 +49,5 @@ export const useDraftKeeper = (draft: EntryDraft, { unsaved, active }: Keeping):
 
   useEffect(() => () => void write.flush(), [write]);
 
-  return { problem, dropPendingWrite: write.cancel };
+  return { problem, dropPendingWrite: () => write.cancel() };
 };
