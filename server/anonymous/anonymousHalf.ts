@@ -1,7 +1,7 @@
-import rateLimit from "@fastify/rate-limit";
 import { IN_MEMORY } from "../database/sqliteDialect";
 import type { App } from "../http/createApp";
-import { ApiError, tooMany } from "../http/errors";
+import { ApiError } from "../http/errors";
+import { limitRate } from "../http/rateLimit";
 import type { Log } from "../log";
 import type { Settings } from "../settings";
 import { directionRoutes } from "./directions/routes";
@@ -44,11 +44,7 @@ export const addAnonymousHalf = (app: App, { settings, catalogue, log, now, inMe
       reply.header("cache-control", "no-store");
       next(headers.authorization === undefined ? undefined : TOKEN_REFUSED);
     });
-    await half.register(rateLimit, {
-      global: false,
-      timeWindow: 60_000,
-      errorResponseBuilder: (_request, { ttl }) => tooMany("Too many requests. Try again in a minute.", ttl),
-    });
+    await limitRate(half);
     readingRoutes(half, db, catalogue, now);
     directionRoutes(half, engine, catalogue);
   });

@@ -124,6 +124,9 @@ test("one network address is limited to 300 readings a minute, and others are no
   expect(limited).toMatchObject([
     { body: { error: { code: "too_many_requests" } }, headers: { "retry-after": expect.anything() } },
   ]);
-  expect((await from("192.0.2.2")).status).toBe(400);
+  const other = await from("192.0.2.2");
+  expect(other.status).toBe(400);
+  // A count would tell one guest on a motel's Wi-Fi when another's phone had sent a reading.
+  expect(other.headers["x-ratelimit-remaining"]).toBeUndefined();
   expect(server.logs).toEqual([]);
 });
