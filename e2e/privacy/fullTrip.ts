@@ -71,10 +71,7 @@ export const takeFullTrip = async (phone: Phone, server: Server) => {
   await page.reload();
   await phone.openTab("Vault");
   await phone.tap("Add photos");
-  const chooser = page.waitForEvent("filechooser");
-  await phone.tap("Choose from library");
-  const buffer = await geotagged(await noiseJpeg(66, 320, 240));
-  await (await chooser).setFiles({ name: "IMG_66.jpg", mimeType: "image/jpeg", buffer });
+  await phone.chooseFromLibrary({ "IMG_66.jpg": await geotagged(await noiseJpeg(66, 320, 240)) });
   await expect.poll(async () => (await account.get("/photos")).items[0]?.uploadState).toBe("done");
   const [photo] = (await account.get("/photos")).items;
   const stored = await fetch(server.url + photo.storagePath, { headers: { authorization: `Bearer ${token}` } });

@@ -56,18 +56,15 @@ export const stampOnArrival = async (phone: Phone, stop: RoadStop) => {
 /** The Vault offers the stop that was stamped last. */
 export const addPhotos = async (phone: Phone, stop: RoadStop, sizes: { width: number; height: number }[]) => {
   const files = await Promise.all(
-    sizes.map(async ({ width, height }) => ({
-      name: `IMG_${width}_${height}.jpg`,
-      mimeType: "image/jpeg",
-      buffer: await noiseJpeg(width * height, width, height),
-    })),
+    sizes.map(async ({ width, height }) => [
+      `IMG_${width}_${height}.jpg`,
+      await noiseJpeg(width * height, width, height),
+    ]),
   );
   await phone.openTab("Vault");
   await phone.tap("Add photos");
   await expect(phone.heading(`Add to ${stop.name}`)).toBeVisible();
-  const chooser = phone.page.waitForEvent("filechooser");
-  await phone.tap("Choose from library");
-  await (await chooser).setFiles(files);
+  await phone.chooseFromLibrary(Object.fromEntries(files));
   const added = new RegExp(`^${files.length} photos? added$`);
   await expect(phone.text(added)).toBeVisible({ timeout: 60_000 });
   // A new badge turns the passing notice into a card.

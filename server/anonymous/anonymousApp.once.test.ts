@@ -1,11 +1,10 @@
-import { mkdtemp, readdir, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { readdir } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { positionAway } from "@passport/core/geo/position";
 import { build } from "esbuild";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { pinsCommand } from "../cli/pins";
+import { runTool, scratchFolder } from "../operation/testing/tools";
 import { readSettings } from "../settings";
 import { startTestServer } from "../testing/testServer";
 import { STOPS } from "../testing/travel";
@@ -14,12 +13,9 @@ import { buildAnonymousApp } from "./anonymousApp";
 const READING = { stopId: STOPS[3].id, ...positionAway(STOPS[3], 900, 0), outcome: "tooFar" };
 
 const runAlone = async (CATALOGUE_URL: string) => {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), "alone-"));
+  const DATA_DIR = scratchFolder();
   const app = await buildAnonymousApp(readSettings({ DATA_DIR, CATALOGUE_URL }), () => undefined);
-  onTestFinished(async () => {
-    await app.close();
-    await rm(DATA_DIR, { recursive: true });
-  });
+  onTestFinished(() => app.close());
   const send = async () => (await app.inject({ method: "POST", url: "/readings", payload: READING })).statusCode;
   return { app, send, DATA_DIR };
 };
@@ -40,12 +36,9 @@ test("run alone, it counts readings and reports pins with no account database, a
   expect((await app.inject("/me")).statusCode).toBe(404);
   for (let sent = 0; sent < 5; sent += 1) expect(await send()).toBe(204);
 
-  const printed = vi.spyOn(console, "log").mockImplementation(() => undefined);
-  vi.stubEnv("DATA_DIR", DATA_DIR).stubEnv("CATALOGUE_URL", CATALOGUE_URL);
-  await pinsCommand.parseAsync([], { from: "user" });
-  vi.unstubAllEnvs();
-  expect(printed.mock.lastCall![0]).toMatch(/5 refused around .* north of the pin/);
-  printed.mockRestore();
+  const { output } = await runTool(pinsCommand, [], { DATA_DIR, CATALOGUE_URL });
+  expect(output).toContain(`Database: ${DATA_DIR}`);
+  expect(output).toMatch(/5 refused around .* north of the pin/);
   expect((await readdir(DATA_DIR)).filter((name) => !name.startsWith("readings.sqlite"))).toEqual([]);
 
   await main.close();

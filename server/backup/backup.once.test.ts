@@ -2,17 +2,16 @@ import { randomUUID } from "node:crypto";
 import { appendFileSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { sql } from "kysely";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { noiseJpeg } from "../account/photos/testing/pictures";
 import { keysNaming, photographerOn, uploadFile } from "../account/photos/testing/uploading";
 import { backupCommand, restoreCommand } from "../cli/backup";
 import { createDiskStore } from "../files/diskStore";
 import type { FileStore } from "../files/fileStore";
 import { signInOver } from "../operation/testing/overHttp";
-import { runTool, scratchFolder } from "../operation/testing/tools";
+import { runTool, scratchFolder, scratchServer } from "../operation/testing/tools";
 import { readSettings } from "../settings";
 import { databaseRows } from "../testing/databaseRows";
-import { spawnServer } from "../testing/serverProcess";
 import { ownServer } from "../testing/suiteServer";
 import { stamp, startTrip, stopAt } from "../testing/travel";
 import { backUp } from "./backUp";
@@ -33,8 +32,7 @@ const serverWithPhoto = async () => {
 
 test("a backup taken under load restores to an empty folder, with every photo's digest intact", async () => {
   const [live, saved, restored] = [scratchFolder(), scratchFolder(), scratchFolder()];
-  const server = spawnServer({ DATA_DIR: live });
-  onTestFinished(() => server.stop("SIGKILL").then());
+  const server = scratchServer({ DATA_DIR: live });
   const traveler = await signInOver(server, "driver@example.com");
   const [tripId, stopId] = [await startTrip(traveler), stopAt(0)];
   await stamp(traveler, tripId, stopId);

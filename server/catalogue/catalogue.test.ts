@@ -1,7 +1,6 @@
 import { OVERVIEW_LINE } from "@passport/core/catalogue/overviewLine";
-import { sql } from "kysely";
 import { expect, test } from "vitest";
-import { openAccountDatabase } from "../database/accountDatabase";
+import { typeSqlInto } from "../operation/testing/tools";
 import { shareServer } from "../testing/suiteServer";
 import type { TestServer } from "../testing/testServer";
 import { stamp, startTrip, STOPS, stopAt } from "../testing/travel";
@@ -9,14 +8,7 @@ import { stamp, startTrip, STOPS, stopAt } from "../testing/travel";
 let server: TestServer;
 shareServer((started) => (server = started), { onDisk: true });
 
-/** Plain SQL on a connection of its own, as a maintainer would type it. */
-const maintain = async (statement: string) => {
-  const db = await openAccountDatabase(server.settings);
-  await sql
-    .raw(statement)
-    .execute(db)
-    .finally(() => db.destroy());
-};
+const maintain = (statement: string) => typeSqlInto(server.settings, statement);
 
 test("the stops and the line are served with the ETags that /changes names", async () => {
   const [stops, line] = [await server.get("/stops"), await server.get("/route-line")];

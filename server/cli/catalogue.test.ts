@@ -2,14 +2,12 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { dateAtStop } from "@passport/core/catalogue/dateAtStop";
 import { OVERVIEW_LINE } from "@passport/core/catalogue/overviewLine";
-import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { selectRouteLine, selectStopsById } from "@/store/catalogue/catalogue";
 import { checkIn } from "@/store/checkin/checkIn";
 import { injectAdapter } from "@/testing/injectAdapter";
 import { launchPhone } from "@/testing/testPhone";
-import { openAccountDatabase } from "../database/accountDatabase";
-import { environmentOf, runTool, scratchFolder } from "../operation/testing/tools";
+import { environmentOf, runTool, scratchFolder, typeSqlInto } from "../operation/testing/tools";
 import { lacksOutsideData, outsideData } from "../testing/needs";
 import { ownServer } from "../testing/suiteServer";
 import { ON_POSTGRES } from "../testing/testDatabase";
@@ -37,13 +35,7 @@ const maintainer = async () => {
       writeFileSync(file, text);
       return tool("import", file, ...flags);
     },
-    typeSql: async (statement: string) => {
-      const db = await openAccountDatabase(server.settings);
-      await sql
-        .raw(statement)
-        .execute(db)
-        .finally(() => db.destroy());
-    },
+    typeSql: (statement: string) => typeSqlInto(server.settings, statement),
     stopsOnPhone: async () => {
       await phone.sync();
       return phone.select(selectStopsById);

@@ -1,18 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { openAccountDatabase } from "../database/accountDatabase";
-import { spawnServer } from "../testing/serverProcess";
+import { scratchFolder, scratchServer } from "../operation/testing/tools";
 import { ON_POSTGRES, testDatabaseUrl } from "../testing/testDatabase";
 import { STOPS, visitBody } from "../testing/travel";
-
-const start = (env) => {
-  const server = spawnServer(env);
-  onTestFinished(() => server.stop("SIGKILL").then());
-  return server;
-};
 
 const post = async (url: string, body: object, token = "") => {
   const headers = { "content-type": "application/json", authorization: `Bearer ${token}` };
@@ -21,10 +12,9 @@ const post = async (url: string, body: object, token = "") => {
 };
 
 test("two processes start on one new database, and kill -9 of one under load loses no acknowledged visit", async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), "passport-serve-"));
-  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  const dataDir = scratchFolder();
   const env = { DATA_DIR: dataDir, DATABASE_URL: await testDatabaseUrl() };
-  const [doomed, survivor] = [start(env), start(env)];
+  const [doomed, survivor] = [scratchServer(env), scratchServer(env)];
   const urls = await Promise.all([doomed.listening, survivor.listening]);
 
   await post(`${urls[0]}/auth/link`, { email: "driver@example.com" });
@@ -60,7 +50,7 @@ test("two processes start on one new database, and kill -9 of one under load los
 
 if (!ON_POSTGRES) {
   test("a bad setting stops the start with one line that names it", async () => {
-    await expect(start({ PORT: "eighty" }).listening).rejects.toThrow(
+    await expect(scratchServer({ PORT: "eighty" }).listening).rejects.toThrow(
       /^Exit 1: PORT must be a whole number from 0 to 65535.\n$/,
     );
   });

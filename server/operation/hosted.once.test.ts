@@ -3,7 +3,7 @@ import { readdirSync } from "node:fs";
 import { request } from "node:http";
 import { join } from "node:path";
 import { sql } from "kysely";
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 import { stopNamed } from "@passport/core/testing/fixtures";
 import { selectUserId } from "@/store/session/sessionSlice";
 import { selectOnlyHereCount, selectWaitingCount } from "@/store/sync/outboxSelectors";
@@ -21,13 +21,12 @@ import { readSettings } from "../settings";
 import { databaseRows } from "../testing/databaseRows";
 import { lacks } from "../testing/needs";
 import { createDatabase, postgresPrograms, runSql, startPostgres } from "../testing/postgres";
-import { spawnServer } from "../testing/serverProcess";
 import { ownServer } from "../testing/suiteServer";
 import { startTestServer } from "../testing/testServer";
 import { stamp, startTrip, STOPS, stopAt, visitBody, writeEntry } from "../testing/travel";
 import { clientOver, signInOver } from "./testing/overHttp";
 import { relayTo } from "./testing/relay";
-import { runTool, scratchFolder } from "./testing/tools";
+import { runTool, scratchFolder, scratchServer } from "./testing/tools";
 
 const MINUTE = 60_000;
 
@@ -45,11 +44,7 @@ describe.skipIf(lacksS3() || lacks("PostgreSQL", postgresPrograms()))("on Postgr
 
   test("two processes share only those, and with one killed midway a trip and its upload end whole", async () => {
     const [env, folder, store] = [await hosted(), scratchFolder(), await relayTo(s3.settings.endpoint)];
-    const start = () => {
-      const server = spawnServer({ ...env, S3_ENDPOINT: store.url, DATA_DIR: join(folder, randomUUID()) });
-      onTestFinished(() => server.stop("SIGKILL").then());
-      return server;
-    };
+    const start = () => scratchServer({ ...env, S3_ENDPOINT: store.url, DATA_DIR: join(folder, randomUUID()) });
     const [doomed, survivor] = [start(), start()];
     const urls = await Promise.all([doomed.listening, survivor.listening]);
     let turn = 0;

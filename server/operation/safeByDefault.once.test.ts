@@ -6,21 +6,14 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import which from "which";
 import { fromRoot } from "../../scripts/fromRoot";
 import { LIMITS } from "../account/signin/attempts";
-import type { Environment } from "../settings";
 import { spawnServer } from "../testing/serverProcess";
 import { ownServer } from "../testing/suiteServer";
-import { scratchFolder } from "./testing/tools";
+import { scratchFolder, scratchServer } from "./testing/tools";
 
 const PRODUCTION = {
   NODE_ENV: "production",
   SMTP_URL: "smtp://127.0.0.1:1",
   PUBLIC_URL: "https://passport.example.com",
-};
-
-const start = (env: Environment) => {
-  const server = spawnServer({ DATA_DIR: scratchFolder(), ...env });
-  onTestFinished(() => server.stop("SIGKILL").then());
-  return server;
 };
 
 /** Starts a request, and sends its body only once the server takes no new one. Gives its status and how `stop` ended. */
@@ -36,13 +29,15 @@ const replyDespite = async (stop: () => Promise<unknown>, url: string) => {
 
 test("in production it refuses to start without SMTP, or without an https address", async () => {
   await Promise.all([
-    expect(start({ ...PRODUCTION, SMTP_URL: "" }).listening).rejects.toThrow(/^Exit 1: SMTP_URL/),
-    expect(start({ ...PRODUCTION, PUBLIC_URL: "http://example.com" }).listening).rejects.toThrow(/^Exit 1: PUBLIC_URL/),
+    expect(scratchServer({ ...PRODUCTION, SMTP_URL: "" }).listening).rejects.toThrow(/^Exit 1: SMTP_URL/),
+    expect(scratchServer({ ...PRODUCTION, PUBLIC_URL: "http://example.com" }).listening).rejects.toThrow(
+      /^Exit 1: PUBLIC_URL/,
+    ),
   ]);
 });
 
 test("it listens on loopback with security headers, and on SIGTERM finishes a request under way", async () => {
-  const server = start(PRODUCTION);
+  const server = scratchServer(PRODUCTION);
   const url = await server.listening;
   expect(new URL(url).hostname).toBe("127.0.0.1");
   expect(Object.fromEntries((await fetch(`${url}/health`)).headers)).toMatchObject({

@@ -1,19 +1,11 @@
 import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
-import Sqlite from "better-sqlite3";
+import type Sqlite from "better-sqlite3";
+import { columnOf, withSqlite } from "../../backup/withSqlite";
 
 /** One folder for each released version, which is never edited. */
 export const FIXTURES = fileURLToPath(new URL("fixtures", import.meta.url));
-
-const withSqlite = <Result>(file: string, work: (sqlite: Sqlite.Database) => Result): Result => {
-  const sqlite = new Sqlite(file);
-  try {
-    return work(sqlite);
-  } finally {
-    sqlite.close();
-  }
-};
 
 const definitions = (sqlite: Sqlite.Database) =>
   sqlite
@@ -25,10 +17,12 @@ export const schemaOf = (file: string): string[] =>
 
 /** Triggers come after the rows, so that loading the rows does not run them. */
 const dumpOf = (sqlite: Sqlite.Database): string => {
-  const column = (query: string) => sqlite.prepare<[], string>(query).pluck().all();
   const rowsOf = (table: string) => {
-    const values = column(`select name from pragma_table_info('${table}')`).map((name) => `quote("${name}")`);
-    return column(`select 'insert into "${table}" values (' || ${values.join(" || ', ' || ")} || ')' from "${table}"`);
+    const values = columnOf(sqlite, `select name from pragma_table_info('${table}')`).map((name) => `quote("${name}")`);
+    return columnOf(
+      sqlite,
+      `select 'insert into "${table}" values (' || ${values.join(" || ', ' || ")} || ')' from "${table}"`,
+    );
   };
   const all = definitions(sqlite);
   return [
@@ -58,8 +52,9 @@ export const packFolder = (folder: string, fixture: string): void => {
 export const unpackFolder = (fixture: string, folder: string): string => {
   for (const path of filesIn(fixture)) {
     const [text, to] = [readFileSync(join(fixture, path), "utf8"), placeFor(join(folder, path.replace(/\.\w+$/, "")))];
-    if (path.endsWith(".sql")) withSqlite(to, (sqlite) => sqlite.exec(text));
-    else writeFileSync(to, text, "base64");
+    const isDatabase = path.endsWith(".sql");
+    writeFileSync(to, isDatabase ? "" : text, "base64");
+    if (isDatabase) withSqlite(to, (sqlite) => sqlite.exec(text));
   }
   return folder;
 };

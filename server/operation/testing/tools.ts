@@ -2,14 +2,33 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Command } from "commander";
+import { sql } from "kysely";
 import { onTestFinished, vi } from "vitest";
+import { openAccountDatabase } from "../../database/accountDatabase";
 import type { Environment, Settings } from "../../settings";
+import { spawnServer } from "../../testing/serverProcess";
 
 /** Removed when the current test ends. */
 export const scratchFolder = (): string => {
   const folder = mkdtempSync(join(tmpdir(), "passport-operation-"));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
+};
+
+/** A server process that is killed when the current test ends. */
+export const scratchServer = (env: Environment) => {
+  const server = spawnServer({ DATA_DIR: scratchFolder(), ...env });
+  onTestFinished(() => server.stop("SIGKILL").then());
+  return server;
+};
+
+/** Plain SQL on a connection of its own, as a maintainer would type it. */
+export const typeSqlInto = async (settings: Settings, statement: string) => {
+  const db = await openAccountDatabase(settings);
+  await sql
+    .raw(statement)
+    .execute(db)
+    .finally(() => db.destroy());
 };
 
 export const environmentOf = ({ dataDir, databaseUrl }: Settings): Environment => ({
