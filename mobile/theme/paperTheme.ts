@@ -1,11 +1,12 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 import { colors, fonts } from "./tokens";
 
+// Paper's Babel plugin cannot trace MD3LightTheme, which this is, and would then bundle all of Paper.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: "400", letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     // Paper draws text and thin marks in `primary`, where yellow would not show on white.
     primary: colors.title,
     onPrimary: colors.page,
