@@ -28,18 +28,22 @@ const asText = (row: Row): Row => {
 
 const copyRows = async (sqlite: AnyDatabase, postgres: AnyDatabase, table: string): Promise<number> => {
   const name = sql.table(table);
-  // As one JSON parameter, which costs far less to build and to parse than a parameter for each value.
+  // As one JSON parameter, which costs less to build and to parse than a parameter for each value.
   const insert = (rows: Row[]): Promise<unknown> =>
     sql`insert into ${name} select * from json_populate_recordset(null::${name}, ${JSON.stringify(rows)})`.execute(
       postgres,
     );
   let [batch, count] = [[] as Row[], 0];
+  // SQLite reads the next batch while PostgreSQL stores the last.
+  let storing: Promise<unknown> = Promise.resolve();
   for await (const row of sqlite.selectFrom(table).selectAll().stream()) {
     count++;
     if (batch.push(asText(row)) < ROWS_AT_ONCE) continue;
-    await insert(batch);
+    await storing;
+    storing = insert(batch);
     batch = [];
   }
+  await storing;
   await insert(batch);
   return count;
 };
