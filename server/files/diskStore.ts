@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
 import { checkedKey, checkedPrefix, type FileStore, type ListedFile } from "./fileStore";
-import { readSpool, spool } from "./spool";
+import { READ_BYTES, readSpool, spool } from "./spool";
 
 /** No key starts with a dot, so this folder is never listed. */
 const DRAFTS = ".drafts";
@@ -98,7 +98,7 @@ export const createDiskStore = (folder: string): FileStore => {
     },
     open: async (key) => {
       const file = await open(pathOf(key), "r").catch(nullIfMissing);
-      return file && { size: (await file.stat()).size, bytes: file.createReadStream() };
+      return file && { size: (await file.stat()).size, bytes: file.createReadStream({ highWaterMark: READ_BYTES }) };
     },
     has: async (key) => (await stat(pathOf(key)).catch(nullIfMissing)) !== null,
     remove: async (key) => {

@@ -3,7 +3,7 @@ import type { Bytes } from "./fileStore";
 
 /** A socket hands over 64 KB at a time, and each write is a trip to the thread pool. */
 const BATCH_BYTES = 512 * 1024;
-const READ_BYTES = 256 * 1024;
+export const READ_BYTES = 256 * 1024;
 
 const writeBatch = async (file: FileHandle, batch: Uint8Array[], size: number): Promise<void> => {
   const { bytesWritten } = await file.writev(batch);
