@@ -84,6 +84,27 @@ test("the browser's own codecs turn every orientation upright, and take PNG, Web
   expect(sizes).toEqual([...Array(8).fill("120x80"), "300x600", "400x300", "16x16", "2048x256"]);
 });
 
+test("a sideways shot that finds no room is kept, and is added upright at the next launch", async ({
+  phone,
+  server,
+}) => {
+  const { account } = await phone.beginTrip({ stamps: [STOP] });
+  await phone.fillStorage();
+  await phone.openTab("Vault");
+  await phone.tap("Add photos");
+  await phone.takePhoto(await pictures.turnedJpeg(6));
+  await expect(phone.text(/The photo is kept/)).toBeVisible();
+
+  await phone.page.reload();
+  await phone.openTab("Vault");
+  await expect(phone.heading("1 photo added")).toBeVisible();
+  await phone.tap("Done");
+  await expect(phone.button("Photo 1, Uploaded")).toBeVisible();
+  const { items } = await account.get("/photos");
+  expect(items).toMatchObject([{ width: 120, height: 80 }]);
+  expect(await pictures.cornersOf(await download(server, account, items[0]))).toEqual(pictures.UPRIGHT_CORNERS);
+});
+
 test.describe("with a small quota", () => {
   test.use({ serverEnv: { PHOTO_QUOTA_MB: "1" } });
 

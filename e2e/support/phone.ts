@@ -42,6 +42,12 @@ export const phoneIn = async (context: BrowserContext, server: Server) => {
     return stopCell(stopId);
   };
 
+  const pick = async (opener: string, files: Record<string, Buffer>) => {
+    const chooser = page.waitForEvent("filechooser");
+    await button(opener).click();
+    await (await chooser).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: "" })));
+  };
+
   return {
     page,
     context,
@@ -60,11 +66,17 @@ export const phoneIn = async (context: BrowserContext, server: Server) => {
       await button("Settings").click();
     },
 
-    chooseFromLibrary: async (files: Record<string, Buffer>) => {
-      const chooser = page.waitForEvent("filechooser");
-      await button("Choose from library").click();
-      await (await chooser).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: "" })));
-    },
+    chooseFromLibrary: (files: Record<string, Buffer>) => pick("Choose from library", files),
+    takePhoto: (shot: Buffer) => pick("Take a photo", { "image.jpg": shot }),
+    /** Until the page is next loaded, the browser has no room for a photo's files. */
+    fillStorage: () =>
+      page.evaluate(() => {
+        const { put } = IDBObjectStore.prototype;
+        IDBObjectStore.prototype.put = function (value, key) {
+          if (String(key).endsWith(".full.jpg")) throw new DOMException("No room", "QuotaExceededError");
+          return put.call(this, value, key);
+        };
+      }),
 
     /** A new account with an active trip and any stamps, signed in and showing its passport. */
     beginTrip: async ({ direction = "EB", stamps = [] as string[] } = {}) => {

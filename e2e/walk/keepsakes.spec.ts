@@ -66,6 +66,21 @@ whenTakingPictures(() => {
     await see("SignIn.sessionEnded", text("Your session has ended."));
   });
 
+  test("a shot on a full phone, at the stop with the longest name", async ({ walker }) => {
+    const { page, see, tap, button, text } = walker;
+    await walker.beginTrip({ stamps: ["baxter-springs-independent-oil-and-gas-station"] });
+    await walker.fillStorage();
+    await walker.openTab("Vault");
+    await tap("Add photos");
+    await walker.takePhoto(await scenery(1));
+    await see("Vault.storageFull", text(/The photo is kept/));
+    await page.reload();
+    await walker.openTab("Vault");
+    await tap("Done");
+    await tap("Photo 1, Uploaded");
+    await see("PhotoViewer.longName", button("Delete photo"));
+  });
+
   test.describe("with a small quota", () => {
     test.use({ serverEnv: { PHOTO_QUOTA_MB: "1" } });
 

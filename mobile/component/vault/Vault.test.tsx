@@ -82,15 +82,43 @@ describe("the Vault", () => {
 
 // Expo's own stand-in for the file system, and ours for the picker and the codec.
 describe("the phone's own picker and storage", () => {
-  const { File, Paths } = FileSystem;
+  const { Directory, File, Paths } = FileSystem;
   const cached = (name: string, bytes: Uint8Array) => {
     const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    file.create({ overwrite: true, intermediates: true });
     file.write(new Uint8Array(bytes));
     return file;
   };
 
+  // First, because the picker remembers for the rest of a run that it has been used.
+  test("removes the copies that a killed app left, and none that this run may be adding", async () => {
+    const [left, other] = [cached("ImagePicker/left.jpg", Uint8Array.of(1)), cached("other", Uint8Array.of(1))];
+    await platformPicker.dropLeftovers();
+    expect([left.exists, other.exists]).toEqual([false, true]);
+
+    jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+    await platformPicker.pick("library", true);
+    const fresh = cached("ImagePicker/fresh.jpg", Uint8Array.of(1));
+    await platformPicker.dropLeftovers();
+    expect(fresh.exists).toBe(true);
+    [other, new Directory(Paths.cache, "ImagePicker")].forEach((entry) => entry.delete());
+  });
+
+  test("a shot is overwritten where it lies, and moved out of the cache", async () => {
+    const assets = [{ uri: cached("shot.jpg", Uint8Array.of(1, 2, 3)).uri }];
+    jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: true });
+    jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValueOnce({ canceled: false, assets });
+    const [picked] = await platformPicker.pick("camera", false);
+    await picked.keepAs("someone", "kept.jpg", Uint8Array.of(1, 0, 3));
+
+    const [files, kept] = [platformFiles("someone"), platformPicker.reopen("someone", "kept.jpg")];
+    expect([Paths.cache.list(), await files.names(), [...(await kept.read())]]).toEqual([[], ["kept.jpg"], [1, 0, 3]]);
+    await kept.discard();
+    expect(await files.names()).toEqual([]);
+  });
+
   test("asks for the camera alone, and does not open it when that is refused", async () => {
+    jest.mocked(ImagePicker.launchCameraAsync).mockClear();
     jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
     jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
     expect([await platformPicker.pick("camera", false), await platformPicker.pick("library", true)]).toEqual([

@@ -1,5 +1,6 @@
 import type { Photo } from "@passport/core/wire/photos";
 import type { FileBytes, PhotoFiles } from "./photoDevice";
+import { isShotFile } from "./waitingShots";
 
 /** A picture that is downscaled and clean, and has no record yet. */
 export interface ReadyPicture {
@@ -17,6 +18,9 @@ const SUFFIX = ".kept";
 const NEWLINE = 0x0a;
 
 export const isKeptPicture = (name: string): boolean => name.endsWith(SUFFIX);
+
+/** Such a file has no record or note yet, and must outlast every clean-up. */
+export const isYetToBeAdded = (name: string): boolean => isKeptPicture(name) || isShotFile(name);
 
 /**
  * For a picture whose account closed before it was recorded. It is one file, so that it is there whole or not at all:

@@ -5,7 +5,7 @@ import { photoFilePath, type PhotoSize } from "@passport/core/wire/photos";
 import type { Answer } from "@/services/backend/answer";
 import type { OpenAccount } from "@/services/services";
 import { fileName, type FileNote, fileNote, fileNotesIn, photoIdOf, UNTRIED } from "./fileNotes";
-import { isKeptPicture } from "./keptPictures";
+import { isYetToBeAdded } from "./keptPictures";
 import type { FileBytes, PhotoDevice } from "./photoDevice";
 import { digestOf } from "./preparePhoto";
 
@@ -54,7 +54,7 @@ export const openPhotoCopies = ({ userId, client, ledger, closed }: OpenAccount,
   };
 
   const listed = (async () => {
-    const names = (await files.names()).filter((name) => !isKeptPicture(name));
+    const names = (await files.names()).filter((name) => !isYetToBeAdded(name));
     for (const name of names) await (isLeftover(name) ? files.remove(name) : held.add(name));
   })().catch(() => undefined);
 

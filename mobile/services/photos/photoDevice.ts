@@ -19,6 +19,8 @@ export interface PickedFile {
   decode(): Promise<Picture>;
   /** Removes the picker's copy, which still has the camera's position in it. */
   discard(): Promise<void>;
+  /** Moves it to an account's files, with other bytes of the same length. On a phone that needs no free space. */
+  keepAs(userId: string, name: string, bytes: FileBytes): Promise<void>;
 }
 
 /** One account's files in the app's own storage. Only names are ever stored, because iOS moves the folder on update. */
@@ -38,6 +40,10 @@ export interface PhotoPicker {
   pick(source: PhotoSource, many: boolean): Promise<PickedFile[] | "denied">;
   /** What was picked when Android killed the app behind the camera. */
   recover(): Promise<PickedFile[]>;
+  /** A file that `keepAs` moved. */
+  reopen(userId: string, name: string): PickedFile;
+  /** Removes the picker's copies that a killed app left. It does nothing once this run has used the picker. */
+  dropLeftovers(): Promise<void>;
 }
 
 export interface PhotoDevice {

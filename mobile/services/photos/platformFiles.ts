@@ -2,11 +2,13 @@ import { Directory, File, Paths } from "expo-file-system";
 import type { PhotoFiles } from "./photoDevice";
 
 /** Turns what the file system throws into a rejection. */
-const promised = <Result>(act: () => Result | Promise<Result>): Promise<Result> => Promise.resolve().then(act);
+export const promised = <Result>(act: () => Result | Promise<Result>): Promise<Result> => Promise.resolve().then(act);
+
+/** The system purges the cache folder, and never this one. */
+export const folderOf = (userId: string): Directory => new Directory(Paths.document, "photos", userId);
 
 export const platformFiles = (userId: string): PhotoFiles => {
-  // The system purges the cache folder, and never this one.
-  const folder = new Directory(Paths.document, "photos", userId);
+  const folder = folderOf(userId);
   const existing = (name: string): File | null => {
     const file = new File(folder, name);
     return file.exists ? file : null;

@@ -1,7 +1,8 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import type { PhotoPicker, PickedFile, Picture } from "./photoDevice";
+import { folderOf, promised } from "./platformFiles";
 
 const rendered = async (context: ImageManipulatorContext): Promise<Picture> => {
   const image = await context.renderAsync().finally(() => context.release());
@@ -17,12 +18,20 @@ const rendered = async (context: ImageManipulatorContext): Promise<Picture> => {
   };
 };
 
-const pickedFile = ({ uri, fileName }: ImagePicker.ImagePickerAsset): PickedFile => ({
+const pickedFile = ({ uri, fileName }: Pick<ImagePicker.ImagePickerAsset, "uri" | "fileName">): PickedFile => ({
   name: fileName ?? Paths.basename(uri),
   read: () => new File(uri).bytes(),
   // Both platforms turn the picture upright as they load it.
   decode: () => rendered(ImageManipulator.manipulate(uri)),
-  discard: () => Promise.resolve().then(() => new File(uri).delete()),
+  discard: () => promised(() => new File(uri).delete()),
+  keepAs: async (userId, name, bytes) => {
+    const [file, folder] = [new File(uri), folderOf(userId)];
+    // `write` would first give up the file's space, which a full disk may not hand back.
+    const handle = file.open();
+    await promised(() => handle.writeBytes(bytes)).finally(() => handle.close());
+    folder.create({ intermediates: true, idempotent: true });
+    await file.move(new File(folder, name), { overwrite: true });
+  },
 });
 
 // At full quality both pickers copy the library's file as it is, so its fingerprint and date come through.
@@ -33,8 +42,11 @@ const UNTOUCHED: ImagePicker.ImagePickerOptions = {
   shouldDownloadFromNetwork: true,
 };
 
+let isInUse = false;
+
 export const platformPicker: PhotoPicker = {
   pick: async (source, allowsMultipleSelection) => {
+    isInUse = true;
     if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return "denied";
     const { assets } = await (source === "camera"
       ? ImagePicker.launchCameraAsync(UNTOUCHED)
@@ -42,7 +54,15 @@ export const platformPicker: PhotoPicker = {
     return assets?.map(pickedFile) ?? [];
   },
   recover: async () => {
+    isInUse = true;
     const result = await ImagePicker.getPendingResultAsync();
     return result && "assets" in result ? (result.assets?.map(pickedFile) ?? []) : [];
   },
+  reopen: (userId, name) => pickedFile(new File(folderOf(userId), name)),
+  dropLeftovers: () =>
+    promised(() => {
+      // Both platforms' pickers write here, and make the folder again.
+      const copies = new Directory(Paths.cache, "ImagePicker");
+      if (!isInUse && copies.exists) copies.delete();
+    }),
 };

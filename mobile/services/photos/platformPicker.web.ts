@@ -1,6 +1,7 @@
 import type { PixelSize } from "@passport/core/photos/fitting";
 import { colors } from "@/theme/tokens";
 import type { PhotoPicker, PickedFile, Picture } from "./photoDevice";
+import { platformFiles } from "./platformFiles";
 
 const drawn = (image: ImageBitmap, { width, height }: PixelSize): HTMLCanvasElement => {
   const canvas = Object.assign(document.createElement("canvas"), { width, height });
@@ -26,12 +27,15 @@ const pictureOf = (image: ImageBitmap): Picture => ({
   release: () => image.close(),
 });
 
-const pickedFile = (file: File): PickedFile => ({
-  name: file.name,
-  read: async () => new Uint8Array(await file.arrayBuffer()),
-  decode: async () => pictureOf(await createImageBitmap(file)),
+const fileFrom = (name: string, open: () => Promise<Blob>): PickedFile => ({
+  name,
+  read: async () => new Uint8Array(await (await open()).arrayBuffer()),
+  decode: async () => pictureOf(await createImageBitmap(await open())),
   discard: () => Promise.resolve(),
+  keepAs: (userId, keptName, bytes) => platformFiles(userId).save(keptName, bytes),
 });
+
+const pickedFile = (file: File): PickedFile => fileFrom(file.name, () => Promise.resolve(file));
 
 // expo-image-picker's web build fails a whole selection over one file of an unknown type, and decodes all at once.
 export const platformPicker: PhotoPicker = {
@@ -50,4 +54,10 @@ export const platformPicker: PhotoPicker = {
       input.click();
     }),
   recover: () => Promise.resolve([]),
+  reopen: (userId, name) => {
+    const files = platformFiles(userId);
+    const open = async (): Promise<Blob> => new Blob([(await files.read(name)) ?? ""]);
+    return { ...fileFrom(name, open), discard: () => files.remove(name) };
+  },
+  dropLeftovers: () => Promise.resolve(),
 };

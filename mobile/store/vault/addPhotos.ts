@@ -1,60 +1,46 @@
-import { type Photo, PHOTO_MOST_BYTES } from "@passport/core/wire/photos";
+import type { Photo } from "@passport/core/wire/photos";
 import { nowText } from "@/services/device/device";
-import { dateTaken } from "@/services/photos/dateTaken";
+import { cameraTags } from "@/services/photos/cameraTags";
 import type { PhotoSource, PickedFile } from "@/services/photos/photoDevice";
-import { digestOf, NoRoomError, preparePhoto } from "@/services/photos/preparePhoto";
+import { digestOf } from "@/services/photos/preparePhoto";
 import type { OpenAccount } from "@/services/services";
 import { selectStopsById } from "@/store/catalogue/catalogue";
 import { commit } from "@/store/records/commit";
 import { noteSpace } from "@/store/records/noteSpace";
 import type { AppThunk } from "@/store/store";
-import { copiesOf } from "./accountCopies";
-import { keepForLater } from "./latePictures";
-import { isDuplicate, recordPicture } from "./recordPicture";
+import { type Adding, addInTurn, addPicture } from "./addPicture";
+import { addShot } from "./cameraShots";
+import { isDuplicate } from "./recordPicture";
 import { selectTripForPhotos } from "./vaultSelectors";
-import { type AddProblem, pictureHandled, picturesChosen } from "./vaultSlice";
+import { pictureHandled, picturesChosen } from "./vaultSlice";
 
-type Place = Pick<Photo, "tripId" | "stopId">;
+type Place = Pick<Photo, "tripId" | "stopId"> & { source: PhotoSource };
 
 /** Where the open picker's pictures are to go. Android may kill the app behind the camera. */
 const picking = noteSpace<Place>("picking");
 export const pickingNote = (place: Place | undefined): ReturnType<typeof picking.edit> => picking.edit("place", place);
 
-export const problemOf = (error: unknown): AddProblem => (error instanceof NoRoomError ? "storageFull" : "unreadable");
-
 const addOne =
-  (account: OpenAccount, place: Place, picked: PickedFile): AppThunk<Promise<AddProblem | null>> =>
+  (account: OpenAccount, { tripId, stopId, source }: Place, picked: PickedFile): Adding =>
   async (dispatch, getState, { device }) => {
-    const original = await picked.read();
-    const fingerprint = await digestOf(device.photos, original);
-    if (isDuplicate(account, { ...place, fingerprint })) return "duplicate";
+    const bytes = await picked.read();
+    const fingerprint = await digestOf(device.photos, bytes);
+    if (isDuplicate(account, { stopId, fingerprint })) return "duplicate";
 
-    const takenAt = await dateTaken(original, selectStopsById(getState())[place.stopId]?.timeZone ?? "UTC");
-    const { full, thumb, width, height } = await preparePhoto(picked);
-    if (full.length > PHOTO_MOST_BYTES) return "tooLarge";
-
-    const facts = { ...place, width, height, fingerprint, takenAt, createdAt: nowText(device.clock) };
-    if (await dispatch(recordPicture(account, { facts, full, thumb }))) return null;
-    if (!account.closed.aborted) return "storageFull";
-    await dispatch(keepForLater(account, { facts, full, thumb }));
-    return null;
+    const { takenAt, orientation } = await cameraTags(bytes, selectStopsById(getState())[stopId]?.timeZone ?? "UTC");
+    const origin = { tripId, stopId, fingerprint, takenAt, createdAt: nowText(device.clock) };
+    if (source === "camera") return dispatch(addShot(account, origin, { picked, bytes, orientation }));
+    return dispatch(addPicture(account, origin, picked));
   };
 
 const addAll =
   (account: OpenAccount, place: Place, pictures: readonly PickedFile[]): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, services) => {
+  async (dispatch) => {
     void dispatch(commit(() => ({ notes: [pickingNote(undefined)] }), account));
-    const badgeIds = (): string[] => Object.keys(account.ledger.view().records.badge);
     if (pictures.length > 0 && !account.closed.aborted) dispatch(picturesChosen(pictures.length));
     for (const picked of pictures) {
-      await copiesOf(account, services).addingTurn.runExclusive(async () => {
-        const before = new Set(badgeIds());
-        const problem = await dispatch(addOne(account, place, picked)).catch(problemOf);
-        if (account.closed.aborted) return;
-        const problems = problem ? [{ name: picked.name, problem }] : [];
-        const newBadgeIds = badgeIds().filter((id) => !before.has(id));
-        dispatch(pictureHandled({ added: problem ? 0 : 1, problems, newBadgeIds }));
-      });
+      const report = await dispatch(addInTurn(account, picked.name, addOne(account, place, picked)));
+      if (report) dispatch(pictureHandled(report));
       await picked.discard().catch(() => undefined);
     }
   };
@@ -67,18 +53,19 @@ export const addPhotos =
   async (dispatch, getState, { account, device }) => {
     const tripId = selectTripForPhotos(getState(), stopId);
     if (!account || !tripId) return onPicked?.("unstamped");
-    const place = { tripId, stopId };
+    const place = { tripId, stopId, source };
     await dispatch(commit(() => ({ notes: [pickingNote(place)] }), account));
     const picked = await device.photos.picker.pick(source, source === "library").catch(() => "unavailable" as const);
     onPicked?.(typeof picked === "string" ? picked : "closed");
     await dispatch(addAll(account, place, typeof picked === "string" ? [] : picked));
   };
 
-/** Adds what was picked while the app was dead. */
+/** Adds what was picked while the app was dead. With no picker open at the time, the picker's copies are only litter. */
 export const recoverPicked =
   (account: OpenAccount): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { device }) => {
+  async (dispatch, _getState, { device: { photos } }) => {
     const { place } = picking.in(account.ledger.view());
-    const pictures = place ? await device.photos.picker.recover().catch(() => []) : [];
-    if (place && pictures.length > 0) await dispatch(addAll(account, place, pictures));
+    if (!place) return photos.picker.dropLeftovers().catch(() => undefined);
+    const pictures = await photos.picker.recover().catch(() => []);
+    if (pictures.length > 0) await dispatch(addAll(account, place, pictures));
   };

@@ -6,7 +6,8 @@ import { putJpeg } from "@/services/uploads/putJpeg";
 import { type Outcome, outcomeOf } from "@/store/outcome";
 import { commit } from "@/store/records/commit";
 import type { AppThunk } from "@/store/store";
-import { pickingNote, problemOf } from "./addPhotos";
+import { pickingNote } from "./addPhotos";
+import { problemOf } from "./addPicture";
 
 /** Picks a picture and makes it the avatar, which needs a connection. Backing out of the picker is no failure. */
 export const changeAvatar =

@@ -8,6 +8,13 @@ const deletedAccounts = new WeakSet<OpenAccount>();
 
 export const keepNothingFor = (account: OpenAccount): void => void deletedAccounts.add(account);
 
+/** Saves among the files of an account that may have closed. False if it was deleted. */
+export const unlessDeleted =
+  (account: OpenAccount, save: () => Promise<void>): AppThunk<Promise<boolean>> =>
+  (_dispatch, _getState, { sessionTurn }) =>
+    // The turn comes once a closing has finished clearing files.
+    sessionTurn.runExclusive(async () => !deletedAccounts.has(account) && save().then(() => true));
+
 /** A kept file goes only once its photo is recorded, so what fails now is tried again. */
 export const addKeptPictures =
   (account: OpenAccount): AppThunk<Promise<void>> =>
@@ -29,11 +36,7 @@ export const addKeptPictures =
 export const keepForLater =
   (account: OpenAccount, picture: ReadyPicture): AppThunk<Promise<void>> =>
   async (dispatch, _getState, services) => {
-    const { device, sessionTurn } = services;
-    // The turn comes once the closing has finished clearing files.
-    await sessionTurn.runExclusive(async () => {
-      if (deletedAccounts.has(account)) return;
-      await keepPicture(device.photos.filesOf(account.userId), device.newId(), picture);
-    });
+    const { photos, newId } = services.device;
+    await dispatch(unlessDeleted(account, () => keepPicture(photos.filesOf(account.userId), newId(), picture)));
     if (services.account?.userId === account.userId) await dispatch(addKeptPictures(services.account));
   };

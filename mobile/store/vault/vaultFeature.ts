@@ -3,7 +3,7 @@ import { photoCreation, type Write } from "@passport/core/sync/writes";
 import type { LedgerView } from "@/services/cache/ledger";
 import type { Unsubscribe } from "@/services/device/device";
 import { fileNote, fileNotesIn, noteCorrections, photoIdOf, unsentPhotoIds } from "@/services/photos/fileNotes";
-import { isKeptPicture } from "@/services/photos/keptPictures";
+import { isYetToBeAdded } from "@/services/photos/keptPictures";
 import type { OpenAccount } from "@/services/services";
 import { uploadQueue } from "@/services/uploads/uploadQueue";
 import type { Feature } from "@/store/feature";
@@ -16,6 +16,7 @@ import { connectionChanged, foregroundChanged, selectInForeground } from "@/stor
 import { syncSettled } from "@/store/sync/syncSlice";
 import { copiesOf } from "./accountCopies";
 import { pickingNote, recoverPicked } from "./addPhotos";
+import { addWaitingShots } from "./cameraShots";
 import { addKeptPictures, keepNothingFor } from "./latePictures";
 import { avatarNote } from "./serverPicture";
 import { selectTransfersAllowed, selectWaitingPhotoCount } from "./uploadStatus";
@@ -87,6 +88,7 @@ export const vaultFeature: Feature = {
   openAccount: (account) => (dispatch) => {
     const addLatePictures = (): void => {
       void dispatch(addKeptPictures(account));
+      void dispatch(addWaitingShots(account));
       void dispatch(recoverPicked(account));
     };
     const stops = [
@@ -113,7 +115,7 @@ export const vaultFeature: Feature = {
     async (_dispatch, _getState, { device }) => {
       const [files, unsent] = [device.photos.filesOf(account.userId), new Set(unsentPhotoIds(account.ledger.view()))];
       const names = await files.names();
-      const spare = names.filter((name) => !unsent.has(photoIdOf(name)) && !isKeptPicture(name));
+      const spare = names.filter((name) => !unsent.has(photoIdOf(name)) && !isYetToBeAdded(name));
       if (spare.length === names.length) return files.clear();
       for (const name of spare) await files.remove(name);
     },

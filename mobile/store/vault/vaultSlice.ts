@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Backoff } from "@/services/uploads/uploadQueue";
 
-export type AddProblem = "duplicate" | "unreadable" | "tooLarge" | "storageFull";
+export type AddProblem = "duplicate" | "unreadable" | "tooLarge" | "storageFull" | "shotWaits";
 
 /** What came of the pictures that were chosen. It stays until the traveller has seen it. */
-interface AddReport {
+export interface AddReport {
   added: number;
   problems: { name: string; problem: AddProblem }[];
   newBadgeIds: string[];

@@ -116,6 +116,8 @@ export const drive = async (server: TestServer, steps: readonly Step[], { sabota
     Object.assign(trouble, { diskFull: false, statementsToLive: Infinity });
     seat.account = account;
     app.setConnection({ online: true });
+    // Storage is freed in the phone's settings.
+    [false, true].forEach(app.setForeground);
     await link.arriveAllLate();
     await rest(seat);
     const isSettled = () =>
@@ -147,14 +149,11 @@ export const drive = async (server: TestServer, steps: readonly Step[], { sabota
     for (const { phone } of seats)
       expect(phone.app.select(selectRecords), "a phone and the server differ").toEqual(onServer);
 
-    const photoIds = listOf(onServer.photo).map(({ id }) => id);
-    expect(photoIds.sort(), "a photo was lost or doubled").toEqual(
-      promises
-        .livePhotos()
-        .map(([id]) => id)
-        .sort(),
-    );
-    for (const [id, bytes] of promises.livePhotos()) {
+    const photos = listOf(onServer.photo);
+    const fingerprints = photos.map(({ fingerprint }) => fingerprint);
+    expect(fingerprints.sort(), "a photo was lost or doubled").toEqual([...promises.photos.keys()].sort());
+    for (const { id, fingerprint } of photos) {
+      const bytes = promises.photos.get(fingerprint)!;
       const stored = await traveler.get(`/photos/${id}/file`);
       expect(stored.status, "a photo's file was lost").toBe(200);
       const [sent, kept] = await Promise.all([bytes, stored.bytes].map((jpeg) => sharp(jpeg).raw().toBuffer()));

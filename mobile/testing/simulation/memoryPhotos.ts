@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import sharp from "sharp";
-import type { FileBytes, PhotoDevice, Picture } from "@/services/photos/photoDevice";
+import type { FileBytes, PhotoDevice, PickedFile, Picture } from "@/services/photos/photoDevice";
 
 const SIZE = { width: 24, height: 16 };
 
@@ -19,26 +19,30 @@ export const jpegNumbered = async (number: number): Promise<FileBytes> => {
 /** A camera and a folder that answer at once, so that a seed always gives the same run. */
 export const memoryPhotos = (isFull: () => boolean) => {
   const folders = new Map<string, Map<string, FileBytes>>();
-  let inViewfinder: FileBytes = new Uint8Array();
+  let shoot = (): FileBytes => new Uint8Array();
+
+  const folderOf = (userId: string) => folders.get(userId) ?? folders.set(userId, new Map()).get(userId)!;
+  const fileOf = (bytes: FileBytes, discard = () => {}): PickedFile => {
+    const picture: Picture = { ...SIZE, resized: async () => picture, toJpeg: async () => bytes, release: () => {} };
+    return {
+      name: "picture.jpg",
+      read: async () => bytes,
+      decode: async () => picture,
+      discard: async () => discard(),
+      keepAs: async (userId, name, kept) => void folderOf(userId).set(name, kept),
+    };
+  };
 
   const device: PhotoDevice = {
     sha256: async (bytes) => new Uint8Array(createHash("sha256").update(bytes).digest()).buffer,
     picker: {
       recover: async () => [],
-      pick: async () => {
-        const bytes = inViewfinder;
-        const picture: Picture = {
-          ...SIZE,
-          resized: async () => picture,
-          toJpeg: async () => bytes,
-          release: () => {},
-        };
-        return [{ name: "picture.jpg", read: async () => bytes, decode: async () => picture, discard: async () => {} }];
-      },
+      pick: async () => [fileOf(shoot())],
+      reopen: (userId, name) => fileOf(folderOf(userId).get(name)!, () => folderOf(userId).delete(name)),
+      dropLeftovers: async () => {},
     },
     filesOf: (userId) => {
-      const folder = folders.get(userId) ?? new Map<string, FileBytes>();
-      folders.set(userId, folder);
+      const folder = folderOf(userId);
       return {
         names: async () => [...folder.keys()],
         save: async (name, bytes) => {
@@ -52,5 +56,5 @@ export const memoryPhotos = (isFull: () => boolean) => {
       };
     },
   };
-  return { device, aimAt: (bytes: FileBytes) => void (inViewfinder = bytes) };
+  return { device, onShutter: (take: () => FileBytes) => void (shoot = take) };
 };

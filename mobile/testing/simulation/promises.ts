@@ -1,11 +1,14 @@
+import { createHash } from "node:crypto";
 import type { InternalAxiosRequestConfig } from "axios";
 import { expect } from "vitest";
 import { listOf, type Records } from "@passport/core/sync/records";
+import type { Photo } from "@passport/core/wire/photos";
 
 /** What one account's traveller has been shown or told is saved, on either phone. The end state is held to it. */
 export const promisesTo = () => {
   const stamps = new Set<string>();
-  const photos = new Map<string, Buffer>();
+  /** By fingerprint, since a shot may get its record much later. */
+  const photos = new Map<string | null, Uint8Array>();
   const texts = new Map<string, string>();
   const deleted = new Set<string>();
   const settings = new Map<string, { value: string; byPhones: Set<number> }>();
@@ -13,6 +16,11 @@ export const promisesTo = () => {
   return {
     stamps,
     photos,
+    tookPhoto: (bytes: Uint8Array) => photos.set(createHash("sha256").update(bytes).digest("base64"), bytes),
+    deletedPhoto: ({ id, fingerprint }: Photo) => {
+      deleted.add(id);
+      photos.delete(fingerprint);
+    },
     wroteText: (text: string, entryId: string, replacing?: string) => {
       texts.set(text, entryId);
       if (replacing) texts.delete(replacing);
@@ -24,7 +32,6 @@ export const promisesTo = () => {
     /** Where only one phone ever chose, its last choice must stand, however late its earlier ones arrive. */
     chose: (setting: string, value: string, phone: number) =>
       settings.set(setting, { value, byPhones: new Set([...(settings.get(setting)?.byPhones ?? []), phone]) }),
-    livePhotos: () => [...photos].filter(([id]) => !deleted.has(id)),
 
     expectKept: (records: Records) => {
       expect(Object.keys(records.visit).sort(), "a stamp was lost or invented").toEqual([...stamps].sort());

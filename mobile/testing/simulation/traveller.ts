@@ -117,14 +117,16 @@ export const travellerSteps = (
       );
       if (!visit) return;
       const bytes = await jpegNumbered(serial);
-      camera.aimAt(bytes);
+      camera.onShutter(() => {
+        // Whatever then becomes of the disk or the app, a shot has no other copy.
+        promises.tookPhoto(bytes);
+        return bytes;
+      });
       await answerTo(dispatch(addPhotos(visit.stopId, "camera")));
-      const added = Object.keys(select(selectRecords).photo).find((id) => !(id in records.photo));
-      if (added) promises.photos.set(added, Buffer.from(bytes));
     },
     captionPhoto: async () => photo && saved(dispatch(editPhoto(photo.id, { caption: text }))),
     deletePhoto: async () => {
-      if (photo && (await saved(dispatch(deletePhoto(photo.id))))) promises.deletedRecord(photo.id);
+      if (photo && (await saved(dispatch(deletePhoto(photo.id))))) promises.deletedPhoto(photo);
     },
   };
 };

@@ -27,21 +27,6 @@ export interface LibraryFile {
   bytes: Uint8Array;
 }
 
-/** As on a phone, the picker's copy cannot be read once it is discarded. */
-const pickedFile = ({ name, bytes }: LibraryFile, hasRoom: () => boolean): PickedFile => {
-  let copy: Uint8Array | null = bytes;
-  const read = async () => {
-    if (!copy) throw new Error(`${name} is no longer in the cache.`);
-    return new Uint8Array(copy);
-  };
-  return {
-    name,
-    read,
-    decode: async () => pictureOf(sharp(await read()).autoOrient(), hasRoom),
-    discard: async () => void (copy = null),
-  };
-};
-
 interface NodePhotos extends PhotoDevice {
   /** What the traveller will choose the next time that the picker opens. */
   willPick(files: LibraryFile[] | "denied"): void;
@@ -57,7 +42,28 @@ const orNull = <Value>(reading: Promise<Value>) => reading.catch(() => null);
 export const nodePhotos = (folder: string): NodePhotos => {
   let next = async (): Promise<PickedFile[] | "denied"> => [];
   let pending: PickedFile[] = [];
-  const picked = (file: LibraryFile) => pickedFile(file, () => device.encoderHasRoom);
+  const folderOf = (userId: string) => join(folder, "photos", userId);
+  const write = async (userId: string, name: string, bytes: Uint8Array) => {
+    await mkdir(folderOf(userId), { recursive: true });
+    await writeFile(join(folderOf(userId), name), bytes);
+  };
+  const fileFrom = (name: string, read: () => Promise<Uint8Array>, discard: () => Promise<void>): PickedFile => ({
+    name,
+    read: async () => new Uint8Array(await read()),
+    decode: async () => pictureOf(sharp(await read()).autoOrient(), () => device.encoderHasRoom),
+    discard,
+    keepAs: async (userId, keptName, bytes) => {
+      if (bytes.length !== (await read()).length) throw new Error("Only the same length needs no room.");
+      await write(userId, keptName, bytes);
+      await discard();
+    },
+  });
+  /** As on a phone, the picker's copy cannot be read once it is discarded. */
+  const picked = ({ name, bytes }: LibraryFile) => {
+    let isGone = false;
+    const read = () => (isGone ? Promise.reject(new Error(`${name} has left the cache.`)) : Promise.resolve(bytes));
+    return fileFrom(name, read, async () => void (isGone = true));
+  };
   const device: NodePhotos = {
     diskIsFull: false,
     encoderHasRoom: true,
@@ -70,10 +76,22 @@ export const nodePhotos = (folder: string): NodePhotos => {
           return new Promise(() => {});
         };
       }),
-    picker: { pick: () => next(), recover: async () => pending.splice(0) },
+    picker: {
+      pick: () => next(),
+      recover: async () => pending.splice(0),
+      reopen: (userId, name) => {
+        const path = join(folderOf(userId), name);
+        return fileFrom(
+          name,
+          () => readFile(path),
+          () => rm(path),
+        );
+      },
+      dropLeftovers: async () => void (pending = []),
+    },
     sha256: (bytes) => crypto.subtle.digest("SHA-256", bytes),
     filesOf: (userId) => {
-      const own = join(folder, "photos", userId);
+      const own = folderOf(userId);
       const read = async (name: string) => {
         const bytes = await orNull(readFile(join(own, name)));
         return bytes && new Uint8Array(bytes);
@@ -82,8 +100,7 @@ export const nodePhotos = (folder: string): NodePhotos => {
         names: async () => (await orNull(readdir(own))) ?? [],
         save: async (name, bytes) => {
           if (device.diskIsFull) throw new Error("No space left on device");
-          await mkdir(own, { recursive: true });
-          await writeFile(join(own, name), bytes);
+          await write(userId, name, bytes);
         },
         read,
         uriOf: async (name) => (await read(name)) && pathToFileURL(join(own, name)).href,
