@@ -1,4 +1,5 @@
-const { join } = require("node:path");
+const { execFileSync } = require("node:child_process");
+const { basename, join } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
@@ -9,6 +10,16 @@ config.resolver.assetExts.push("wasm");
 
 // Only the demo resolves `name.demo.ts` ahead of `name.ts`, so no other bundle can reach the simulator.
 if (process.env.PASSPORT_DEMO === "1") config.resolver.sourceExts.unshift("demo.ts", "demo.tsx");
+
+// The swap is made here because Paper imports the whole icon font too.
+if (process.env.NODE_ENV === "production") {
+  const icons = join(__dirname, "dist", "icons");
+  execFileSync(process.execPath, ["--import", "tsx", "scripts/subsetIcons.ts", icons], { cwd: __dirname });
+  config.resolver.resolveRequest = (context, name, platform) => {
+    const isIconFile = /\/MaterialCommunityIcons\.(ttf|json)$/.test(name);
+    return context.resolveRequest(context, isIconFile ? join(icons, basename(name)) : name, platform);
+  };
+}
 
 module.exports = withNativeWind(config, {
   input: join(__dirname, "global.css"),

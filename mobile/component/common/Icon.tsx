@@ -1,8 +1,9 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactNode } from "react";
+import type { IconName } from "@/theme/iconNames";
 import { colors, type ColorName } from "@/theme/tokens";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
