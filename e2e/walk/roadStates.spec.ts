@@ -46,6 +46,40 @@ whenTakingPictures(() => {
     await see("Drive.skipped", button("Undo"));
   });
 
+  test("a route that is slow to come, and ends short of its stop", async ({ walker, server }) => {
+    test.skip(lacksRoads(), "Valhalla or the street extracts are missing");
+    const { page, see, tap, text } = walker;
+    await installRoads(server.dataDir);
+    const gps = await fitGps(walker);
+    await walker.beginTrip({ stamps: [SIGN] });
+    await gps.standAt(SIGN);
+    const asked = page.waitForResponse("**/directions");
+    await walker.openTab("Drive");
+    const route = await (await asked).json();
+
+    let answer = () => {};
+    const answering = new Promise<void>((resolve) => (answer = resolve));
+    await page.route("**/directions", (request) => answering.then(() => request.fulfill({ json: route })));
+    await tap("Skip");
+    await see("Drive.finding", text("Finding a route"));
+    answer();
+    await expect(text(/^Turn (left|right) onto/)).toBeVisible();
+    await page.route("**/directions", (request) => request.abort());
+    for (const fix of driveAlong(route)) await gps.moveTo(fix, { heading: fix.heading, speed: fix.speedMps });
+    await see("Drive.routeEnded", text("The route ends here"));
+  });
+
+  test("a stamped stop that has since been retired", async ({ walker }) => {
+    await walker.context.route("**/stops", async (request) => {
+      const catalogue = await (await request.fetch({ headers: {} })).json();
+      catalogue.items.find(({ id }) => id === TOWER).retired = true;
+      await request.fulfill({ json: catalogue });
+    });
+    await walker.beginTrip({ stamps: [TOWER] });
+    await walker.openStop(TOWER);
+    await walker.see("StopDetail.retired", walker.text(/has been retired/));
+  });
+
   test("Road Trip Mode with no route", async ({ walker }) => {
     const { page, see, visit, tap, heading, button, text } = walker;
     const gps = await fitGps(walker);
