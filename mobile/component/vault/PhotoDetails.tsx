@@ -34,13 +34,16 @@ export const PhotoDetails = ({ photo }: PhotoDetailsProps): ReactNode => {
   const percent = useAppSelector((state) => Math.floor(100 * selectSentShare(state, photo.id)));
   const refusedEdit = useAppSelector((state) => selectUnsentWrite(state, "photo", photo.id)?.reason);
   const profile = useAppSelector(selectProfile);
-  const timeZone = useAppSelector(selectStopsById)[photo.stopId]?.timeZone ?? "UTC";
+  const { name = t("unknownStop"), timeZone = "UTC" } = useAppSelector(selectStopsById)[photo.stopId] ?? {};
   const day = dayText(dateAtStop(photoTime(photo), { timeZone }));
   const statusText = t(`status.${status}`);
   const shownAs = profile && sharedSections(profile).photos ? "publicDetail" : "publicButHidden";
 
   return (
     <View className="px-4 pb-2">
+      <Text role="heading" variant="strong" className="pb-1 text-center">
+        {name}
+      </Text>
       {isStuck(status) ? (
         <StuckNotice title={statusText} photoIds={[photo.id]} />
       ) : (

@@ -6,7 +6,6 @@ import { Notice } from "@/component/common/Notice";
 import { Question } from "@/component/common/Question";
 import { Screen } from "@/component/common/Screen";
 import { useReportedCommand } from "@/component/common/useReportedCommand";
-import { selectStopsById } from "@/store/catalogue/catalogue";
 import { useAppSelector } from "@/store/hooks";
 import { deletePhoto } from "@/store/vault/photoCommands";
 import { selectPhoto, selectPhotosAt } from "@/store/vault/vaultSelectors";
@@ -19,7 +18,6 @@ export const PhotoViewer = ({ route, navigation }: ScreenProps<"PhotoViewer">): 
   const opened = useAppSelector((state) => selectPhoto(state, route.params.photoId));
   const [stopId] = useState(opened?.stopId ?? "");
   const photos = useAppSelector((state) => selectPhotosAt(state, stopId));
-  const title = useAppSelector(selectStopsById)[stopId]?.name ?? t("photos");
   const [shown, setShown] = useState({ id: route.params.photoId, index: 0 });
   const [deletingId, setDeletingId] = useState<string | null>(null);
 
@@ -32,7 +30,7 @@ export const PhotoViewer = ({ route, navigation }: ScreenProps<"PhotoViewer">): 
   if (!photo) {
     const back = { label: t("viewer.back"), onPress: () => navigation.goBack() };
     return (
-      <Screen title={title}>
+      <Screen title={t("photos")}>
         <Notice icon="image-off-outline" title={t("viewer.gone")} action={back} />
       </Screen>
     );
@@ -45,7 +43,7 @@ export const PhotoViewer = ({ route, navigation }: ScreenProps<"PhotoViewer">): 
 
   return (
     <Screen
-      title={title}
+      title={t("photos")}
       scroll={false}
       action={{ icon: "trash-can-outline", label: t("viewer.delete"), onPress: () => setDeletingId(photo.id) }}
     >
