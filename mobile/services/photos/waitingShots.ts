@@ -33,7 +33,7 @@ export const originOfShot = (name: string): Origin => {
 
 const triesName = (shot: string): string => `${shot}.tries`;
 
-/** How many tries have begun with none ending, this one included. */
+/** How many tries in a row have died or failed, with this one included in advance. */
 export const countTry = async (files: PhotoFiles, shot: string): Promise<number> => {
   const tries = ((await files.read(triesName(shot)))?.[0] ?? 0) + 1;
   await files.save(triesName(shot), Uint8Array.of(tries));

@@ -23,8 +23,10 @@ export const addPicture =
     const picture = { facts: { ...origin, width, height }, full, thumb };
     if (await dispatch(recordPicture(account, picture))) return null;
     if (!account.closed.aborted) return "storageFull";
-    await dispatch(keepForLater(account, picture));
-    return null;
+    return dispatch(keepForLater(account, picture)).then(
+      () => null,
+      () => "storageFull",
+    );
   };
 
 /** Waits for the pictures before it. Null if the account has closed, and there is nobody to tell. */

@@ -86,6 +86,17 @@ test("a shot that kills the app three times is given up, and the traveller is to
   expect(await phone.files.names()).toEqual([]);
 });
 
+test("a shot that the decoder fails on once is kept, and added at the next try", async () => {
+  const { phone, shoot, uploaded, retry } = await cameraTrip();
+  const { reopen } = phone.photos.picker;
+  const decode = () => Promise.reject(new Error("Out of memory"));
+  vi.spyOn(phone.photos.picker, "reopen").mockImplementationOnce((...file) => ({ ...reopen(...file), decode }));
+  await shoot();
+  expect(phone.select(selectAddReport)).toMatchObject({ added: 0, problems: [{ problem: "shotTriesAgain" }] });
+  await retry();
+  await uploaded();
+});
+
 test("a waiting shot outlasts a sign-out, and reaches no other account", async () => {
   const { phone, server, traveler, shoot, uploaded } = await cameraTrip();
   phone.photos.diskIsFull = true;

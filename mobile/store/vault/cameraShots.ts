@@ -2,13 +2,14 @@ import { blankMetadata } from "@passport/core/photos/blankMetadata";
 import { jpegLayout } from "@passport/core/photos/jpeg";
 import { i18n } from "@/i18n/i18n";
 import type { FileBytes, PickedFile } from "@/services/photos/photoDevice";
+import { NoRoomError } from "@/services/photos/preparePhoto";
 import { countTry, forgetTries, isShot, type Origin, originOfShot, shotName } from "@/services/photos/waitingShots";
 import type { OpenAccount } from "@/services/services";
 import type { AppThunk } from "@/store/store";
-import { type Adding, addInTurn, addPicture, problemOf } from "./addPicture";
+import { type Adding, addInTurn, addPicture } from "./addPicture";
 import { unlessDeleted } from "./latePictures";
 import { isDuplicate } from "./recordPicture";
-import { pictureHandled, picturesChosen } from "./vaultSlice";
+import { type AddProblem, pictureHandled, picturesChosen } from "./vaultSlice";
 
 /** A shot whose decoding kills the app would otherwise do so at every launch. */
 const MOST_TRIES = 3;
@@ -24,7 +25,11 @@ const addKeptShot =
       if (tries === null) return "storageFull";
       return tries > MOST_TRIES ? "unreadable" : dispatch(addPicture(account, origin, shot));
     };
-    const problem = await dispatch(attempt).catch(problemOf);
+    const problem = await dispatch(attempt).catch((error: unknown) =>
+      error instanceof NoRoomError ? "storageFull" : "shotTriesAgain",
+    );
+    // The file is a sound JPEG, so the likely cause is a passing lack of memory. The try counts.
+    if (problem === "shotTriesAgain") return problem;
     await forgetTries(files, name).catch(() => undefined);
     if (problem === "storageFull") return "shotWaits";
     await shot.discard().catch(() => undefined);
@@ -48,6 +53,8 @@ export const addShot =
     return dispatch(isKept ? addKeptShot(account, name) : addPicture(account, origin, picked));
   };
 
+const NOT_NEWS: AddProblem[] = ["shotWaits", "shotTriesAgain", "duplicate"];
+
 /** Adds the shots that a full disk or a kill held up. The traveller hears only of those whose wait has ended. */
 export const addWaitingShots =
   (account: OpenAccount): AppThunk<Promise<void>> =>
@@ -58,7 +65,7 @@ export const addWaitingShots =
         (await names()).includes(name) ? dispatch(addKeptShot(account, name)) : "duplicate";
       const report = await dispatch(addInTurn(account, i18n.t("vault:add.earlierShot"), addIfStillThere));
       if (!report) return;
-      if (report.problems.some(({ problem }) => problem === "shotWaits" || problem === "duplicate")) continue;
+      if (report.problems.some(({ problem }) => NOT_NEWS.includes(problem))) continue;
       dispatch(picturesChosen(1));
       dispatch(pictureHandled(report));
     }

@@ -36,7 +36,7 @@ export const addKeptPictures =
 export const keepForLater =
   (account: OpenAccount, picture: ReadyPicture): AppThunk<Promise<void>> =>
   async (dispatch, _getState, services) => {
-    const { photos, newId } = services.device;
-    await dispatch(unlessDeleted(account, () => keepPicture(photos.filesOf(account.userId), newId(), picture)));
+    const files = services.device.photos.filesOf(account.userId);
+    await dispatch(unlessDeleted(account, () => keepPicture(files, services.device.newId(), picture)));
     if (services.account?.userId === account.userId) await dispatch(addKeptPictures(services.account));
   };

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Backoff } from "@/services/uploads/uploadQueue";
 
-export type AddProblem = "duplicate" | "unreadable" | "tooLarge" | "storageFull" | "shotWaits";
+export type AddProblem = "duplicate" | "unreadable" | "tooLarge" | "storageFull" | "shotWaits" | "shotTriesAgain";
 
 /** What came of the pictures that were chosen. It stays until the traveller has seen it. */
 export interface AddReport {
