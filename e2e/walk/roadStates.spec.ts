@@ -2,26 +2,32 @@ import { BUNDLED_STOPS } from "@passport/core/catalogue/bundledStops";
 import { positionAway } from "@passport/core/geo/position";
 import { driveAlong } from "@passport/core/guidance/testing/drives";
 import { installRoads, lacksRoads } from "../../server/anonymous/testing/roads";
+import type { Server } from "../support/server";
 import { expect } from "../support/test";
 import { fitGps } from "./roadGps";
-import { test, whenTakingPictures } from "./walker";
+import { test, type Walker, whenTakingPictures } from "./walker";
 
 const [SIGN, TOWER, PIER] = ["route-66-begin-sign", "willis-tower", "santa-monica-pier"];
 /** It has one of the longest names. */
 const PARK = "ed-galloways-totem-pole-park";
 const stopBefore = (stopId: string) => BUNDLED_STOPS[BUNDLED_STOPS.findIndex(({ id }) => id === stopId) - 1]!.id;
 
+const setOffOnRealStreets = async (walker: Walker, server: Server) => {
+  test.skip(lacksRoads(), "Valhalla or the street extracts are missing");
+  await installRoads(server.dataDir);
+  const gps = await fitGps(walker);
+  await walker.beginTrip({ stamps: [SIGN] });
+  await gps.standAt(SIGN);
+  const asked = walker.page.waitForResponse("**/directions");
+  await walker.openTab("Drive");
+  const route = await (await asked).json();
+  return { gps, route };
+};
+
 whenTakingPictures(() => {
   test("Road Trip Mode on real streets", async ({ walker, server }) => {
-    test.skip(lacksRoads(), "Valhalla or the street extracts are missing");
     const { page, see, visit, tap, button, text } = walker;
-    await installRoads(server.dataDir);
-    const gps = await fitGps(walker);
-    await walker.beginTrip({ stamps: [SIGN] });
-    await gps.standAt(SIGN);
-    const asked = page.waitForResponse("**/directions");
-    await walker.openTab("Drive");
-    const route = await (await asked).json();
+    const { gps, route } = await setOffOnRealStreets(walker, server);
     await see("Drive.turn", text(/^Turn (left|right) onto/));
     await visit("RouteSteps.turns", "Route", text("Roads © OpenStreetMap contributors"));
     await gps.loseSignal();
@@ -47,15 +53,8 @@ whenTakingPictures(() => {
   });
 
   test("a route that is slow to come, and ends short of its stop", async ({ walker, server }) => {
-    test.skip(lacksRoads(), "Valhalla or the street extracts are missing");
     const { page, see, tap, text } = walker;
-    await installRoads(server.dataDir);
-    const gps = await fitGps(walker);
-    await walker.beginTrip({ stamps: [SIGN] });
-    await gps.standAt(SIGN);
-    const asked = page.waitForResponse("**/directions");
-    await walker.openTab("Drive");
-    const route = await (await asked).json();
+    const { gps, route } = await setOffOnRealStreets(walker, server);
 
     let answer = () => {};
     const answering = new Promise<void>((resolve) => (answer = resolve));
