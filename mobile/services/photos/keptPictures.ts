@@ -1,10 +1,10 @@
-import type { Photo } from "@passport/core/wire/photos";
+import type { PixelSize } from "@passport/core/photos/fitting";
 import type { FileBytes, PhotoFiles } from "./photoDevice";
-import { isShotFile } from "./waitingShots";
+import { isShotFile, type Origin } from "./waitingShots";
 
 /** A picture that is downscaled and clean, and has no record yet. */
 export interface ReadyPicture {
-  facts: Pick<Photo, "tripId" | "stopId" | "width" | "height" | "fingerprint" | "takenAt" | "createdAt">;
+  facts: Origin & PixelSize;
   full: FileBytes;
   thumb: FileBytes;
 }

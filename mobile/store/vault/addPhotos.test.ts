@@ -9,7 +9,7 @@ import { changeAvatar } from "./avatarCommands";
 import { deletePhoto } from "./photoCommands";
 import { serverPicture } from "./serverPicture";
 import { addFromLibrary, uploadsAtRest } from "./testing/photoSteps";
-import { photoTrip, STOP } from "./testing/photoTrip";
+import { NEEDS_ROOM, photoTrip, STOP } from "./testing/photoTrip";
 import { selectPhoto, selectPhotosAt, selectVaultRows } from "./vaultSelectors";
 import { selectAddReport } from "./vaultSlice";
 
@@ -102,20 +102,13 @@ describe("adding", () => {
     expect((await onServer(id!)).equals(await phone.fileOf(id!))).toBe(true);
   });
 
-  test.each(["the encoder's output", "the file", "the record"])(
-    "says so when there is no room for %s, and leaves nothing",
-    async (what) => {
-      const { phone } = await photoTrip();
-      phone.photos.encoderHasRoom = what !== "the encoder's output";
-      phone.photos.diskIsFull = what === "the file";
-      phone.sqlFiles.beforeStatement = (sql) => {
-        if (what === "the record" && sql.includes("outbox")) throw new Error("database or disk is full");
-      };
-      expect(await phone.add(await noiseJpeg(1))).toEqual([]);
-      expect(phone.select(selectAddReport)).toMatchObject({ added: 0, problems: [{ problem: "storageFull" }] });
-      expect(await phone.files.names()).toEqual([]);
-    },
-  );
+  test.each(NEEDS_ROOM)("says so when there is no room for %s, and leaves nothing", async (what) => {
+    const { phone } = await photoTrip();
+    phone.lackRoomFor(what);
+    expect(await phone.add(await noiseJpeg(1))).toEqual([]);
+    expect(phone.select(selectAddReport)).toMatchObject({ added: 0, problems: [{ problem: "storageFull" }] });
+    expect(await phone.files.names()).toEqual([]);
+  });
 
   test("finishes at the next launch when Android kills the app behind the camera", async () => {
     const { phone } = await photoTrip();

@@ -12,7 +12,8 @@ import type { AddProblem, AddReport } from "./vaultSlice";
 /** Gives null once the picture is safe. */
 export type Adding = AppThunk<Promise<AddProblem | null>>;
 
-export const problemOf = (error: unknown): AddProblem => (error instanceof NoRoomError ? "storageFull" : "unreadable");
+export const problemOf = (error: unknown, otherwise: AddProblem = "unreadable"): AddProblem =>
+  error instanceof NoRoomError ? "storageFull" : otherwise;
 
 export const addPicture =
   (account: OpenAccount, origin: Origin, picked: PickedFile): Adding =>

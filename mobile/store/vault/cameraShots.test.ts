@@ -5,7 +5,7 @@ import { deleteAccount, signOut } from "@/store/session/sessionCommands";
 import { addPhotos } from "./addPhotos";
 import { addWaitingShots } from "./cameraShots";
 import { uploadsAtRest } from "./testing/photoSteps";
-import { photoTrip, STOP } from "./testing/photoTrip";
+import { NEEDS_ROOM, photoTrip, STOP } from "./testing/photoTrip";
 import { selectPhotosAt } from "./vaultSelectors";
 import { reportRead, selectAddReport } from "./vaultSlice";
 
@@ -35,22 +35,18 @@ const cameraTrip = async () => {
       start();
     });
   };
-  const retry = () => phone.dispatch((dispatch, _getState, { account }) => dispatch(addWaitingShots(account!)));
+  const retry = () =>
+    phone.dispatch(async (dispatch, _getState, { account }) =>
+      dispatch(addWaitingShots(account!, await phone.files.names())),
+    );
   return { ...trip, shoot, uploaded, killedDecoding, retry };
 };
 
-test.each(["the encoder's output", "the file", "the record"])(
+test.each(NEEDS_ROOM)(
   "with no room for %s, a shot waits without its position, and is added on a return to the app",
   async (what) => {
     const { phone, shoot, uploaded, retry } = await cameraTrip();
-    const setFull = (isFull: boolean) => {
-      phone.photos.encoderHasRoom = !(isFull && what === "the encoder's output");
-      phone.photos.diskIsFull = isFull && what === "the file";
-      phone.sqlFiles.beforeStatement = (sql) => {
-        if (isFull && what === "the record" && sql.includes("outbox")) throw new Error("database or disk is full");
-      };
-    };
-    setFull(true);
+    phone.lackRoomFor(what);
     await shoot();
     expect(phone.select(selectAddReport)).toMatchObject({ added: 0, problems: [{ problem: "shotWaits" }] });
     phone.dispatch(reportRead());
@@ -60,7 +56,7 @@ test.each(["the encoder's output", "the file", "the record"])(
     expect(names).toEqual([expect.toSatisfy(isShot)]);
     expect(Buffer.from((await phone.files.read(names[0]!))!).includes("SECRET")).toBe(false);
 
-    setFull(false);
+    phone.lackRoomFor(null);
     [false, true].forEach(phone.setForeground);
     expect(await uploaded()).toMatchObject({ stopId: STOP.id, takenAt: "2026-05-14T14:30:00.000Z" });
     expect(phone.select(selectAddReport)).toMatchObject({ added: 1, problems: [] });

@@ -2,11 +2,10 @@ import { blankMetadata } from "@passport/core/photos/blankMetadata";
 import { jpegLayout } from "@passport/core/photos/jpeg";
 import { i18n } from "@/i18n/i18n";
 import type { FileBytes, PickedFile } from "@/services/photos/photoDevice";
-import { NoRoomError } from "@/services/photos/preparePhoto";
 import { countTry, forgetTries, isShot, type Origin, originOfShot, shotName } from "@/services/photos/waitingShots";
 import type { OpenAccount } from "@/services/services";
 import type { AppThunk } from "@/store/store";
-import { type Adding, addInTurn, addPicture } from "./addPicture";
+import { type Adding, addInTurn, addPicture, problemOf } from "./addPicture";
 import { unlessDeleted } from "./latePictures";
 import { isDuplicate } from "./recordPicture";
 import { type AddProblem, pictureHandled, picturesChosen } from "./vaultSlice";
@@ -25,9 +24,7 @@ const addKeptShot =
       if (tries === null) return "storageFull";
       return tries > MOST_TRIES ? "unreadable" : dispatch(addPicture(account, origin, shot));
     };
-    const problem = await dispatch(attempt).catch((error: unknown) =>
-      error instanceof NoRoomError ? "storageFull" : "shotTriesAgain",
-    );
+    const problem = await dispatch(attempt).catch((error: unknown) => problemOf(error, "shotTriesAgain"));
     // The file is a sound JPEG, so the likely cause is a passing lack of memory. The try counts.
     if (problem === "shotTriesAgain") return problem;
     await forgetTries(files, name).catch(() => undefined);
@@ -57,12 +54,12 @@ const NOT_NEWS: AddProblem[] = ["shotWaits", "shotTriesAgain", "duplicate"];
 
 /** Adds the shots that a full disk or a kill held up. The traveller hears only of those whose wait has ended. */
 export const addWaitingShots =
-  (account: OpenAccount): AppThunk<Promise<void>> =>
+  (account: OpenAccount, names: readonly string[]): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { device }) => {
-    const names = (): Promise<string[]> => device.photos.filesOf(account.userId).names();
-    for (const name of (await names().catch(() => [])).filter(isShot).sort()) {
+    const files = device.photos.filesOf(account.userId);
+    for (const name of names.filter(isShot).sort()) {
       const addIfStillThere: Adding = async () =>
-        (await names()).includes(name) ? dispatch(addKeptShot(account, name)) : "duplicate";
+        (await files.names()).includes(name) ? dispatch(addKeptShot(account, name)) : "duplicate";
       const report = await dispatch(addInTurn(account, i18n.t("vault:add.earlierShot"), addIfStillThere));
       if (!report) return;
       if (report.problems.some(({ problem }) => NOT_NEWS.includes(problem))) continue;

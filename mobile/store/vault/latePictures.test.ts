@@ -1,6 +1,6 @@
 import { expect, test, vi } from "vitest";
 import { geotagged, noiseJpeg } from "@passport/server/account/photos/testing/pictures";
-import { isKeptPicture } from "@/services/photos/keptPictures";
+import { isKeptPicture, isYetToBeAdded } from "@/services/photos/keptPictures";
 import { deleteAccount, signOut } from "@/store/session/sessionCommands";
 import { selectUserId } from "@/store/session/sessionSlice";
 import { nextTurn } from "@/testing/manualClock";
@@ -31,7 +31,7 @@ const tripWithEndings = async () => {
   const expectUploaded = async (count: number) => {
     const uploaded = async () => (await traveler.get("/photos")).body.items.map(({ uploadState }) => uploadState);
     await expect.poll(uploaded, { timeout: 20_000 }).toEqual(Array(count).fill("done"));
-    await expect.poll(async () => (await phone.files.names()).filter(isKeptPicture)).toEqual([]);
+    await expect.poll(async () => (await phone.files.names()).filter(isYetToBeAdded)).toEqual([]);
   };
   /** One camera shot, with `meanwhile` happening while the camera is open. */
   const shoot = async (meanwhile: () => Promise<unknown>) => {

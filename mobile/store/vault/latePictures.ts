@@ -17,7 +17,7 @@ export const unlessDeleted =
 
 /** A kept file goes only once its photo is recorded, so what fails now is tried again. */
 export const addKeptPictures =
-  (account: OpenAccount): AppThunk<Promise<void>> =>
+  (account: OpenAccount, names: readonly string[]): AppThunk<Promise<void>> =>
   (dispatch, _getState, services) =>
     copiesOf(account, services).addingTurn.runExclusive(async () => {
       const files = services.device.photos.filesOf(account.userId);
@@ -27,9 +27,7 @@ export const addKeptPictures =
         const isAdded = isDuplicate(account, picture.facts) || (await dispatch(recordPicture(account, picture)));
         if (isAdded) await files.remove(name);
       };
-      for (const name of await files.names().catch(() => [])) {
-        if (isKeptPicture(name)) await addOne(name).catch(() => undefined);
-      }
+      for (const name of names.filter(isKeptPicture)) await addOne(name).catch(() => undefined);
     });
 
 /** Keeps a picture whose account has closed, among that account's files, for when it is next open. */
@@ -38,5 +36,7 @@ export const keepForLater =
   async (dispatch, _getState, services) => {
     const files = services.device.photos.filesOf(account.userId);
     await dispatch(unlessDeleted(account, () => keepPicture(files, services.device.newId(), picture)));
-    if (services.account?.userId === account.userId) await dispatch(addKeptPictures(services.account));
+    const reopened = services.account;
+    if (reopened?.userId === account.userId)
+      await dispatch(addKeptPictures(reopened, await files.names().catch(() => [])));
   };

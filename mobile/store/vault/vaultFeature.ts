@@ -84,11 +84,19 @@ const recreations = (view: LedgerView): Write[] => {
   });
 };
 
+/** The folder holds two files a photo, and a phone lists it on the JavaScript thread, so it is listed once. */
+const addHeldPictures =
+  (account: OpenAccount): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { device }) => {
+    const files = device.photos.filesOf(account.userId);
+    const names = await files.names().catch(() => []);
+    await Promise.all([dispatch(addKeptPictures(account, names)), dispatch(addWaitingShots(account, names))]);
+  };
+
 export const vaultFeature: Feature = {
   openAccount: (account) => (dispatch) => {
     const addLatePictures = (): void => {
-      void dispatch(addKeptPictures(account));
-      void dispatch(addWaitingShots(account));
+      void dispatch(addHeldPictures(account));
       void dispatch(recoverPicked(account));
     };
     const stops = [

@@ -14,6 +14,9 @@ import { unevenLink } from "./unevenLink";
 
 export const STOP = stopNamed("willis-tower");
 
+/** Where adding a photo can run out of room. */
+export const NEEDS_ROOM = ["the encoder's output", "the file", "the record"] as const;
+
 /** A signed-in phone with one synced stamp, and a real server at the far end of a link that the test controls. */
 export const photoTrip = async (serverOptions?: TestServerOptions, deviceOptions?: FakeDeviceOptions) => {
   const server = await startTestServer(serverOptions);
@@ -36,6 +39,13 @@ export const photoTrip = async (serverOptions?: TestServerOptions, deviceOptions
       folder,
       files,
       add: (...pictures: Parameters<typeof addFromLibrary>[2][]) => addFromLibrary(phone, STOP.id, ...pictures),
+      lackRoomFor: (what: (typeof NEEDS_ROOM)[number] | null) => {
+        phone.photos.encoderHasRoom = what !== "the encoder's output";
+        phone.photos.diskIsFull = what === "the file";
+        phone.sqlFiles.beforeStatement = (sql) => {
+          if (what === "the record" && sql.includes("outbox")) throw new Error("database or disk is full");
+        };
+      },
       statusOf: (photoId: string) => phone.select((state) => selectPhotoStatus(state, photoId)),
       fileOf: async (photoId: string, size: PhotoSize = "full") =>
         Buffer.from((await files.read(fileName(photoId, size)))!),
